@@ -1,0 +1,17 @@
+/** One line of typed text as it is stored: composed, trimmed, with single spaces. */
+export function tidyLine(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[^\S\u00a0\u202f]+/g, ' ')
+    .trim();
+}
+
+/** Several lines of typed text as they are stored. */
+export function tidyLines(text: string): string {
+  return text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+}
+
+/** Counts code points, as PostgreSQL does, so that an emoji is not two characters. */
+export function lengthOf(text: string): number {
+  return Array.from(text).length;
+}

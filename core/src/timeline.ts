@@ -1,0 +1,50 @@
+import { LIMITS } from './limits';
+import type { Meeting } from './model';
+import { MINUTE, overlaps, type Span, toSpan } from './time';
+
+/** As much of a meeting as a conflict tells. */
+export type MeetingSummary = Pick<Meeting, 'id' | 'title' | 'commissionIds' | 'start' | 'end'>;
+
+export interface Booking<M extends MeetingSummary = MeetingSummary> extends Span {
+  meeting: M;
+}
+
+/** The meetings that hold people's time, by start. Cancelled ones hold none. */
+export type Timeline<M extends MeetingSummary = MeetingSummary> = readonly Booking<M>[];
+
+export const LONGEST_MEETING = LIMITS.meetingMinutes.max * MINUTE;
+
+export function buildTimeline<M extends MeetingSummary & Pick<Meeting, 'status'>>(
+  meetings: readonly M[]
+): Timeline<M> {
+  return meetings
+    .filter((meeting) => meeting.status === 'scheduled')
+    .map((meeting) => {
+      const { from, to } = toSpan(meeting);
+      return { from, to, meeting };
+    })
+    .sort((a, b) => a.from - b.from || (a.meeting.id < b.meeting.id ? -1 : 1));
+}
+
+function firstStartingFrom(timeline: Timeline, time: number): number {
+  let [low, high] = [0, timeline.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((timeline[middle]?.from ?? time) < time) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The bookings that overlap a span. No meeting outlasts a day, so the history costs nothing. */
+export function bookingsDuring<M extends MeetingSummary>(
+  timeline: Timeline<M>,
+  span: Span
+): Booking<M>[] {
+  return timeline
+    .slice(
+      firstStartingFrom(timeline, span.from - LONGEST_MEETING),
+      firstStartingFrom(timeline, span.to)
+    )
+    .filter((booking) => overlaps(booking, span));
+}
