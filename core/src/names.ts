@@ -1,3 +1,5 @@
+import { withoutInvisibles } from './text';
+
 /** Letters that Unicode does not decompose, though readers see a ligature or an accent. */
 const PLAIN_LETTERS: Record<string, string> = {
   æ: 'ae',
@@ -13,7 +15,6 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const FUSED_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 const APOSTROPHE = /[‘’‛′`´ʹʻʼʽ]/g;
-const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 const ACCENTED_LETTER = /([\p{Script=Latin}\p{Script=Greek}])\p{Mark}+/gu;
 const GAP = /[\s\p{Dash}]/gu;
 
@@ -22,9 +23,8 @@ const GAP = /[\s\p{Dash}]/gu;
  * invisible characters, spaces and hyphens. Two names with one key are the same name.
  */
 export function nameKey(name: string): string {
-  return name
+  return withoutInvisibles(name)
     .replace(APOSTROPHE, "'")
-    .replace(INVISIBLE, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(FUSED_LETTER, (letter) => PLAIN_LETTERS[letter] ?? letter)

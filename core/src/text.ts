@@ -15,3 +15,8 @@ export function tidyLines(text: string): string {
 export function lengthOf(text: string): number {
   return Array.from(text).length;
 }
+
+/** Drops what takes no room on a screen: zero-width spaces, soft hyphens, direction marks. */
+export function withoutInvisibles(text: string): string {
+  return text.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+}
