@@ -1,0 +1,62 @@
+import { type Line, splitAtColon } from './lines';
+import type { Clues } from './orientation';
+import { splitAtVerb } from './pairs';
+import type { SkipReason } from './types';
+import * as words from './vocabulary';
+
+const cellsOf = (text: string): string[] => text.split(/[\t;,|]/).filter((cell) => cell.trim());
+
+export function isSentence(text: string): boolean {
+  const count = text.trim().split(/\s+/).length;
+  const prose = count > 3 && /[a-zà-ÿ\d]{2} ?[.!?]$/.test(text.trim()) && / [a-zà-ÿ]{3}/.test(text);
+  return (count > 2 && words.hasSentenceWords(text)) || (prose && !/ (and|et|[-–]) /.test(text));
+}
+
+function reasonToSkip({ text }: Line): SkipReason | null {
+  const [label, rest] = splitAtColon(text) ?? splitAtVerb(text) ?? [];
+  const [first = '', ...others] = cellsOf(text);
+  if (words.isTotal(first)) return 'total';
+  if (words.isMailFooter(text)) return 'mail';
+  if (label && rest) {
+    if (words.isMailLabel(label) && (label !== 'A' || rest.includes('@'))) return 'mail';
+    return words.isNoteLabel(label) ? 'sentence' : null;
+  }
+  if (/[\t|]/.test(text.trim())) return null;
+  if (words.isGreeting(text)) return 'mail';
+  if (label && splitAtVerb(label)) return null;
+  const runsOn =
+    !text.includes(';') && others.some((cell) => /^ [a-z]/.test(cell) && isSentence(cell));
+  return isSentence(first) || runsOn ? 'sentence' : null;
+}
+
+function isTitle(line: Line, next: Line, clues: Clues): boolean {
+  const [label, rest] = splitAtColon(line.text) ?? splitAtVerb(line.text) ?? [];
+  const [first = '', ...others] = cellsOf(label ?? line.text);
+  const isHeader = words.isPeopleHeader(first) || words.isCommissionHeader(first);
+  if (/^sep=.$/.test(line.text)) return true;
+  if (isHeader || clues.knownAs(first) || words.namesABody(first)) return false;
+  if (![...others, ...cellsOf(rest ?? '')].every((cell) => /\d/.test(cell))) return false;
+  if (!words.namesAnOrganisation(first))
+    return words.namesADocument(first) && !words.soundsLikeCommission(first);
+  return (
+    words.namesADocument(line.text) || (next.afterBlank && next.depth <= Math.max(line.depth, 0))
+  );
+}
+
+/** The lines around a roster that are no part of it, by number. */
+export function findNoise(lines: readonly Line[], clues: Clues): Map<number, SkipReason> {
+  const noise = new Map<number, SkipReason>();
+  let begun = false;
+  let signed = false;
+  lines.forEach((line, index) => {
+    const next = lines[index + 1];
+    const signsOff = line.depth <= 0 && words.isSignOff(line.text);
+    let reason = signed || signsOff ? 'mail' : reasonToSkip(line);
+    if (!reason && !begun && next && isTitle(line, next, clues)) reason = 'title';
+    if (reason) noise.set(line.number, reason);
+    else begun = true;
+    // A signature runs to the end, or to the mail that this one quotes.
+    signed = (signed || (begun && signsOff)) && !words.isMailFooter(line.text);
+  });
+  return noise;
+}
