@@ -1,0 +1,3 @@
+import type { commissions as english } from '../en/commissions';
+
+export const commissions: typeof english = { title: 'Commissions' };
