@@ -1,0 +1,73 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { QueryClient } from '@tanstack/react-query';
+import {
+  type Persister,
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+
+import { storedAs } from '@/stores/keys';
+
+import type { TaggedSnapshot } from '../api/types';
+import { cacheKeys } from './keys';
+import { indexOf } from './snapshotIndex';
+
+/** `wanted` stops a throttled write from bringing back a copy that was wiped meanwhile. */
+function persisterFor(projectId: string, wanted = (): boolean => true): Persister {
+  return createAsyncStoragePersister({
+    key: storedAs.copy(projectId),
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+      setItem: (key, value) => wanted() && AsyncStorage.setItem(key, value),
+    },
+  });
+}
+
+/** Loads a project's offline copy, however old. One that cannot be read is dropped. */
+export async function restoreCopy(cache: QueryClient, projectId: string): Promise<void> {
+  try {
+    await persistQueryClientRestore({
+      queryClient: cache,
+      persister: persisterFor(projectId),
+      maxAge: Infinity,
+    });
+    // Without its ETag the copy is fetched whole once, which also mends damage that went unnoticed.
+    const restored = cache.setQueryData<TaggedSnapshot>(
+      cacheKeys.snapshot(projectId),
+      (saved) => saved && { ...saved, etag: null }
+    );
+    if (restored) indexOf(restored);
+  } catch {
+    cache.removeQueries({ queryKey: cacheKeys.project(projectId) });
+  }
+}
+
+/** Saves a project's queries that are marked `meta.saved`. Returns the function that stops it. */
+export function keepCopy(cache: QueryClient, projectId: string): () => void {
+  let wanted = true;
+  const persister = persisterFor(projectId, () => wanted);
+  const written = new WeakSet<object>();
+
+  const unsubscribe = cache.getQueryCache().subscribe(({ type, query }) => {
+    const data: unknown = query.state.data;
+    if (type !== 'updated' || query.queryKey[0] !== projectId || !query.meta?.saved) return;
+    if (!(data instanceof Object) || written.has(data)) return;
+    written.add(data);
+    void persistQueryClientSave({
+      queryClient: cache,
+      persister,
+      dehydrateOptions: {
+        // By default a query whose last fetch failed is left out, which is just when it is needed.
+        shouldDehydrateQuery: ({ queryKey, meta, state }) =>
+          queryKey[0] === projectId && meta?.saved === true && state.data !== undefined,
+      },
+    });
+  });
+
+  return () => {
+    wanted = false;
+    unsubscribe();
+  };
+}

@@ -1,0 +1,30 @@
+import * as SecureStore from 'expo-secure-store';
+
+/** Where the device keeps its secrets. Keys hold only letters, digits, ".", "-" and "_". */
+export interface Vault {
+  read(key: string): Promise<string | null>;
+  write(key: string, value: string): Promise<void>;
+  erase(key: string): Promise<void>;
+  /** Hears what another tab of the same browser changed. Returns the function that stops it. */
+  watch?(listener: (key: string) => void): () => void;
+}
+
+/** The background task reads the tokens while the phone is locked. */
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+
+export const phoneVault: Vault = {
+  read: (key) => SecureStore.getItemAsync(key, KEYCHAIN),
+  write: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN),
+  erase: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN),
+};
+
+export const browserVault: Vault = {
+  read: async (key) => localStorage.getItem(key),
+  write: async (key, value) => localStorage.setItem(key, value),
+  erase: async (key) => localStorage.removeItem(key),
+  watch(listener) {
+    const onStorage = ({ key }: StorageEvent): void => listener(key ?? '');
+    addEventListener('storage', onStorage);
+    return () => removeEventListener('storage', onStorage);
+  },
+};

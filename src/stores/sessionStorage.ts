@@ -1,0 +1,75 @@
+import { newId } from '@/services/ids';
+import type { Vault } from '@/services/vault';
+
+import { storedAs } from './keys';
+import { type Session, useSessions } from './sessions';
+
+/** Each session is an entry of its own: a keychain takes only small values, and damage spares the rest. */
+async function readSession(vault: Vault, projectId: string): Promise<Session[]> {
+  try {
+    const session = JSON.parse((await vault.read(storedAs.session(projectId))) ?? '') as Session;
+    return session.deviceToken ? [session] : [];
+  } catch {
+    return [];
+  }
+}
+
+export async function readSessions(vault: Vault): Promise<Session[]> {
+  const projectIds = (await vault.read(storedAs.projectIds))?.match(/[\w-]+/g) ?? [];
+  return (await Promise.all(projectIds.map((id) => readSession(vault, id)))).flat();
+}
+
+export async function loadSessions(vault: Vault): Promise<void> {
+  const [knownId, activeProjectId, sessions] = await Promise.all([
+    vault.read(storedAs.deviceId),
+    vault.read(storedAs.activeProjectId),
+    readSessions(vault),
+  ]);
+  const deviceId = knownId ?? newId();
+  if (!knownId) await vault.write(storedAs.deviceId, deviceId);
+  useSessions.setState({ deviceId, activeProjectId, sessions, farewells: [] });
+}
+
+async function writeChanges(vault: Vault, sessions: Session[], before: Session[]): Promise<void> {
+  const projectIds = sessions.map(({ projectId }) => projectId);
+  for (const session of sessions) {
+    if (!before.includes(session))
+      await vault.write(storedAs.session(session.projectId), JSON.stringify(session));
+  }
+  await vault.write(storedAs.projectIds, projectIds.join());
+  for (const { projectId } of before) {
+    if (!projectIds.includes(projectId)) await vault.erase(storedAs.session(projectId));
+  }
+}
+
+/** Mirrors the store to the vault, and other tabs' changes to the store, until stopped. */
+export function keepSessions(vault: Vault, onFailure: (error: unknown) => void): () => void {
+  let work = Promise.resolve();
+  let fromAnotherTab: Session[] | null = null;
+  const inTurn = (step: () => Promise<void>): void => {
+    work = work.then(step).catch(onFailure);
+  };
+
+  const unsubscribe = useSessions.subscribe(({ sessions, activeProjectId }, before) => {
+    if (sessions !== before.sessions && sessions !== fromAnotherTab) {
+      inTurn(() => writeChanges(vault, sessions, before.sessions));
+    }
+    if (activeProjectId !== before.activeProjectId) {
+      const key = storedAs.activeProjectId;
+      inTurn(() => (activeProjectId ? vault.write(key, activeProjectId) : vault.erase(key)));
+    }
+  });
+
+  const unwatch = vault.watch?.((key) => {
+    if (!key.startsWith(storedAs.projectIds)) return;
+    inTurn(async () => {
+      fromAnotherTab = await readSessions(vault);
+      useSessions.setState({ sessions: fromAnotherTab });
+    });
+  });
+
+  return () => {
+    unsubscribe();
+    unwatch?.();
+  };
+}
