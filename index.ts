@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/app/App';
+import { releaseServices } from '@/services/releaseServices';
+
+registerRootComponent(createApp(releaseServices()));

@@ -1,0 +1,38 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { type ReactNode, useContext, useMemo, useState } from 'react';
+
+import { NotificationCentre } from '@/features/notifications/components/NotificationCentre';
+import { FarewellDialog } from '@/features/project/components/FarewellDialog';
+import { useServices } from '@/services/services';
+import { NAVIGATION_THEMES } from '@/theme/libraryThemes';
+import { SchemeContext } from '@/theme/usePalette';
+
+import { linkingFor } from './linking';
+import { navigationRef } from './navigation';
+import { loadLaterScreens } from './onDemand';
+import { RootStack } from './RootStack';
+
+/** Long enough for the first screen's own calls to have a slow line to themselves. */
+const PREFETCH_AFTER_MS = 1500;
+
+export function Navigation(): ReactNode {
+  const { serverUrl } = useServices();
+  const linking = useMemo(() => linkingFor(serverUrl), [serverUrl]);
+  const [ready, setReady] = useState(false);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={NAVIGATION_THEMES[useContext(SchemeContext)]}
+      documentTitle={{ enabled: false }}
+      onReady={() => {
+        setReady(true);
+        setTimeout(loadLaterScreens, PREFETCH_AFTER_MS);
+      }}>
+      <RootStack />
+      <FarewellDialog />
+      {ready && <NotificationCentre />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,64 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { CreateProjectScreen } from '@/features/join/components/CreateProjectScreen';
+import { JoinScreen } from '@/features/join/components/JoinScreen';
+import { PickCommissionsScreen } from '@/features/join/components/PickCommissionsScreen';
+import { PickNameScreen } from '@/features/join/components/PickNameScreen';
+import { WelcomeScreen } from '@/features/join/components/WelcomeScreen';
+import { ProjectGate } from '@/features/project/components/ProjectGate';
+
+import { homeRoute } from './navigation';
+import { onDemand } from './onDemand';
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const Absences = onDemand((screens) => screens.AbsencesScreen);
+const CalendarFeed = onDemand((screens) => screens.CalendarFeedScreen);
+const CommissionDetail = onDemand((screens) => screens.CommissionDetailScreen);
+const Conflicts = onDemand((screens) => screens.ConflictsScreen);
+const MeetingDetail = onDemand((screens) => screens.MeetingDetailScreen);
+const MeetingEditor = onDemand((screens) => screens.MeetingEditorScreen);
+const PasteRoster = onDemand((screens) => screens.PasteRosterScreen);
+const PollDetail = onDemand((screens) => screens.PollDetailScreen);
+const PollEditor = onDemand((screens) => screens.PollEditorScreen);
+const ProjectSetup = onDemand((screens) => screens.ProjectSetupScreen);
+const ShareCode = onDemand((screens) => screens.ShareCodeScreen);
+const Tabs = onDemand((screens) => screens.Tabs);
+
+/** The portal host is inside the gate, so that a screen's dialogs and sheets see its project. */
+function inProject({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ProjectGate>
+      <Portal.Host>{children}</Portal.Host>
+    </ProjectGate>
+  );
+}
+
+export function RootStack(): ReactNode {
+  return (
+    <Stack.Navigator initialRouteName={homeRoute()} screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="CreateProject" component={CreateProjectScreen} />
+      <Stack.Screen name="Join" component={JoinScreen} />
+      <Stack.Screen name="PickName" component={PickNameScreen} />
+      <Stack.Group screenLayout={inProject}>
+        <Stack.Screen name="PickCommissions" component={PickCommissionsScreen} />
+        <Stack.Screen name="ProjectSetup" component={ProjectSetup} />
+        <Stack.Screen name="PasteRoster" component={PasteRoster} />
+        <Stack.Screen name="ShareCode" component={ShareCode} />
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="MeetingEditor" component={MeetingEditor} />
+        <Stack.Screen name="MeetingDetail" component={MeetingDetail} />
+        <Stack.Screen name="Conflicts" component={Conflicts} />
+        <Stack.Screen name="Absences" component={Absences} />
+        <Stack.Screen name="CalendarFeed" component={CalendarFeed} />
+        <Stack.Screen name="CommissionDetail" component={CommissionDetail} />
+        <Stack.Screen name="PollEditor" component={PollEditor} />
+        <Stack.Screen name="PollDetail" component={PollDetail} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,45 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { noticeLostAccess, wipeLostProjects } from '@/features/project/watchAccess';
+import { watchConnection } from '@/features/project/watchConnection';
+import { restoreCopy } from '@/services/cache/savedCopy';
+import { useServices } from '@/services/services';
+import { hasName, useSessions } from '@/stores/sessions';
+import { keepSessions, loadSessions } from '@/stores/sessionStorage';
+
+import { loadLaterScreens } from './onDemand';
+
+/** Reads what the device has stored, then starts the watchers. True once screens can show. */
+export function useStartup(): boolean {
+  const services = useServices();
+  const cache = useQueryClient();
+  const [outcome, setOutcome] = useState<{ error?: unknown } | null>(null);
+
+  useEffect(() => {
+    const { api, vault, crashes } = services;
+
+    async function start(): Promise<(() => void)[]> {
+      await loadSessions(vault);
+      const named = useSessions.getState().sessions.filter(hasName);
+      if (named.length > 0) loadLaterScreens();
+      await Promise.all(named.map(({ projectId }) => restoreCopy(cache, projectId)));
+      return [
+        keepSessions(vault, crashes.reportCrash),
+        wipeLostProjects(cache),
+        api.observe(noticeLostAccess),
+        watchConnection(services, cache),
+      ];
+    }
+
+    const started = start();
+    started.then(
+      () => setOutcome({}),
+      (error: unknown) => setOutcome({ error })
+    );
+    return () => void started.catch(() => []).then((stops) => stops.forEach((stop) => stop()));
+  }, [services, cache]);
+
+  if (outcome?.error) throw outcome.error;
+  return outcome !== null;
+}

@@ -1,0 +1,65 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentsProps<Value> {
+  label: string;
+  /** An option with an icon shows only that. */
+  options: { value: Value; label: string; icon?: IconName }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+}
+
+/** A pill that switches between two or three options. */
+export function Segments<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+}: SegmentsProps<Value>): ReactNode {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={clsx(
+        'max-w-full flex-row rounded-3xl bg-primary-soft px-1',
+        disabled && 'opacity-60'
+      )}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        const tone = chosen ? 'primary' : 'muted';
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={chosen}
+            disabled={disabled}
+            className="shrink grow rounded-3xl py-1"
+            onPress={() => onChange(option.value)}>
+            <View
+              className={clsx(
+                'min-h-9 min-w-11 grow items-center justify-center rounded-3xl',
+                !option.icon && 'px-3',
+                chosen ? 'bg-card' : 'bg-primary-soft'
+              )}>
+              {option.icon ? (
+                <Icon name={option.icon} size={20} tone={tone} />
+              ) : (
+                <Text variant="label" tone={tone} className="max-w-full text-center">
+                  {option.label}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Snackbar } from 'react-native-paper';
+
+import { useSnackbar } from '@/stores/snackbar';
+
+const dismiss = (): void => useSnackbar.setState({ snack: null });
+
+/** Shows what `say` was given. Each screen has one, placed so that it covers no main button. */
+export function SnackbarSlot(): ReactNode {
+  const focused = useIsFocused();
+  const { snack } = useSnackbar();
+  if (!focused || !snack) return null;
+  return (
+    <Snackbar
+      key={snack.id}
+      visible
+      action={snack.action}
+      duration={snack.action ? 8000 : 4000}
+      onDismiss={dismiss}
+      wrapperStyle={{ position: 'relative', paddingBottom: 0, paddingHorizontal: 0 }}
+      style={{ margin: 0, borderRadius: 12 }}>
+      {snack.text}
+    </Snackbar>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/Screen';
+
+export function PickNameScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <Screen title={t('join.title')}>{null}</Screen>;
+}

@@ -1,0 +1,3 @@
+export function NotificationCentre(): null {
+  return null;
+}
