@@ -1,3 +1,4 @@
+export * from './agenda';
 export * from './clashes';
 export * from './code';
 export * from './collections';
@@ -6,6 +7,7 @@ export * from './conflicts';
 export * from './limits';
 export * from './model';
 export * from './names';
+export * from './planning';
 export * from './polls';
 export * from './protocol';
 export * from './push';

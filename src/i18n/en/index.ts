@@ -3,6 +3,7 @@ import { agenda } from './agenda';
 import { commissions } from './commissions';
 import { common } from './common';
 import { conflicts } from './conflicts';
+import { crashes } from './crashes';
 import { join } from './join';
 import { meetings } from './meetings';
 import { notifications } from './notifications';
@@ -16,6 +17,7 @@ export const en = {
   commissions,
   common,
   conflicts,
+  crashes,
   join,
   meetings,
   notifications,

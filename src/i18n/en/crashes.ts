@@ -1,0 +1,1 @@
+export const crashes = { title: 'Something went wrong' };
