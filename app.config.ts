@@ -41,7 +41,7 @@ const config: ExpoConfig = {
       ],
     }),
   },
-  web: { output: 'single' },
+  web: { output: 'single', themeColor: brandDeep },
   plugins: [
     [
       'expo-splash-screen',

@@ -10,6 +10,7 @@
     <title>Quorate</title>
     <link rel="icon" href="/icons/mark.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icons/192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html,
       body,

@@ -35,3 +35,7 @@ export function onDemand<Props extends object>(
     return Loaded ? <Loaded {...props} /> : <Spinner />;
   };
 }
+
+export function whenLaterScreensLoad(listener: () => void): void {
+  useLoaded.subscribe(listener);
+}

@@ -1,5 +1,6 @@
 import { createInstance, type PostProcessorModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { en } from './en';
 import { fr } from './fr';
@@ -35,3 +36,6 @@ void i18n
     interpolation: { escape: (value) => value.replaceAll('{', HIDDEN_BRACE) },
     postProcess: showBraces.name,
   });
+
+// Screen readers choose their voice by this.
+if (Platform.OS === 'web') document.documentElement.lang = habits.language;

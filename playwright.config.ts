@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+
+import { LAUNCH_OPTIONS, PHONE } from './test/browser/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    ...PHONE,
+    launchOptions: LAUNCH_OPTIONS,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
