@@ -1,1 +1,23 @@
-export const meetings = { title: 'Meeting' };
+export const meetings = {
+  title: 'Meeting',
+  fields: {
+    date: 'Date',
+    start: 'Start',
+    end: 'End',
+    nextDay: 'Ends next day',
+    notATime: 'Enter a time, such as {{example}}.',
+    pickTime: 'Pick a time: {{label}}',
+    hour: 'Hour',
+    minutes: 'Minutes',
+    chooseDay: 'Choose a day',
+    today: 'today',
+    chosen: 'selected',
+    previousYear: 'Previous year',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    nextYear: 'Next year',
+    commission: 'Commission',
+    commissions: 'Commissions',
+    addCommission: 'Add a commission',
+  },
+};

@@ -1,0 +1,37 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+const STATES = {
+  idle: { border: 'border border-outline', tone: 'muted' },
+  active: { border: 'border-2 border-primary', tone: 'primary' },
+  invalid: { border: 'border-2 border-danger', tone: 'danger' },
+} as const;
+
+interface FieldFrameProps {
+  label: string;
+  active: boolean;
+  invalid?: boolean;
+  children: ReactNode;
+}
+
+/** The outline and label of a text field, around a control that names itself. */
+export function FieldFrame({ label, active, invalid, children }: FieldFrameProps): ReactNode {
+  const { border, tone } = STATES[invalid ? 'invalid' : active ? 'active' : 'idle'];
+  return (
+    <View className="mt-1.5 min-h-[50px] flex-row">
+      <View className={clsx('absolute inset-0 rounded-xl bg-card', border)} />
+      <View className="flex-1 flex-row">{children}</View>
+      <View aria-hidden pointerEvents="none" className="absolute -top-4 left-3 h-8 justify-center">
+        <View className="absolute inset-x-0 top-4 h-1 bg-card" />
+        <View>
+          <Text variant="tiny" tone={tone} className="px-1" style={{ fontWeight: '400' }}>
+            {label}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
