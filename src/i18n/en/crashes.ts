@@ -1,1 +1,4 @@
-export const crashes = { title: 'Something went wrong' };
+export const crashes = {
+  title: 'Something went wrong',
+  hint: 'Your saved meetings and polls are safe.',
+};
