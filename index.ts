@@ -1,6 +1,14 @@
 import { registerRootComponent } from 'expo';
 
 import { createApp } from '@/app/App';
+import { keepAppInstalled } from '@/app/installedApp';
+import { catchUp } from '@/features/notifications/catchUp';
+import { runInBackground } from '@/services/push/backgroundTask';
 import { releaseServices } from '@/services/releaseServices';
 
-registerRootComponent(createApp(releaseServices()));
+const services = releaseServices();
+
+if (services.platform === 'web') keepAppInstalled();
+else runInBackground(() => catchUp(services)).catch(services.crashes.reportCrash);
+
+registerRootComponent(createApp(services));

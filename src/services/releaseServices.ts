@@ -1,6 +1,8 @@
 import { Platform } from 'react-native';
 
+import { createCrashReporter } from './crashes/crashReporter';
 import { deviceServices } from './deviceServices';
+import { devicePush } from './push/devicePush';
 import type { Services } from './services';
 
 function serverAddress(): string {
@@ -13,12 +15,7 @@ function serverAddress(): string {
 export function releaseServices(): Services {
   return {
     ...deviceServices(serverAddress()),
-    push: {
-      register: async () => {},
-      permission: async () => 'undetermined',
-      send: async () => {},
-      onOpen: () => () => {},
-    },
-    crashes: { reportCrash() {}, reportFailedCall() {} },
+    push: devicePush(),
+    crashes: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   };
 }

@@ -1,1 +1,21 @@
-export const notifications = { title: 'Notifications' };
+export const notifications = {
+  title: 'Notifications',
+  channel: 'Meetings and polls',
+  types: {
+    meeting_new: 'New meeting: {{title}}',
+    meeting_changed: 'Meeting changed: {{title}}',
+    meeting_cancelled: 'Meeting cancelled: {{title}}',
+    conflict: 'Conflict: {{title}}',
+    poll_new: 'New poll: {{title}}',
+  },
+  when: '{{day}} at {{time}}',
+  bookedTwice: 'You are booked twice on {{when}}',
+  andOthers_one: '{{text}} (+{{count}} other meeting)',
+  andOthers_other: '{{text}} (+{{count}} other meetings)',
+  voteBy: 'Vote by {{when}}',
+  voteWanted: 'Voting is open',
+  banner: '{{title}} · {{body}}',
+  open: 'Open',
+  seeAll: 'See all {{total}}',
+  projectGone: 'This project is no longer on this device.',
+};
