@@ -25,4 +25,7 @@ export const LIMITS = {
   rosterCharacters: 100_000,
   bodyBytes: 256 * 1024,
   wrongCodes: { perDevice: 10, perAddress: 100, blockMinutes: 10 },
+  /** How long the operator can bring a deleted project back. */
+  restoreDays: 30,
+  notifications: { listed: 200, keptDays: 90 },
 } as const;

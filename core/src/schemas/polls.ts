@@ -57,3 +57,6 @@ export type PollInput = InferType<typeof pollSchema>;
 
 export const newPollSchema = pollSchema.shape({ id: id() });
 export type NewPoll = InferType<typeof newPollSchema>;
+
+/** The voter's whole choice. An empty one withdraws the vote. */
+export const voteSchema = record({ optionIds: list(id(), 0, max).test(distinctIds) });

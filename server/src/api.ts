@@ -1,0 +1,49 @@
+import compress from '@fastify/compress';
+
+import type { Context } from './context';
+import { absenceRoutes } from './features/absences/routes';
+import { deviceRoutes } from './features/devices/routes';
+import { eventRoutes } from './features/events/routes';
+import { feedRoutes } from './features/feeds/routes';
+import { healthRoutes } from './features/health/routes';
+import { meetingRoutes } from './features/meetings/routes';
+import { notificationRoutes } from './features/notifications/routes';
+import { pollRoutes } from './features/polls/routes';
+import { projectRoutes } from './features/projects/routes';
+import { rosterRoutes } from './features/roster/routes';
+import { seriesRoutes } from './features/series/routes';
+import { snapshotRoutes } from './features/snapshots/routes';
+import { guardAccess } from './http/access';
+import { readInput } from './http/input';
+import { describeApi } from './http/openapi';
+import type { Api } from './http/routes';
+import { recordRoutes, type RouteEntry } from './http/routeTable';
+
+const FEATURES = [
+  healthRoutes,
+  projectRoutes,
+  deviceRoutes,
+  snapshotRoutes,
+  eventRoutes,
+  rosterRoutes,
+  meetingRoutes,
+  seriesRoutes,
+  absenceRoutes,
+  pollRoutes,
+  notificationRoutes,
+  feedRoutes,
+];
+
+export async function serveApi(api: Api, context: Context, table: RouteEntry[]): Promise<void> {
+  await api.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  // A browser's cache would keep a project's data after the device has left it.
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  api.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  readInput(api);
+  await guardAccess(api, context);
+  await describeApi(api);
+  recordRoutes(api, table);
+  for (const addRoutes of FEATURES) await addRoutes(api, context);
+}

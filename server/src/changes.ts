@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Context } from './context';
+import { Refusal } from './errors';
+import { type Caller, readmit } from './features/devices/access';
+import { deliver } from './features/notifications/delivery';
+import type { SentNotification } from './features/notifications/repository';
+import type { ProjectRecord } from './features/projects/repository';
+import type { SeatedRoster } from './features/roster/cache';
+import type { Repositories } from './store/store';
+
+/** What a change touches: the roster, other shared data, or nothing that other devices see. */
+export type Reach = 'roster' | 'plans' | 'nobody';
+
+/** One caller's change to a project, made under the project's lock. */
+export interface Change {
+  readonly data: Repositories;
+  readonly project: ProjectRecord;
+  readonly caller: Caller;
+  /** As it was before the change. */
+  readonly roster: SeatedRoster;
+  readonly now: number;
+  /** Lowered to `nobody` by work that finds nothing to do. */
+  reach: Reach;
+  /** The devices whose event streams end with this change. */
+  endedStreams: string[] | 'all';
+  /** Already in the log, and handed to the gateway once the change is kept. */
+  readonly outgoing: SentNotification[];
+}
+
+export interface Creation<T> {
+  thing: T;
+  /** False when the id was repeated, and `thing` is what was stored the first time. */
+  isNew: boolean;
+}
+
+export function repeated<T>(change: Change, thing: T): Creation<T> {
+  change.reach = 'nobody';
+  return { thing, isNew: false };
+}
+
+/** Tells every process, when the transaction commits, that the locked project has changed. */
+export function raiseRevision(
+  data: Repositories,
+  project: ProjectRecord,
+  { reach = 'plans', endedStreams = [] }: Partial<Pick<Change, 'reach' | 'endedStreams'>> = {}
+): Promise<void> {
+  const revision = project.revision + 1;
+  const stamp = randomUUID();
+  return data.project.announce(
+    { revision, stamp, rosterStamp: reach === 'roster' ? stamp : project.rosterStamp },
+    { kind: 'revision', projectId: project.id, revision, endedStreams }
+  );
+}
+
+/** The way of every write: lock, check the token again, do the work, raise the revision, notify. */
+export async function applyChange<T>(
+  context: Context,
+  admitted: Caller,
+  reach: Reach,
+  work: (change: Change) => Promise<T>
+): Promise<T> {
+  const outgoing: SentNotification[] = [];
+  const result = await context.store.write(admitted.projectId, async (data) => {
+    const project = await data.project.lock();
+    if (!project) throw new Refusal('unknown_token');
+    // Whatever takes a right from a token changes the stamp, so the same stamp vouches for it.
+    const caller = project.stamp === admitted.stamp ? admitted : await readmit(data, admitted);
+    const roster = await context.rosterOf(caller, data);
+    const now = context.clock.now();
+    const change: Change = {
+      data,
+      project,
+      caller,
+      roster,
+      now,
+      reach,
+      endedStreams: [],
+      outgoing,
+    };
+    const outcome = await work(change);
+    if (change.reach !== 'nobody') await raiseRevision(data, project, change);
+    return outcome;
+  });
+  deliver(context, admitted.projectId, outgoing);
+  return result;
+}

@@ -1,0 +1,44 @@
+import type { DevicePlatform, TokenEndReason } from '@quorate/core';
+
+import type { Progress } from '../projects/repository';
+
+/** One token's place in one project. */
+export interface Device {
+  id: string;
+  tokenHash: string;
+  /** The id that the client chose for itself. It proves nothing. */
+  installationId: string;
+  platform: DevicePlatform;
+  memberId: string | null;
+  /** Whether it holds no name because another device took it. */
+  nameTaken: boolean;
+  endReason: TokenEndReason | null;
+  notificationsOn: boolean;
+  feedHash: string | null;
+  lastSeen: string;
+}
+
+export type DeviceStatus = Omit<Device, 'id' | 'tokenHash' | 'installationId' | 'platform'>;
+
+/** A device and where its project stands, read at one moment. */
+export interface Session extends DeviceStatus, Progress {
+  deviceId: string;
+  projectId: string;
+  projectDeletedAt: string | null;
+}
+
+export interface DeviceRepository {
+  session(deviceId: string): Promise<Session | undefined>;
+  /** The id of the device that holds a name. */
+  holderOf(memberId: string): Promise<string | undefined>;
+  /** The members whose name is held by a device with notifications on. */
+  reachableMembers(): Promise<string[]>;
+  add(device: Device): Promise<void>;
+  update(deviceId: string, patch: Partial<DeviceStatus>): Promise<void>;
+  endNameless(reason: TokenEndReason): Promise<void>;
+}
+
+export interface DeviceDirectory {
+  withToken(tokenHash: string): Promise<Session | undefined>;
+  withFeed(feedHash: string): Promise<Session | undefined>;
+}

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+import { type JoinRequest, toInstant } from '@quorate/core';
+
+import type { Change } from '../../changes';
+import { found, Refusal } from '../../errors';
+import { digest, newSecret } from '../../secrets';
+import type { Repositories } from '../../store/store';
+import type { DeviceStatus } from './repository';
+
+type Parting = Partial<Pick<DeviceStatus, 'nameTaken' | 'endReason'>>;
+
+export async function issueToken(
+  data: Repositories,
+  { deviceId, platform }: Pick<JoinRequest, 'deviceId' | 'platform'>,
+  memberId: string | null,
+  now: number
+): Promise<string> {
+  const token = newSecret();
+  await data.devices.add({
+    id: randomUUID(),
+    tokenHash: digest(token),
+    installationId: deviceId,
+    platform,
+    memberId,
+    nameTaken: false,
+    endReason: null,
+    notificationsOn: true,
+    feedHash: null,
+    lastSeen: toInstant(now),
+  });
+  return token;
+}
+
+/** Takes a device's name from it, and with the name its calendar feed and its event stream. */
+export async function unname(change: Change, deviceId: string, why: Parting = {}): Promise<void> {
+  await change.data.devices.update(deviceId, { memberId: null, feedHash: null, ...why });
+  if (change.endedStreams !== 'all') change.endedStreams.push(deviceId);
+}
+
+export async function claimName(change: Change, memberId: string, takeOver = false): Promise<void> {
+  const { data, caller } = change;
+  if (caller.memberId === memberId) {
+    change.reach = 'nobody';
+    return;
+  }
+  const holder = await data.devices.holderOf(memberId);
+  if (holder && !takeOver) throw new Refusal('name_in_use');
+  if (holder) await unname(change, holder, { nameTaken: true });
+  if (caller.memberId) await unname(change, caller.deviceId);
+  await data.devices.update(caller.deviceId, { memberId, nameTaken: false });
+}
+
+export async function giveUpName(change: Change, memberId: string, why?: Parting): Promise<void> {
+  if (found(change.roster.members.get(memberId)).id !== change.caller.memberId)
+    throw new Refusal('forbidden', { message: 'This device does not hold that name.' });
+  await unname(change, change.caller.deviceId, why);
+}

@@ -1,0 +1,140 @@
+import { LONGEST_MEETING, type Meeting, type Span, toInstant } from '@quorate/core';
+import { type RawBuilder, sql } from 'kysely';
+
+import { anyOf, type Database } from '../../store/tables';
+import type { MeetingRepository } from './repository';
+
+const LINKS = sql`meeting_commissions link
+  where link.meeting_id = meetings.id and link.project_id = meetings.project_id`;
+
+const COLUMNS = [
+  'id',
+  'title',
+  sql<string[]>`to_json(array(select commission_id from ${LINKS} order by position))`.as(
+    'commissionIds'
+  ),
+  'startsAt as start',
+  'endsAt as end',
+  'timezone',
+  'location',
+  'notes',
+  'status',
+  'seriesId',
+  'createdByMemberId',
+  'updatedAt',
+  'version',
+] as const;
+
+/** No meeting outlasts a day, so the bound on the start keeps the index out of the history. */
+function endsAfter(time: number): RawBuilder<boolean> {
+  return sql`starts_at > ${toInstant(time - LONGEST_MEETING)} and ends_at > ${toInstant(time)}`;
+}
+
+/** One index probe a span, however far apart they lie. `offset 0` holds the planner to that. */
+function overlapsAny(projectId: string, spans: readonly Span[]): RawBuilder<boolean> {
+  const floors = spans.map(({ from }) => toInstant(from - LONGEST_MEETING));
+  const starts = spans.map(({ from }) => toInstant(from));
+  const ends = spans.map(({ to }) => toInstant(to));
+  return sql`id = any(array(
+    select hit.id
+    from unnest(${floors}::timestamptz[], ${starts}::timestamptz[], ${ends}::timestamptz[])
+      as span (floor, starts, ends),
+    lateral (
+      select id from meetings where project_id = ${projectId}
+      and starts_at > span.floor and starts_at < span.ends and ends_at > span.starts offset 0
+    ) hit))`;
+}
+
+/** One statement and one parameter, for one meeting as for thousands. */
+function upsert(projectId: string, meetings: readonly Meeting[]): RawBuilder<unknown> {
+  return sql`
+    with given as (
+      select * from json_to_recordset(${JSON.stringify(meetings)}) as given (
+        id uuid, title text, "commissionIds" uuid[], start timestamptz, "end" timestamptz,
+        timezone text, location text, notes text, status text, "seriesId" uuid,
+        "createdByMemberId" uuid, "updatedAt" timestamptz, version integer)
+    ), saved as (
+      insert into meetings (project_id, id, title, starts_at, ends_at, timezone, location, notes,
+        status, series_id, created_by_member_id, updated_at, version)
+      select ${projectId}, id, title, start, "end", timezone, location, notes,
+        status, "seriesId", "createdByMemberId", "updatedAt", version from given
+      on conflict (id, project_id) do update set
+        title = excluded.title, starts_at = excluded.starts_at, ends_at = excluded.ends_at,
+        timezone = excluded.timezone, location = excluded.location, notes = excluded.notes,
+        status = excluded.status, updated_at = excluded.updated_at, version = excluded.version
+    )
+    insert into meeting_commissions (project_id, meeting_id, commission_id, position)
+    select ${projectId}, given.id, link.id, link.position
+    from given, unnest("commissionIds") with ordinality as link (id, position)`;
+}
+
+export function meetingQueries(db: Database, projectId: string): MeetingRepository {
+  const rows = () => db.selectFrom('meetings').where('projectId', '=', projectId);
+  const meetings = () => rows().select(COLUMNS).orderBy('startsAt').orderBy('id');
+
+  return {
+    withIds: (ids) => meetings().where('id', '=', anyOf(ids)).execute(),
+    inSeries: (seriesId) => meetings().where('seriesId', '=', seriesId).execute(),
+    during(spans) {
+      const [only] = spans;
+      return only && spans.length === 1
+        ? meetings()
+            .where(endsAfter(only.from))
+            .where('startsAt', '<', toInstant(only.to))
+            .execute()
+        : meetings().where(overlapsAny(projectId, spans)).execute();
+    },
+    endingAfter(time, commissionIds) {
+      const all = meetings().where(endsAfter(time));
+      if (!commissionIds) return all.execute();
+      const linked = sql`select from ${LINKS} and commission_id = ${anyOf(commissionIds)} offset 0`;
+      return all.where(sql<boolean>`exists (${linked})`).execute();
+    },
+    async countEndingAfter(time) {
+      const { count } = await rows()
+        .select(sql<number>`count(*)::integer`.as('count'))
+        .where(endsAfter(time))
+        .executeTakeFirstOrThrow();
+      return count;
+    },
+    async latestStartEndedBy(time) {
+      const latest = await rows()
+        .select('startsAt')
+        .where('startsAt', '<', toInstant(time))
+        .where('endsAt', '<=', toInstant(time))
+        .orderBy('startsAt', 'desc')
+        .limit(1)
+        .executeTakeFirst();
+      return latest?.startsAt ?? null;
+    },
+    async save(given) {
+      const replaced = given.filter(({ version }) => version > 1).map(({ id }) => id);
+      if (replaced.length > 0)
+        await db
+          .deleteFrom('meetingCommissions')
+          .where('projectId', '=', projectId)
+          .where('meetingId', '=', anyOf(replaced))
+          .execute();
+      await upsert(projectId, given).execute(db);
+    },
+    async dropFromJoint(commissionId, updatedAt) {
+      await sql`
+        with dropped as (
+          delete from meeting_commissions link
+          where project_id = ${projectId} and commission_id = ${commissionId} and exists (
+            select from meeting_commissions other
+            where other.meeting_id = link.meeting_id and other.project_id = link.project_id
+            and other.commission_id <> link.commission_id offset 0)
+          returning meeting_id
+        )
+        update meetings set version = version + 1, updated_at = ${updatedAt}
+        where project_id = ${projectId} and id = any(array(table dropped))`.execute(db);
+    },
+    async remove(id) {
+      await db
+        .deleteFrom('meetings')
+        .where((eb) => eb.and({ projectId, id }))
+        .execute();
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import type { Meeting, Span } from '@quorate/core';
+
+/** Every list comes by start, and holds cancelled meetings too. */
+export interface MeetingRepository {
+  withIds(ids: readonly string[]): Promise<Meeting[]>;
+  inSeries(seriesId: string): Promise<Meeting[]>;
+  /** Those that overlap any of the spans. */
+  during(spans: readonly Span[]): Promise<Meeting[]>;
+  /** With `commissionIds`, only those of any of these commissions. */
+  endingAfter(time: number, commissionIds?: readonly string[]): Promise<Meeting[]>;
+  countEndingAfter(time: number): Promise<number>;
+  /** The latest start among the meetings that have ended by then. */
+  latestStartEndedBy(time: number): Promise<string | null>;
+  /** Adds or replaces. */
+  save(meetings: readonly Meeting[]): Promise<void>;
+  /** Takes a commission off the meetings that have another, as a new version of each. */
+  dropFromJoint(commissionId: string, updatedAt: string): Promise<void>;
+  remove(id: string): Promise<void>;
+}

@@ -1,0 +1,66 @@
+import { type NotNull, sql } from 'kysely';
+
+import { anyOf, type Database } from '../../store/tables';
+import type { NotificationDirectory, NotificationRepository } from './repository';
+
+export function notificationQueries(db: Database, projectId: string): NotificationRepository {
+  const log = () =>
+    db
+      .selectFrom('notifications')
+      .select(['id', 'memberId', 'type', 'refId', 'title', 'at', 'count', 'dueAt', 'sentAt'])
+      .where('projectId', '=', projectId);
+
+  return {
+    recent: (refIds, since) =>
+      log()
+        .where('refId', '=', anyOf(refIds))
+        .where((eb) => eb('sentAt', 'is', null).or('sentAt', '>', since))
+        .execute(),
+    due: (now) => log().where('sentAt', 'is', null).where('dueAt', '<=', now).execute(),
+    sentTo: (memberId, limit) =>
+      log()
+        .where('memberId', '=', memberId)
+        .where('sentAt', 'is not', null)
+        .orderBy('sentAt', 'desc')
+        .orderBy('position', 'desc')
+        .limit(limit)
+        .$narrowType<{ sentAt: NotNull }>()
+        .execute(),
+    async save(notifications) {
+      await sql`
+        insert into notifications
+          (project_id, id, member_id, type, ref_id, title, at, count, due_at, sent_at)
+        select ${projectId}, * from json_to_recordset(${JSON.stringify(notifications)}) as given (
+          id uuid, "memberId" uuid, type text, "refId" uuid, title text, at timestamptz,
+          count integer, "dueAt" timestamptz, "sentAt" timestamptz)
+        on conflict (id, project_id) do update set
+          type = excluded.type, title = excluded.title, at = excluded.at,
+          count = excluded.count, sent_at = excluded.sent_at`.execute(db);
+    },
+    async remove(ids) {
+      await db
+        .deleteFrom('notifications')
+        .where('projectId', '=', projectId)
+        .where('id', '=', anyOf(ids))
+        .execute();
+    },
+  };
+}
+
+export function notificationDirectory(db: Database): NotificationDirectory {
+  return {
+    async projectsDue(now) {
+      const rows = await db
+        .selectFrom('notifications')
+        .select('projectId')
+        .distinct()
+        .where('sentAt', 'is', null)
+        .where('dueAt', '<=', now)
+        .execute();
+      return rows.map(({ projectId }) => projectId);
+    },
+    async forgetSentBefore(instant) {
+      await db.deleteFrom('notifications').where('sentAt', '<', instant).execute();
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import type { News } from './news';
+
+export interface Notification extends News {
+  id: string;
+  /** The end of the minute that it waits out, or the moment it arose if there was none. */
+  dueAt: string;
+  /** Null while it waits. */
+  sentAt: string | null;
+}
+
+export type SentNotification = Notification & { sentAt: string };
+
+export interface NotificationRepository {
+  /** Those about the given meetings or polls that wait, or were sent after `since`. */
+  recent(refIds: readonly string[], since: string): Promise<Notification[]>;
+  /** Those whose wait is over. */
+  due(now: string): Promise<Notification[]>;
+  /** Newest first. */
+  sentTo(memberId: string, limit: number): Promise<SentNotification[]>;
+  /** Adds or replaces. */
+  save(notifications: readonly Notification[]): Promise<void>;
+  remove(ids: readonly string[]): Promise<void>;
+}
+
+export interface NotificationDirectory {
+  /** The projects with a notification whose wait is over. */
+  projectsDue(now: string): Promise<string[]>;
+  forgetSentBefore(instant: string): Promise<void>;
+}

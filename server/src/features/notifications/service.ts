@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+
+import { MINUTE, toInstant, toMillis } from '@quorate/core';
+
+import type { Change } from '../../changes';
+import { merged, type News, onePerPerson } from './news';
+import type { Notification, SentNotification } from './repository';
+
+const keyOf = ({ memberId, refId }: News): string => memberId + refId;
+
+/** `latest` is what waits for this person and meeting, or else was sent within the last minute. */
+function logEntry(news: News, latest: Notification | undefined, now: string): Notification {
+  if (!latest) return { ...news, id: randomUUID(), dueAt: now, sentAt: now };
+  if (latest.sentAt === null) return merged(latest, news);
+  const dueAt = toInstant(toMillis(latest.sentAt) + MINUTE);
+  return { ...news, id: randomUUID(), dueAt, sentAt: null };
+}
+
+/** Logs, with the change itself, all that it has to tell. Call it once a change. */
+export async function notify(change: Change, news: readonly News[]): Promise<void> {
+  const { data, roster, caller, now } = change;
+  const forOthers = news.filter(
+    ({ memberId }) => memberId !== caller.memberId && roster.members.get(memberId)?.claimed
+  );
+  if (forOthers.length === 0) return;
+  const reachable = new Set(await data.devices.reachableMembers());
+  const owed = onePerPerson(forOthers).filter(({ memberId }) => reachable.has(memberId));
+  if (owed.length === 0) return;
+
+  const refIds = [...new Set(owed.map(({ refId }) => refId))];
+  const latest = new Map<string, Notification>();
+  for (const entry of await data.notifications.recent(refIds, toInstant(now - MINUTE)))
+    if (entry.sentAt === null || !latest.has(keyOf(entry))) latest.set(keyOf(entry), entry);
+
+  const instant = toInstant(now);
+  const entries = owed.map((piece) => logEntry(piece, latest.get(keyOf(piece)), instant));
+  await data.notifications.save(entries);
+  change.outgoing.push(
+    ...entries.filter((entry): entry is SentNotification => entry.sentAt !== null)
+  );
+}

@@ -1,0 +1,45 @@
+import { byId, findConflicts, type Meeting, type Schedule, toInstant } from '@quorate/core';
+
+import type { Context } from '../../context';
+import { scheduleAround } from '../meetings/saving';
+import { deliver } from './delivery';
+import type { Notification } from './repository';
+
+function hasConflict(schedule: Schedule, meeting: Meeting | undefined, memberId: string): boolean {
+  if (meeting?.status !== 'scheduled') return false;
+  const conflicts = findConflicts(schedule, { ...meeting, replaces: [meeting.id] });
+  return conflicts.some((conflict) => conflict.memberId === memberId);
+}
+
+/** What has waited tells of the meeting as it is now: a conflict since resolved is a change. */
+function upToDate(entry: Notification, schedule: Schedule, meeting?: Meeting): Notification {
+  const resolved = entry.type === 'conflict' && !hasConflict(schedule, meeting, entry.memberId);
+  return {
+    ...entry,
+    ...(meeting && { title: meeting.title, at: meeting.start }),
+    type: resolved ? 'meeting_changed' : entry.type,
+  };
+}
+
+/** Sends what has waited out its minute. Under the project's lock, only one process finds it. */
+export async function sendWaiting(context: Context, projectId: string): Promise<void> {
+  const sent = await context.store.write(projectId, async (data) => {
+    const project = await data.project.lock();
+    const sentAt = toInstant(context.clock.now());
+    const due = await data.notifications.due(sentAt);
+    if (!project || due.length === 0) return [];
+
+    const reachable = new Set(project.deletedAt ? [] : await data.devices.reachableMembers());
+    const { seating } = await context.rosterOf({ ...project, projectId }, data);
+    const meetings = byId(await data.meetings.withIds(due.map(({ refId }) => refId)));
+    const schedule = await scheduleAround(data, seating, [...meetings.values()]);
+    const unwanted = due.filter(({ memberId }) => !reachable.has(memberId));
+    const outgoing = due
+      .filter(({ memberId }) => reachable.has(memberId))
+      .map((entry) => ({ ...upToDate(entry, schedule, meetings.get(entry.refId)), sentAt }));
+    await data.notifications.remove(unwanted.map(({ id }) => id));
+    await data.notifications.save(outgoing);
+    return outgoing;
+  });
+  deliver(context, projectId, sent);
+}

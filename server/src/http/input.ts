@@ -1,0 +1,48 @@
+import { describeProblem } from '@quorate/core';
+import type { FastifyInstance } from 'fastify';
+import { type AnySchema, ArraySchema, ObjectSchema, ValidationError } from 'yup';
+
+import { Refusal } from '../errors';
+
+const ID_FIELD = /^id$|Ids?$/;
+const MOST_PROBLEMS = 100;
+
+/** A valid value as services take it: only the keys that its schema knows, and ids in lower case. */
+function cleaned(schema: unknown, value: unknown, key = ''): unknown {
+  if (typeof value === 'string') return ID_FIELD.test(key) ? value.toLowerCase() : value;
+  if (schema instanceof ArraySchema && Array.isArray(value))
+    return value.map((item) => cleaned(schema.innerType, item, key));
+  if (!(schema instanceof ObjectSchema) || !value) return value;
+  return Object.fromEntries(
+    Object.entries(value)
+      .filter(([name]) => Object.hasOwn(schema.fields, name))
+      .map(([name, item]) => [name, cleaned(schema.fields[name], item, name)])
+  );
+}
+
+function fieldsOf(error: ValidationError, whole: string): Record<string, string> {
+  const fields: Record<string, string> = {};
+  for (const { path, message } of error.inner.slice(0, MOST_PROBLEMS))
+    fields[path || whole] ??= describeProblem(message);
+  return fields;
+}
+
+export function readInput(api: FastifyInstance): void {
+  // Clients label an empty POST in many ways, so every body is read as JSON and none means `{}`.
+  const parseJson = api.getDefaultJsonParser('remove', 'remove');
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null, undefined) : parseJson(request, text, done)
+  );
+
+  api.setValidatorCompiler<AnySchema>(({ schema, httpPart = 'body' }) => (given: unknown) => {
+    const value = given ?? {};
+    try {
+      schema.validateSync(value, { strict: true, abortEarly: false, disableStackTrace: true });
+      return { value: cleaned(schema, value) };
+    } catch (error) {
+      if (!ValidationError.isError(error)) throw error;
+      return { error: new Refusal('invalid', { fields: fieldsOf(error, httpPart) }) };
+    }
+  });
+}

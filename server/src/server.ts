@@ -1,0 +1,68 @@
+import { LIMITS } from '@quorate/core';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
+
+import { serveApi } from './api';
+import type { Context, Dependencies } from './context';
+import { Refusal } from './errors';
+import { createRosterCache } from './features/roster/cache';
+import { serveAppLinks } from './features/web/appLinks';
+import { serveBrowserApp } from './features/web/routes';
+import { sendFailure } from './http/failures';
+import { setHeaders } from './http/headers';
+import { discreetLogger } from './http/logging';
+import type { RouteEntry } from './http/routeTable';
+import { startUpkeep } from './upkeep';
+
+/** How long the requests under way get to finish when the server stops. */
+const GRACE = 5000;
+
+export interface Server {
+  routes: RouteEntry[];
+  /** Does all that the clock has made due, without waiting for the next round. */
+  runUpkeep(): Promise<void>;
+  /** Ends the streams, finishes the requests under way, and closes the store. */
+  stop(): Promise<void>;
+}
+
+async function drain(app: FastifyInstance): Promise<void> {
+  // A connection that was busy when closing began would otherwise be kept alive afterwards.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+/** Serves the API and, when `webRoot` is given, the browser app in that folder. */
+export async function startServer(dependencies: Dependencies, webRoot?: string): Promise<Server> {
+  const { settings, store } = dependencies;
+  const app = Fastify({
+    logger: discreetLogger(settings.logLevel),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 30_000,
+    return503OnClosing: false,
+    frameworkErrors: sendFailure,
+  });
+  const context: Context = { ...dependencies, log: app.log, rosterOf: createRosterCache() };
+  const routes: RouteEntry[] = [];
+
+  app.setErrorHandler(sendFailure);
+  app.setNotFoundHandler((request, reply) => sendFailure(new Refusal('not_found'), request, reply));
+  await setHeaders(app, settings);
+  await app.register((api) => serveApi(api.withTypeProvider(), context, routes));
+  serveAppLinks(app, settings);
+  if (webRoot) await serveBrowserApp(app, webRoot);
+  await app.listen({ host: settings.host, port: settings.port });
+  const upkeep = startUpkeep(context);
+
+  return {
+    routes,
+    runUpkeep: upkeep.run,
+    async stop() {
+      await Promise.all([drain(app), upkeep.stop()]);
+      await store.close();
+    },
+  };
+}

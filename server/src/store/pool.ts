@@ -1,0 +1,73 @@
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+
+import { Refusal } from '../errors';
+import type { DatabaseSettings } from '../settings';
+
+/**
+ * SQLSTATEs that blame the moment and not the query: connection, login, rollback, resources,
+ * shutdown and timeouts, locks, a read-only standby, and a database or table gone during a restore.
+ */
+const PASSING_TROUBLE = /^(08|28|40|53|55|57|58|25006|25P03|3D000|42P01)/;
+
+export function connectionTo(url: string): pg.ClientConfig {
+  return {
+    connectionString: url,
+    application_name: 'quorate',
+    keepAlive: true,
+    connectionTimeoutMillis: 4000,
+    lock_timeout: 3000,
+    statement_timeout: 6000,
+    idle_in_transaction_session_timeout: 10_000,
+    // For a network that swallows packets, where the database's own timeouts never arrive.
+    query_timeout: 7000,
+  };
+}
+
+function instantsAsText(): pg.CustomTypesConfig {
+  const { TIMESTAMPTZ } = pg.types.builtins;
+  const toDate = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(TIMESTAMPTZ, (text) => toDate(text).toISOString());
+  return types;
+}
+
+function unavailable(cause: unknown): never {
+  throw new Refusal('unavailable', {}, { cause });
+}
+
+function guarded(client: pg.PoolClient): PostgresPoolClient {
+  let lost: unknown;
+  async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    if (lost) unavailable(lost);
+    try {
+      return await client.query(text, values);
+    } catch (error) {
+      if (!(error instanceof pg.DatabaseError) || error.severity === 'FATAL') lost = error;
+      else if (!PASSING_TROUBLE.test(error.code ?? '')) throw error;
+      return unavailable(error);
+    }
+  }
+  // Kysely's other form of `query` takes a cursor, and the dialect is given none.
+  return {
+    query: query as unknown as PostgresPoolClient['query'],
+    release: (destroy) => client.release(destroy || Boolean(lost)),
+  };
+}
+
+/** A pool that reports every outage as `unavailable`, and never reuses a broken connection. */
+export function createPool({ url, poolSize }: DatabaseSettings): PostgresPool {
+  const pool = new pg.Pool({
+    ...connectionTo(url),
+    max: poolSize,
+    idleTimeoutMillis: 30_000,
+    types: instantsAsText(),
+    // Compiling takes far longer than any query here, and stale statistics can set it off.
+    options: '-c jit=off',
+  });
+  // An unheard error event ends the process. The next query on that connection reports it.
+  const leaveToNextQuery = (): void => undefined;
+  pool.on('error', leaveToNextQuery);
+  pool.on('connect', (client) => client.on('error', leaveToNextQuery));
+  return { connect: () => pool.connect().then(guarded, unavailable), end: () => pool.end() };
+}

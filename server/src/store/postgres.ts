@@ -1,0 +1,89 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import { runner } from 'node-pg-migrate';
+
+import { absenceQueries } from '../features/absences/queries';
+import { deviceDirectory, deviceQueries } from '../features/devices/queries';
+import { postgresSignals } from '../features/events/queries';
+import { meetingQueries } from '../features/meetings/queries';
+import { notificationDirectory, notificationQueries } from '../features/notifications/queries';
+import { pollDirectory, pollQueries } from '../features/polls/queries';
+import { projectDirectory, projectQueries } from '../features/projects/queries';
+import { rosterQueries } from '../features/roster/queries';
+import { tallyQueries } from '../features/tallies/queries';
+import { MIGRATIONS } from '../paths';
+import type { DatabaseSettings } from '../settings';
+import { createPool } from './pool';
+import type { Directory, Repositories, Store } from './store';
+import type { Database } from './tables';
+import { createTurns } from './turns';
+
+function repositories(db: Database, projectId: string): Repositories {
+  return {
+    project: projectQueries(db, projectId),
+    devices: deviceQueries(db, projectId),
+    roster: rosterQueries(db, projectId),
+    meetings: meetingQueries(db, projectId),
+    absences: absenceQueries(db, projectId),
+    polls: pollQueries(db, projectId),
+    notifications: notificationQueries(db, projectId),
+  };
+}
+
+function directory(db: Database): Directory {
+  return {
+    projects: projectDirectory(db),
+    devices: deviceDirectory(db),
+    polls: pollDirectory(db),
+    notifications: notificationDirectory(db),
+    tallies: tallyQueries(db),
+  };
+}
+
+/** Processes that start together wait for the first one to finish. */
+async function migrate(url: string): Promise<void> {
+  const quiet = (): void => undefined;
+  await runner({
+    databaseUrl: { connectionString: url, connectionTimeoutMillis: 10_000 },
+    dir: MIGRATIONS,
+    direction: 'up',
+    migrationsTable: 'migrations',
+    singleTransaction: true,
+    advisoryLockMode: 'wait',
+    logger: { info: quiet, warn: quiet, error: quiet },
+  }).catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(`The database cannot be prepared: ${cause.message || cause.code}`, { cause });
+  });
+}
+
+export async function openPostgresStore(settings: DatabaseSettings): Promise<Store> {
+  await migrate(settings.url);
+  const db: Database = new Kysely({
+    dialect: new PostgresDialect({ pool: createPool(settings) }),
+    plugins: [new CamelCasePlugin()],
+  });
+  const inTurn = createTurns();
+  // Under a stricter level, a writer that had waited for a lock would fail instead of going on.
+  const writing = db.transaction().setIsolationLevel('read committed');
+  const reading = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
+
+  return {
+    directory: directory(db),
+    signals: postgresSignals(db, settings.url),
+    of: (projectId) => repositories(db, projectId),
+    read: (projectId, work) => reading.execute((tx) => work(repositories(tx, projectId))),
+    write: (projectId, work) =>
+      inTurn(projectId, () => writing.execute((tx) => work(repositories(tx, projectId)))),
+    count: (keys, work) =>
+      inTurn(keys[0], () =>
+        writing.execute(async (tx) => {
+          for (const key of keys)
+            await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(tx);
+          return work(directory(tx));
+        })
+      ),
+    async ping() {
+      await sql`select 1`.execute(db);
+    },
+    close: () => db.destroy(),
+  };
+}
