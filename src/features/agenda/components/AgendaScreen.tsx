@@ -5,5 +5,5 @@ import { Screen } from '@/components/Screen';
 
 export function AgendaScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('agenda.title')}>{null}</Screen>;
+  return <Screen title={t('common.tabs.Agenda')}>{null}</Screen>;
 }
