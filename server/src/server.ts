@@ -17,6 +17,8 @@ import { startUpkeep } from './upkeep';
 const GRACE = 5000;
 
 export interface Server {
+  /** Where this machine reaches it. */
+  localUrl: string;
   routes: RouteEntry[];
   /** Does all that the clock has made due, without waiting for the next round. */
   runUpkeep(): Promise<void>;
@@ -54,10 +56,11 @@ export async function startServer(dependencies: Dependencies, webRoot?: string):
   await app.register((api) => serveApi(api.withTypeProvider(), context, routes));
   serveAppLinks(app, settings);
   if (webRoot) await serveBrowserApp(app, webRoot);
-  await app.listen({ host: settings.host, port: settings.port });
+  const localUrl = await app.listen({ host: settings.host, port: settings.port });
   const upkeep = startUpkeep(context);
 
   return {
+    localUrl,
     routes,
     runUpkeep: upkeep.run,
     async stop() {

@@ -90,12 +90,10 @@ export function rosterQueries(db: Database, projectId: string): RosterRepository
         .insertInto('commissions')
         .values(commissions.map(({ id, name, colour }) => ({ projectId, id, name, colour })))
         .onConflict((conflict) =>
-          conflict
-            .columns(['projectId', 'id'])
-            .doUpdateSet(({ ref }) => ({
-              name: ref('excluded.name'),
-              colour: ref('excluded.colour'),
-            }))
+          conflict.columns(['projectId', 'id']).doUpdateSet(({ ref }) => ({
+            name: ref('excluded.name'),
+            colour: ref('excluded.colour'),
+          }))
         )
         .execute();
     },
