@@ -1,0 +1,30 @@
+import type {
+  NotificationRepository,
+  SentNotification,
+} from '../../../server/src/features/notifications/repository';
+import { type Rows, upserted } from './rows';
+
+export const dueNotifications = ({ notifications }: Rows, now: string) =>
+  notifications.filter(({ sentAt, dueAt }) => sentAt === null && dueAt <= now);
+
+export function notificationsIn(rows: Rows): NotificationRepository {
+  return {
+    recent: async (refIds, since) =>
+      rows.notifications.filter(
+        ({ refId, sentAt }) => refIds.includes(refId) && (sentAt === null || sentAt > since)
+      ),
+    due: async (now) => dueNotifications(rows, now),
+    sentTo: async (memberId, limit) =>
+      rows.notifications
+        .filter((entry): entry is SentNotification => entry.memberId === memberId && !!entry.sentAt)
+        .sort((a, b) => a.sentAt.localeCompare(b.sentAt))
+        .reverse()
+        .slice(0, limit),
+    async save(notifications) {
+      rows.notifications = upserted(rows.notifications, notifications);
+    },
+    async remove(ids) {
+      rows.notifications = rows.notifications.filter(({ id }) => !ids.includes(id));
+    },
+  };
+}

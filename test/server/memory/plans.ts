@@ -1,0 +1,95 @@
+import { isPollClosed, overlaps, toMillis, toSpan } from '@quorate/core';
+
+import type { AbsenceRepository } from '../../../server/src/features/absences/repository';
+import type { MeetingRepository } from '../../../server/src/features/meetings/repository';
+import type { PollRepository } from '../../../server/src/features/polls/repository';
+import { byStart, jointWithout, patched, type Rows, upserted } from './rows';
+
+export function meetingsIn(rows: Rows): MeetingRepository {
+  const endingAfter = (time: number) => rows.meetings.filter(({ end }) => toMillis(end) > time);
+  return {
+    withIds: async (ids) => rows.meetings.filter(({ id }) => ids.includes(id)),
+    inSeries: async (id) => rows.meetings.filter(({ seriesId }) => seriesId === id),
+    during: async (spans) =>
+      rows.meetings.filter((meeting) => {
+        const own = toSpan(meeting);
+        return spans.some((span) => overlaps(span, own));
+      }),
+    endingAfter: async (time, wanted) =>
+      endingAfter(time).filter(
+        ({ commissionIds }) => !wanted || commissionIds.some((id) => wanted.includes(id))
+      ),
+    countEndingAfter: async (time) => endingAfter(time).length,
+    latestStartEndedBy: async (time) =>
+      rows.meetings.findLast(({ end }) => toMillis(end) <= time)?.start ?? null,
+    async save(meetings) {
+      rows.meetings = byStart(upserted(rows.meetings, meetings));
+    },
+    async dropFromJoint(commissionId, updatedAt) {
+      const joint = jointWithout(rows.meetings, commissionId);
+      const revised = joint.map((one) => ({ ...one, updatedAt, version: one.version + 1 }));
+      rows.meetings = upserted(rows.meetings, revised);
+    },
+    async remove(id) {
+      rows.meetings = rows.meetings.filter((meeting) => meeting.id !== id);
+    },
+  };
+}
+
+export function absencesIn(rows: Rows): AbsenceRepository {
+  return {
+    get: async (id) => rows.absences.find((absence) => absence.id === id),
+    endingAfter: async (time, wanted) =>
+      rows.absences.filter(
+        ({ end, memberId }) => toMillis(end) > time && (!wanted || memberId === wanted)
+      ),
+    async save(absence) {
+      rows.absences = byStart(upserted(rows.absences, [absence]));
+    },
+    async remove(id) {
+      rows.absences = rows.absences.filter((absence) => absence.id !== id);
+    },
+    async removeAllOf(memberId) {
+      rows.absences = rows.absences.filter((absence) => absence.memberId !== memberId);
+    },
+  };
+}
+
+export const duePolls = ({ polls }: Rows, now: string) =>
+  polls.filter((poll) => poll.status === 'open' && isPollClosed(poll, toMillis(now)));
+
+export function pollsIn(rows: Rows): PollRepository {
+  const find = (id: string) => rows.polls.find((poll) => poll.id === id);
+  function replaceVotes(id: string, memberId: string, optionIds: readonly string[]) {
+    const others = find(id)!.votes.filter((vote) => vote.memberId !== memberId);
+    const votes = [...others, ...[...optionIds].sort().map((optionId) => ({ optionId, memberId }))];
+    rows.polls = patched(rows.polls, id, { votes });
+  }
+  return {
+    get: async (id) => find(id),
+    all: async () => [...rows.polls].reverse(),
+    count: async () => rows.polls.length,
+    async save(poll) {
+      const { options = [], votes = [] } = find(poll.id) ?? {};
+      rows.polls = upserted(rows.polls, [{ ...poll, options, votes }]);
+    },
+    async replaceOptions(id, options) {
+      rows.polls = patched(rows.polls, id, { options: [...options], votes: [] });
+    },
+    replaceVotes: async (...choice) => replaceVotes(...choice),
+    async closeDue(now) {
+      const due = duePolls(rows, now);
+      for (const { id } of due) rows.polls = patched(rows.polls, id, { status: 'closed' });
+      return due.length;
+    },
+    async dropFromJoint(commissionId) {
+      rows.polls = upserted(rows.polls, jointWithout(rows.polls, commissionId));
+    },
+    async remove(id) {
+      rows.polls = rows.polls.filter((poll) => poll.id !== id);
+    },
+    async removeVotesOf(memberId) {
+      for (const { id } of rows.polls) replaceVotes(id, memberId, []);
+    },
+  };
+}
