@@ -1,4 +1,5 @@
 export * from './agenda';
+export * from './cancellations';
 export * from './clashes';
 export * from './code';
 export * from './collections';

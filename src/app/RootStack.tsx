@@ -18,6 +18,7 @@ const Stack = createNativeStackNavigator<Routes>();
 const Absences = onDemand((screens) => screens.AbsencesScreen);
 const CalendarFeed = onDemand((screens) => screens.CalendarFeedScreen);
 const CommissionDetail = onDemand((screens) => screens.CommissionDetailScreen);
+const CommissionSeats = onDemand((screens) => screens.CommissionSeatsScreen);
 const Conflicts = onDemand((screens) => screens.ConflictsScreen);
 const MeetingDetail = onDemand((screens) => screens.MeetingDetailScreen);
 const MeetingEditor = onDemand((screens) => screens.MeetingEditorScreen);
@@ -56,6 +57,7 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="Absences" component={Absences} />
         <Stack.Screen name="CalendarFeed" component={CalendarFeed} />
         <Stack.Screen name="CommissionDetail" component={CommissionDetail} />
+        <Stack.Screen name="CommissionSeats" component={CommissionSeats} />
         <Stack.Screen name="PollEditor" component={PollEditor} />
         <Stack.Screen name="PollDetail" component={PollDetail} />
       </Stack.Group>

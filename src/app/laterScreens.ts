@@ -10,5 +10,6 @@ export { MeetingDetailScreen } from '@/features/meetings/components/MeetingDetai
 export { MeetingEditorScreen } from '@/features/meetings/components/MeetingEditorScreen';
 export { PollDetailScreen } from '@/features/polls/components/PollDetailScreen';
 export { PollEditorScreen } from '@/features/polls/components/PollEditorScreen';
+export { CommissionSeatsScreen } from '@/features/setup/components/CommissionSeatsScreen';
 export { PasteRosterScreen } from '@/features/setup/components/PasteRosterScreen';
 export { ProjectSetupScreen } from '@/features/setup/components/ProjectSetupScreen';

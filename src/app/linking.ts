@@ -30,6 +30,7 @@ export function linkingFor(serverUrl: string): LinkingOptions<Routes> {
         Absences: 'app/unavailable',
         CalendarFeed: 'app/calendar',
         CommissionDetail: 'app/commissions/:commissionId',
+        CommissionSeats: 'app/commissions/:commissionId/members',
         PollEditor: 'app/edit-poll/:pollId?',
         PollDetail: 'app/polls/:pollId',
       },

@@ -36,6 +36,7 @@ export type Routes = {
   Absences: undefined;
   CalendarFeed: undefined;
   CommissionDetail: { commissionId: string };
+  CommissionSeats: { commissionId: string };
   PollEditor: { pollId?: string } | undefined;
   PollDetail: { pollId: string };
 };

@@ -57,12 +57,16 @@ export function activateProject(projectId: string): void {
   useSessions.setState({ activeProjectId: projectId });
 }
 
-/** Adds a project to the device, or replaces its session, and makes it the active one. */
-export function startSession(session: Session): void {
+/** Adds a project to the device, or replaces its session. */
+export function addSession(session: Session): void {
   useSessions.setState(({ sessions }) => ({
     sessions: [...sessions.filter(({ projectId }) => projectId !== session.projectId), session],
-    activeProjectId: session.projectId,
   }));
+}
+
+export function startSession(session: Session): void {
+  addSession(session);
+  activateProject(session.projectId);
 }
 
 export function amendSession(projectId: string, changes: Partial<Session>): void {

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { QueryClient } from '@tanstack/react-query';
+import { partialMatchKey, type QueryClient } from '@tanstack/react-query';
 import {
+  type PersistedClient,
   type Persister,
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -13,10 +14,31 @@ import type { TaggedSnapshot } from '../api/types';
 import { cacheKeys } from './keys';
 import { indexOf } from './snapshotIndex';
 
+/** Android's storage cannot read back an entry of over 2 MB. */
+const ROOM_IN_CHARACTERS = 1_700_000;
+
+/** The copy without its least recently fetched query, or nothing once only the snapshot is left. */
+function lightened(copy: PersistedClient): PersistedClient | undefined {
+  const { queries } = copy.clientState;
+  const [oldest] = queries
+    .filter(({ queryKey }) => !partialMatchKey(queryKey, cacheKeys.snapshot(String(queryKey[0]))))
+    .sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt);
+  const clientState = { ...copy.clientState, queries: queries.filter((query) => query !== oldest) };
+  return oldest && { ...copy, clientState };
+}
+
+function serialize(copy: PersistedClient): string {
+  const text = JSON.stringify(copy);
+  const lighter = text.length > ROOM_IN_CHARACTERS && lightened(copy);
+  return lighter ? serialize(lighter) : text;
+}
+
 /** `wanted` stops a throttled write from bringing back a copy that was wiped meanwhile. */
 function persisterFor(projectId: string, wanted = (): boolean => true): Persister {
   return createAsyncStoragePersister({
     key: storedAs.copy(projectId),
+    serialize,
+    retry: ({ persistedClient }) => lightened(persistedClient),
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
       removeItem: (key) => AsyncStorage.removeItem(key),
