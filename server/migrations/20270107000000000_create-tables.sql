@@ -56,6 +56,7 @@ CREATE TABLE devices (
   installation_id uuid NOT NULL,
   platform text NOT NULL,
   member_id uuid,
+  claimed_at timestamptz NOT NULL,
   name_taken boolean NOT NULL,
   end_reason text,
   notifications_on boolean NOT NULL,

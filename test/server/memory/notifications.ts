@@ -14,9 +14,10 @@ export function notificationsIn(rows: Rows): NotificationRepository {
         ({ refId, sentAt }) => refIds.includes(refId) && (sentAt === null || sentAt > since)
       ),
     due: async (now) => dueNotifications(rows, now),
-    sentTo: async (memberId, limit) =>
+    sentTo: async (memberId, since, limit) =>
       rows.notifications
         .filter((entry): entry is SentNotification => entry.memberId === memberId && !!entry.sentAt)
+        .filter(({ sentAt }) => sentAt >= since)
         .sort((a, b) => a.sentAt.localeCompare(b.sentAt))
         .reverse()
         .slice(0, limit),

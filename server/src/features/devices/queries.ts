@@ -9,7 +9,7 @@ const sessions = (db: Database) =>
     .innerJoin('projects', 'projects.id', 'projectId')
     .select(['devices.id as deviceId', 'projectId', 'deletedAt as projectDeletedAt'])
     .select(['memberId', 'nameTaken', 'endReason', 'notificationsOn', 'feedHash', 'lastSeen'])
-    .select(['revision', 'stamp', 'rosterStamp']);
+    .select(['claimedAt', 'revision', 'stamp', 'rosterStamp']);
 
 export function deviceQueries(db: Database, projectId: string): DeviceRepository {
   const devices = () => db.selectFrom('devices').where('projectId', '=', projectId);

@@ -10,6 +10,8 @@ export interface Device {
   installationId: string;
   platform: DevicePlatform;
   memberId: string | null;
+  /** When it took its present name, or joined. */
+  claimedAt: string;
   /** Whether it holds no name because another device took it. */
   nameTaken: boolean;
   endReason: TokenEndReason | null;

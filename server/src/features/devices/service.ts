@@ -23,6 +23,7 @@ export async function issueToken(
     installationId: deviceId,
     platform,
     memberId,
+    claimedAt: toInstant(now),
     nameTaken: false,
     endReason: null,
     notificationsOn: true,
@@ -48,7 +49,8 @@ export async function claimName(change: Change, memberId: string, takeOver = fal
   if (holder && !takeOver) throw new Refusal('name_in_use');
   if (holder) await unname(change, holder, { nameTaken: true });
   if (caller.memberId) await unname(change, caller.deviceId);
-  await data.devices.update(caller.deviceId, { memberId, nameTaken: false });
+  const claimedAt = toInstant(change.now);
+  await data.devices.update(caller.deviceId, { memberId, claimedAt, nameTaken: false });
 }
 
 export async function giveUpName(change: Change, memberId: string, why?: Parting): Promise<void> {

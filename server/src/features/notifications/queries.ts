@@ -17,10 +17,10 @@ export function notificationQueries(db: Database, projectId: string): Notificati
         .where((eb) => eb('sentAt', 'is', null).or('sentAt', '>', since))
         .execute(),
     due: (now) => log().where('sentAt', 'is', null).where('dueAt', '<=', now).execute(),
-    sentTo: (memberId, limit) =>
+    sentTo: (memberId, since, limit) =>
       log()
         .where('memberId', '=', memberId)
-        .where('sentAt', 'is not', null)
+        .where('sentAt', '>=', since)
         .orderBy('sentAt', 'desc')
         .orderBy('position', 'desc')
         .limit(limit)

@@ -15,8 +15,8 @@ export interface NotificationRepository {
   recent(refIds: readonly string[], since: string): Promise<Notification[]>;
   /** Those whose wait is over. */
   due(now: string): Promise<Notification[]>;
-  /** Newest first. */
-  sentTo(memberId: string, limit: number): Promise<SentNotification[]>;
+  /** At or after `since`, newest first. */
+  sentTo(memberId: string, since: string, limit: number): Promise<SentNotification[]>;
   /** Adds or replaces. */
   save(notifications: readonly Notification[]): Promise<void>;
   remove(ids: readonly string[]): Promise<void>;

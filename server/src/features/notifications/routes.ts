@@ -12,12 +12,13 @@ export const notificationRoutes: Routes = (api, { store }) => {
     '/notifications',
     {
       schema: {
-        summary: `Read the caller's last ${listed} notifications, newest first`,
+        summary: `Read the last ${listed} notifications since the caller took its name, newest first`,
         response: { 200: answers.notifications },
       },
     },
     async ({ caller }) => {
-      const sent = await store.of(caller.projectId).notifications.sentTo(memberOf(caller), listed);
+      const { notifications } = store.of(caller.projectId);
+      const sent = await notifications.sentTo(memberOf(caller), caller.claimedAt, listed);
       return { notifications: sent.map((entry) => toNotice(caller.projectId, entry)) };
     }
   );
