@@ -1,5 +1,5 @@
 import type { Schedule } from './conflicts';
-import { attendeesAmong, attendeesOf } from './seating';
+import { attendeesOf } from './seating';
 import { overlaps, type Span } from './time';
 import { bookingsDuring, type MeetingSummary } from './timeline';
 
@@ -27,15 +27,18 @@ export function upcomingClashes<M extends MeetingSummary>(
   { seating, timeline }: Schedule<M>,
   now: number
 ): Clash<M>[] {
-  return overlappingPairs(bookingsDuring(timeline, { from: now, to: Infinity }))
-    .map(([{ meeting: first }, { meeting: second }]) => ({
-      first,
-      second,
-      memberIds: attendeesAmong(
-        seating,
-        second.commissionIds,
-        attendeesOf(seating, first.commissionIds)
-      ),
-    }))
-    .filter(({ memberIds }) => memberIds.length > 0);
+  // A year of meetings comes from a few sets of commissions.
+  const attendees = new Map<string, Set<string>>();
+  const upcoming = bookingsDuring(timeline, { from: now, to: Infinity }).map(
+    ({ from, to, meeting }) => {
+      const key = meeting.commissionIds.join();
+      const people = attendees.get(key) ?? attendeesOf(seating, meeting.commissionIds);
+      attendees.set(key, people);
+      return { from, to, meeting, people };
+    }
+  );
+  return overlappingPairs(upcoming).flatMap(([first, second]) => {
+    const memberIds = [...second.people].filter((id) => first.people.has(id));
+    return memberIds.length > 0 ? { first: first.meeting, second: second.meeting, memberIds } : [];
+  });
 }

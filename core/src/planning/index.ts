@@ -1,1 +1,4 @@
-export {};
+export { absentDuring, type Engagement, engagementsDuring } from './engagements';
+export * from './groups';
+export * from './seatClashes';
+export * from './suggestSlots';
