@@ -1,9 +1,18 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
 
-import { Screen } from '@/components/Screen';
+import type { ScreenProps } from '@/app/routes';
+import { useActiveSession } from '@/stores/sessions';
 
-export function PickNameScreen(): ReactNode {
-  const { t } = useTranslation();
-  return <Screen title={t('join.title')}>{null}</Screen>;
+import { NamePicker } from './NamePicker';
+
+export function PickNameScreen({ navigation }: ScreenProps<'PickName'>): ReactNode {
+  const session = useActiveSession();
+  const stranded = useIsFocused() && !session;
+
+  useEffect(() => {
+    if (stranded) navigation.reset({ routes: [{ name: 'Welcome' }] });
+  }, [navigation, stranded]);
+
+  return session && <NamePicker key={session.projectId} session={session} />;
 }

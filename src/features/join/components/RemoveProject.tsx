@@ -1,0 +1,45 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '@/components/Dialog';
+import { IconButton } from '@/components/IconButton';
+import { WriteNotice } from '@/components/WriteNotice';
+import { useOffline } from '@/stores/connection';
+import { hasName, type Session } from '@/stores/sessions';
+
+import { useAbandonJoin } from '../hooks/useAbandonJoin';
+
+/** The cross beside a half-joined project, and its question. */
+export function RemoveProject({ session }: { session: Session }): ReactNode {
+  const { t } = useTranslation();
+  const offline = useOffline();
+  const abandon = useAbandonJoin(session);
+  const [asking, setAsking] = useState(false);
+  const project = session.projectName;
+  const needsServer = hasName(session);
+  return (
+    <>
+      <IconButton
+        icon="close"
+        label={t('join.welcome.removeNamed', { project })}
+        className="mr-1.5"
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <Dialog
+          title={t('join.welcome.removeTitle', { project })}
+          message={t('join.welcome.removeMessage')}
+          confirm={{
+            kind: 'danger',
+            label: t('join.welcome.remove'),
+            busy: abandon.isPending,
+            disabled: needsServer && offline,
+            onPress: abandon.mutate,
+          }}
+          onDismiss={() => setAsking(false)}>
+          {needsServer && <WriteNotice error={abandon.error} />}
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Membership } from '@quorate/core';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useProject } from '@/features/project/hooks/useProject';
+import { useProjectWrite } from '@/features/project/hooks/useProjectWrite';
+
+import type { Ticks } from '../types';
+import { missingFrom, withTicks } from '../utils';
+
+interface MySeats {
+  chosenIds: string[];
+  added: Membership[];
+  dropped: Membership[];
+  changed: boolean;
+  choose(ids: string[]): void;
+  save: UseMutationResult<void, Error, void>;
+}
+
+/** The member's commissions while they are being ticked. What others change meanwhile is kept. */
+export function useMySeats(): MySeats {
+  const { me, commissions, myCommissionIds } = useProject();
+  const [ticks, setTicks] = useState<Ticks>({});
+  const chosenIds = commissions
+    .map(({ id }) => id)
+    .filter((id) => ticks[id] ?? myCommissionIds.includes(id));
+
+  const seatOn = (commissionId: string): Membership => ({ memberId: me.id, commissionId });
+  const add = missingFrom(myCommissionIds, chosenIds).map(seatOn);
+  const remove = missingFrom(chosenIds, myCommissionIds).map(seatOn);
+
+  return {
+    chosenIds,
+    added: add,
+    dropped: remove,
+    changed: add.length + remove.length > 0,
+    choose: (ids) => setTicks(withTicks(ticks, chosenIds, ids)),
+    save: useProjectWrite((api) => api.changeSeats({ add, remove })),
+  };
+}
