@@ -1,9 +1,20 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactNode, useState } from 'react';
 
-import { Screen } from '@/components/Screen';
+import type { ScreenProps } from '@/app/routes';
 
-export function PollEditorScreen(): ReactNode {
-  const { t } = useTranslation();
-  return <Screen title={t('polls.title')}>{null}</Screen>;
+import { usePoll } from '../hooks/usePoll';
+import { MissingPoll } from './MissingPoll';
+import { PollForm } from './PollForm';
+
+function StoredPollForm({ pollId }: { pollId: string }): ReactNode {
+  const { poll, looking } = usePoll(pollId);
+  // If someone deletes the poll meanwhile, what was typed stays and the save says why it fails.
+  const [lastSeen, setLastSeen] = useState(poll);
+  if (poll && poll !== lastSeen) setLastSeen(poll);
+  return lastSeen ? <PollForm poll={lastSeen} /> : <MissingPoll looking={looking} />;
+}
+
+export function PollEditorScreen({ route }: ScreenProps<'PollEditor'>): ReactNode {
+  const pollId = route.params?.pollId;
+  return pollId ? <StoredPollForm key={pollId} pollId={pollId} /> : <PollForm />;
 }
