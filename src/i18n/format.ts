@@ -14,7 +14,8 @@ export function formatAs(moment: ConfigType, pattern: string): string {
 /** Names the year only when it is not this one. */
 function formatDate(moment: ConfigType, month: 'MMM' | 'MMMM', weekday?: 'ddd' | 'dddd'): string {
   const year = dayjs(moment).year() !== dayjs().year() && 'YYYY';
-  const parts = [weekday, habits.monthFirst ? `${month} D` : `D ${month}`, year];
+  const day = habits.language === 'fr' && dayjs(moment).date() === 1 ? 'D[er]' : 'D';
+  const parts = [weekday, habits.monthFirst ? `${month} ${day}` : `${day} ${month}`, year];
   return formatAs(moment, parts.filter(Boolean).join(habits.monthFirst ? ', ' : ' '));
 }
 
@@ -41,6 +42,15 @@ export function formatShortDay(moment: ConfigType): string {
 /** "Tuesday 12 January" */
 export function formatLongDay(moment: ConfigType): string {
   return formatDate(moment, 'MMMM', 'dddd');
+}
+
+/** "11–17 January" or "25 Jan – 1 Feb", with the year when the last day is not in this one. */
+export function formatDays(first: ConfigType, last: ConfigType): string {
+  const { monthFirst } = habits;
+  if (!dayjs(first).isSame(last, 'month')) {
+    return `${formatAs(first, monthFirst ? 'MMM D' : 'D MMM')} – ${formatDate(last, 'MMM')}`;
+  }
+  return formatDayOfMonth(last).replace(/\d+/, (day) => `${dayjs(first).date()}–${day}`);
 }
 
 /** "Tue 12 Jan, 18:00–19:30" */

@@ -29,16 +29,17 @@ function readHabits(): Habits {
   const language =
     locales.map((locale) => locale.languageCode).find((code) => code === 'en' || code === 'fr') ??
     'en';
-  const region = locales[0].regionCode ?? 'ZZ';
+  // A browser may list a bare "en" before its "en-US".
+  const region =
+    locales.find((locale) => locale.regionCode && locale.languageCode === locales[0].languageCode)
+      ?.regionCode ?? 'ZZ';
+  const frenchCanadian = language === 'fr' && region === 'CA';
   // A phone's own settings follow its region, unless its owner chose otherwise.
   const settings = Platform.OS === 'web' ? null : getCalendars()[0];
   return {
     language,
     firstWeekday: settings?.firstWeekday ? settings.firstWeekday - 1 : firstWeekdayIn(region),
-    twelveHour: !(
-      settings?.uses24hourClock ??
-      (language === 'fr' || !TWELVE_HOUR.includes(region))
-    ),
+    twelveHour: !(settings?.uses24hourClock ?? (frenchCanadian || !TWELVE_HOUR.includes(region))),
     monthFirst: language === 'en' && 'US CA PH'.includes(region),
   };
 }

@@ -12,3 +12,8 @@ export function visit(projectId: string, destination: Destination): void {
 export function openMeeting({ project, meeting }: Entry): void {
   visit(project.id, { name: 'MeetingDetail', params: { meetingId: meeting.id } });
 }
+
+/** With no conflict of my own, the screen is left to choose whose it shows. */
+export function openConflicts(projectId: string, ownCount: number): void {
+  visit(projectId, { name: 'Conflicts', params: ownCount > 0 ? { whose: 'mine' } : undefined });
+}

@@ -1,0 +1,51 @@
+import { type DayColumn, piecesIn, type Span } from '@quorate/core';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { capitalised, formatAs, formatLongDay } from '@/i18n/format';
+
+import type { Entry } from '../../types';
+import { gridText } from './measures';
+
+interface DayHeadProps {
+  column: DayColumn<Entry>;
+  now: number;
+  onPress: (day: Span) => void;
+}
+
+export function DayHead({ column, now, onPress }: DayHeadProps): ReactNode {
+  const { t } = useTranslation();
+  const { day, width } = column;
+  const today = day.from <= now && now < day.to;
+  const count = piecesIn(column).length;
+  return (
+    <Touchable
+      aria-label={[
+        today && t('agenda.today'),
+        formatLongDay(day.from),
+        t('agenda.meetings', { count }),
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      className="items-center gap-0.5 rounded-xl pt-2"
+      style={{ width }}
+      onPress={() => onPress(day)}>
+      <Text variant="tiny" tone={today ? 'primary' : 'muted'} numberOfLines={1} {...gridText()}>
+        {capitalised(formatAs(day.from, 'ddd').slice(0, 3))}
+      </Text>
+      <View
+        className={clsx(
+          'size-7 items-center justify-center rounded-full',
+          today ? 'bg-primary' : 'bg-card'
+        )}>
+        <Text variant="label" tone={today ? 'onPrimary' : 'ink'} {...gridText(undefined, 14)}>
+          {formatAs(day.from, 'D')}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}

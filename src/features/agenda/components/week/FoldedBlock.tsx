@@ -1,0 +1,65 @@
+import type { Block, Piece } from '@quorate/core';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+
+import type { Agenda, Entry } from '../../types';
+import { frameOf, gridText, LINE } from './measures';
+
+interface FoldedBlockProps {
+  block: Block<Entry>;
+  pieces: readonly Piece<Entry>[];
+  agenda: Agenda;
+  onPress: () => void;
+}
+
+/** Stands for the meetings that would be slivers side by side. */
+export function FoldedBlock({ block, pieces, agenda, onPress }: FoldedBlockProps): ReactNode {
+  const { t } = useTranslation();
+  const { left, width } = block;
+  const frame = frameOf(block);
+  const count = pieces.length;
+  const alone = left === 0;
+  const clashing = pieces.some(({ item }) => agenda.rivals.has(item));
+  const meetings = pieces.map(({ item }) => item.meeting);
+  const listed = alone
+    ? meetings.slice(0, Math.max(0, Math.floor((frame.height - 8) / LINE) - 1))
+    : [];
+
+  return (
+    <Touchable
+      aria-label={[
+        t(alone ? 'agenda.meetings' : 'agenda.week.folded', { count }),
+        ...(clashing ? [t('agenda.card.conflict')] : []),
+        ...meetings.map(({ title }) => title),
+      ].join(', ')}
+      className={clsx(
+        'absolute overflow-hidden rounded-md border bg-primary-soft py-0.5',
+        clashing ? 'border-danger' : 'border-primary-line'
+      )}
+      style={{ ...frame, left, width: width - 1 }}
+      onPress={onPress}>
+      <View className="flex-row flex-wrap items-center justify-center gap-x-0.5">
+        <Text variant="tag" tone="primary" {...gridText(undefined, alone ? 13 : 11)}>
+          {alone ? count : `+${count}`}
+        </Text>
+        {clashing && <Icon name="alert" size={13} tone="danger" />}
+      </View>
+      {listed.map(({ title, status }, position) => (
+        <Text
+          key={position}
+          variant="tiny"
+          numberOfLines={1}
+          className={clsx('pl-0.5', status === 'cancelled' && 'line-through')}
+          {...gridText()}>
+          {title}
+        </Text>
+      ))}
+    </Touchable>
+  );
+}

@@ -1,0 +1,40 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { formatAs } from '@/i18n/format';
+import { habits } from '@/i18n/habits';
+
+import { gridText, GUTTER, LINE, POINTS_PER_MINUTE } from './measures';
+
+const HOURS = Array.from({ length: 23 }, (_, hour) => hour + 1);
+const HOUR_HEIGHT = 60 * POINTS_PER_MINUTE;
+
+/** The ruled ground of the grid, which stays in place while the weeks slide over it. */
+export const HourLines = memo(function HourLines(): ReactNode {
+  return (
+    <View aria-hidden className="absolute inset-0">
+      {HOURS.map((hour) => (
+        <View
+          key={hour}
+          className="absolute right-0 h-px bg-line"
+          style={{ top: hour * HOUR_HEIGHT, left: GUTTER }}
+        />
+      ))}
+      <View
+        style={{ width: GUTTER - 4, paddingTop: HOUR_HEIGHT - LINE / 2, gap: HOUR_HEIGHT - LINE }}>
+        {HOURS.map((hour) => (
+          <Text
+            key={hour}
+            variant="small"
+            tone="muted"
+            numberOfLines={1}
+            className="text-right"
+            {...gridText()}>
+            {formatAs(new Date(2001, 0, 1, hour), habits.twelveHour ? 'h A' : 'H')}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,27 @@
+import type { Band } from '@quorate/core';
+import { PixelRatio, type TextProps } from 'react-native';
+
+import { habits } from '@/i18n/habits';
+
+/** Seven days share the width, so the grid's text grows only so far. A day's sheet shows it all. */
+const SCALE = Math.min(Math.max(PixelRatio.getFontScale(), 1), 1.3);
+
+export const POINTS_PER_MINUTE = (50 * SCALE) / 60;
+export const GUTTER = (habits.twelveHour ? 40 : 26) * SCALE;
+export const LINE = 14 * SCALE;
+export const LETTER = 6 * SCALE;
+/** What the floating button covers of the grid’s foot. */
+export const BUTTON_ROOM = 64;
+
+/** The props of a text on the grid. */
+export function gridText(color?: string, size = 11): TextProps {
+  return {
+    allowFontScaling: false,
+    style: { fontSize: size * SCALE, lineHeight: (size + 3) * SCALE, ...(color && { color }) },
+  };
+}
+
+/** Where a band lies in its column, less a hairline that parts it from the next. */
+export function frameOf({ top, bottom }: Band): { top: number; height: number } {
+  return { top: top * POINTS_PER_MINUTE, height: (bottom - top) * POINTS_PER_MINUTE - 1 };
+}
