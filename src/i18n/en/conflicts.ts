@@ -78,11 +78,10 @@ export const conflicts = {
     count_one: '{{count}} upcoming',
     count_other: '{{count}} upcoming',
     you: 'You',
-    youAnd: 'You, {{names}}',
+    pair: '{{first}} and {{second}}',
     noneMine: 'You are not double-booked.',
     noneAtAll: 'Nobody is double-booked.',
     noneHint: 'When two upcoming meetings need the same person at once, they show here.',
-    seeOthers_one: 'See {{count}} conflict of other people',
-    seeOthers_other: 'See {{count}} conflicts of other people',
+    seeOthers: 'See everyone’s ({{total}})',
   },
 };

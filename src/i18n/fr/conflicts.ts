@@ -80,11 +80,10 @@ export const conflicts: typeof english = {
     count_one: '{{count}} à venir',
     count_other: '{{count}} à venir',
     you: 'Vous',
-    youAnd: 'Vous, {{names}}',
+    pair: '{{first}} et {{second}}',
     noneMine: 'Vous n’avez aucun conflit.',
     noneAtAll: 'Personne n’a de conflit.',
     noneHint: 'Deux réunions à venir qui attendent la même personne en même temps s’affichent ici.',
-    seeOthers_one: 'Voir {{count}} conflit des autres',
-    seeOthers_other: 'Voir les {{count}} conflits des autres',
+    seeOthers: 'Voir ceux des autres ({{total}})',
   },
 };
