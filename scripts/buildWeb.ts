@@ -17,8 +17,8 @@ async function addServiceWorker(): Promise<void> {
     swDest: join(OUT, 'sw.js'),
     globDirectory: OUT,
     globPatterns: ['index.html', 'icons/*', '_expo/**/*.{js,css}', 'assets/**/*.ttf'],
-    // By default whatever is under a node_modules folder is skipped, and the icon font is.
-    globIgnores: [],
+    // This replaces the default, which would skip the icon font for being under node_modules.
+    globIgnores: ['**/sentryReporter-*'],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     navigateFallback: '/index.html',

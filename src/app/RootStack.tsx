@@ -15,6 +15,7 @@ import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+const AbsenceEditor = onDemand((screens) => screens.AbsenceEditorScreen);
 const Absences = onDemand((screens) => screens.AbsencesScreen);
 const CalendarFeed = onDemand((screens) => screens.CalendarFeedScreen);
 const CommissionDetail = onDemand((screens) => screens.CommissionDetailScreen);
@@ -55,6 +56,7 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="MeetingDetail" component={MeetingDetail} />
         <Stack.Screen name="Conflicts" component={Conflicts} />
         <Stack.Screen name="Absences" component={Absences} />
+        <Stack.Screen name="AbsenceEditor" component={AbsenceEditor} />
         <Stack.Screen name="CalendarFeed" component={CalendarFeed} />
         <Stack.Screen name="CommissionDetail" component={CommissionDetail} />
         <Stack.Screen name="CommissionSeats" component={CommissionSeats} />

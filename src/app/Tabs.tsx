@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { AboveTabsContext } from '@/components/Screen';
@@ -12,7 +13,7 @@ import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 // Without this a browser leaves the hidden tabs within reach of the keyboard.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

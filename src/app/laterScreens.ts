@@ -1,6 +1,7 @@
 // All that joining does not need. It is one bundle, since Expo's export moves whatever two
 // on-demand bundles share into the script that the first visit waits for.
 export { Tabs } from './Tabs';
+export { AbsenceEditorScreen } from '@/features/absences/components/AbsenceEditorScreen';
 export { AbsencesScreen } from '@/features/absences/components/AbsencesScreen';
 export { CalendarFeedScreen } from '@/features/agenda/components/CalendarFeedScreen';
 export { CommissionDetailScreen } from '@/features/commissions/components/CommissionDetailScreen';

@@ -28,6 +28,7 @@ export function linkingFor(serverUrl: string): LinkingOptions<Routes> {
         MeetingDetail: 'app/meetings/:meetingId',
         Conflicts: 'app/conflicts',
         Absences: 'app/unavailable',
+        AbsenceEditor: 'app/edit-absence/:absenceId?',
         CalendarFeed: 'app/calendar',
         CommissionDetail: 'app/commissions/:commissionId',
         CommissionSeats: 'app/commissions/:commissionId/members',

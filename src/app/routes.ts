@@ -34,6 +34,7 @@ export type Routes = {
   MeetingDetail: { meetingId: string };
   Conflicts: { whose?: 'mine' | 'everyone' } | undefined;
   Absences: undefined;
+  AbsenceEditor: { absenceId?: string } | undefined;
   CalendarFeed: undefined;
   CommissionDetail: { commissionId: string };
   CommissionSeats: { commissionId: string };

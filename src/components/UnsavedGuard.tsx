@@ -5,15 +5,21 @@ import { Platform } from 'react-native';
 
 import { Dialog } from './Dialog';
 
+interface UnsavedGuardProps {
+  active: boolean;
+  /** Called in place of asking, by a screen whose Back leads to an earlier step of its own. */
+  onHeld?: () => void;
+}
+
 /**
  * Asks before a screen with unsaved input is left. After a save, turn it off in one render and
  * leave from an effect.
  */
-export function UnsavedGuard({ active }: { active: boolean }): ReactNode {
+export function UnsavedGuard({ active, onHeld }: UnsavedGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
-  usePreventRemove(active, ({ data }) => setHeld(data.action));
+  usePreventRemove(active, ({ data }) => (onHeld ? onHeld() : setHeld(data.action)));
 
   useEffect(() => {
     if (!active || Platform.OS !== 'web') return;
