@@ -1,0 +1,16 @@
+/** Stands in for expo-secure-store, with its rule for keys and the size that iOS guarantees. */
+export const keychain = new Map<string, string>();
+
+function checked(key: string): string {
+  if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid key for SecureStore: ${key}`);
+  return key;
+}
+
+export const getItemAsync = async (key: string) => keychain.get(checked(key)) ?? null;
+
+export const deleteItemAsync = async (key: string) => void keychain.delete(checked(key));
+
+export async function setItemAsync(key: string, value: string) {
+  if (Buffer.byteLength(value) > 2048) throw new Error(`Too large for SecureStore: ${key}`);
+  keychain.set(checked(key), value);
+}

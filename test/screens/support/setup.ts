@@ -1,0 +1,43 @@
+import { configure } from '@testing-library/react-native';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('expo-secure-store', () => require('./keychain'));
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
+  getCalendars: () => [
+    {
+      firstWeekday: 2,
+      uses24hourClock: true,
+      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    },
+  ],
+}));
+jest.mock('expo-constants', () => {
+  const constants = jest.requireActual('expo-constants');
+  return {
+    ...constants,
+    __esModule: true,
+    default: { ...constants.default, linkingUri: 'quorate://', expoConfig: { scheme: 'quorate' } },
+  };
+});
+
+for (const [name, value] of Object.entries(globalThis.nodeNetwork)) {
+  Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
+}
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// A real server answers when it likes, so most updates cannot be inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
