@@ -1,1 +1,31 @@
-export const commissions = { title: 'Commissions' };
+export const commissions = {
+  new: 'New commission',
+  edit: 'Edit commission',
+  grid: 'Members and seats',
+  gridHint: 'Add people and tick who sits where',
+  empty: 'No commissions yet',
+  emptyHint: 'A commission is any group that holds its own meetings. Add the first one.',
+  withYou_one: '{{count}} member: you',
+  withYou_other: '{{count}} members, including you',
+  planned_one: '{{count}} upcoming meeting',
+  planned_other: '{{count}} upcoming meetings',
+  show: 'Show',
+  views: { members: 'Members', meetings: 'Meetings' },
+  you: '{{name}} (you)',
+  alsoIn: 'Also in {{names}}',
+  chooseMembers: 'Choose members',
+  noMembers: 'Nobody sits on this commission yet.',
+  newMeeting: 'New meeting',
+  noMeetings: 'No meeting is planned for this commission.',
+  past: 'Past {{days}} days',
+  gone: 'This commission no longer exists.',
+  delete: {
+    action: 'Delete commission',
+    cancels_one: 'This cannot be undone. This meeting will be cancelled:',
+    cancels_other: 'This cannot be undone. These {{count}} meetings will be cancelled:',
+    cancelsNone:
+      'This cannot be undone. No meeting will be cancelled, and its members stay in the project.',
+    joint_one: '{{count}} joint meeting will go ahead without this commission.',
+    joint_other: '{{count}} joint meetings will go ahead without this commission.',
+  },
+};

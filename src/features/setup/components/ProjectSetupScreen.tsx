@@ -1,9 +1,91 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { goBack } from '@/app/navigation';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { UnsavedGuard } from '@/components/UnsavedGuard';
+import { useProject } from '@/features/project/hooks/useProject';
+import { useOffline } from '@/stores/connection';
+import { amendSession } from '@/stores/sessions';
+
+import { useNameEntry } from '../hooks/useNameEntry';
+import { useShownRoster } from '../hooks/useShownRoster';
+import { useTicks } from '../hooks/useTicks';
+import { describeRoster } from '../utils';
+import { AddField } from './AddField';
+import { ClashTray } from './ClashTray';
+import { CommissionChips } from './CommissionChips';
+import { CommissionDialog } from './CommissionDialog';
+import { DoneFooter } from './DoneFooter';
+import { SeatGrid } from './grid/SeatGrid';
+import { MemberDialog } from './MemberDialog';
 
 export function ProjectSetupScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('setup.title')}>{null}</Screen>;
+  const navigation = useNavigation();
+  const { id, session, snapshot } = useProject();
+  const roster = useShownRoster();
+  const offline = useOffline();
+  const { tick, ticked, forget } = useTicks();
+  const newMember = useNameEntry('member');
+  const newCommission = useNameEntry('commission');
+  const [beganEmpty] = useState(roster.commissions.length === 0);
+  const [adding, setAdding] = useState(false);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const member = roster.members.find((one) => one.id === openId);
+  const commission = roster.commissions.find((one) => one.id === openId);
+
+  function leave(): void {
+    if (session.resumeAt === null) return goBack();
+    amendSession(id, { resumeAt: 'ShareCode' });
+    navigation.navigate('ShareCode');
+  }
+
+  return (
+    <Screen
+      wide
+      scroll={false}
+      title={t('setup.title', { name: snapshot.project.name })}
+      subtitle={describeRoster(roster)}
+      footer={
+        <DoneFooter finish={() => newCommission.submit() && newMember.submit()} onDone={leave} />
+      }>
+      <ClashTray seats={ticked} onDismiss={forget}>
+        {(clearance) => (
+          <SeatGrid clearance={clearance} onTick={tick} onOpenMember={setOpenId}>
+            <View className="mb-2 mt-2 max-w-readable overflow-hidden rounded-card bg-primary-soft">
+              <Row
+                title={t('setup.paste.title')}
+                detail={t('setup.paste.sources')}
+                leading={<Icon name="content-paste" size={24} tone="primary" />}
+                disabled={offline}
+                onPress={() => navigation.navigate('PasteRoster')}
+              />
+            </View>
+            {(adding || beganEmpty) && (
+              <View className="mt-1 max-w-readable">
+                <AddField entry={newCommission} autoFocus={adding} />
+              </View>
+            )}
+            <CommissionChips
+              onOpen={setOpenId}
+              onAdd={adding || beganEmpty ? undefined : () => setAdding(true)}
+            />
+            <View className="mb-1 max-w-readable">
+              <AddField entry={newMember} />
+            </View>
+          </SeatGrid>
+        )}
+      </ClashTray>
+      {member && <MemberDialog member={member} onClose={() => setOpenId(null)} />}
+      {commission && (
+        <CommissionDialog commission={commission} offerMembers onClose={() => setOpenId(null)} />
+      )}
+      <UnsavedGuard active={(newMember.text + newCommission.text).trim() !== ''} />
+    </Screen>
+  );
 }

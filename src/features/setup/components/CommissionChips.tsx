@@ -1,0 +1,61 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { CommissionChip } from '@/components/CommissionChip';
+import { PillButton } from '@/components/PillButton';
+import { Touchable } from '@/components/Touchable';
+import { useOffline } from '@/stores/connection';
+
+import { useShownRoster } from '../hooks/useShownRoster';
+import { chipsThatFit } from '../layout';
+
+interface CommissionChipsProps {
+  onOpen: (commissionId: string) => void;
+  /** Left out while the field is open. Then every chip shows, so that each new one is seen. */
+  onAdd?: () => void;
+}
+
+export function CommissionChips({ onOpen, onAdd }: CommissionChipsProps): ReactNode {
+  const { t } = useTranslation();
+  const { commissions, unsaved } = useShownRoster();
+  const offline = useOffline();
+  const { width } = useWindowDimensions();
+  const [unfolded, setUnfolded] = useState(false);
+  const most = unfolded || !onAdd ? Infinity : chipsThatFit(commissions, width);
+  if (commissions.length === 0 && !onAdd) return null;
+
+  return (
+    <View className="mb-2 flex-row flex-wrap gap-x-1.5">
+      {commissions.slice(0, most).map((commission) => (
+        <Touchable
+          key={commission.id}
+          aria-label={t('setup.edit', { name: commission.name })}
+          disabled={unsaved.has(commission.id)}
+          className="min-h-11 max-w-full justify-center rounded-full"
+          onPress={() => onOpen(commission.id)}>
+          <CommissionChip
+            commission={commission}
+            icon={unsaved.get(commission.id) === 'failed' ? 'alert-circle' : undefined}
+          />
+        </Touchable>
+      ))}
+      {commissions.length > most && (
+        <PillButton
+          icon="chevron-down"
+          label={t('setup.more', { count: commissions.length - most })}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
+      {onAdd && (
+        <PillButton
+          icon="plus"
+          label={t('setup.commission')}
+          aria-label={t('setup.add.commission')}
+          disabled={offline}
+          onPress={onAdd}
+        />
+      )}
+    </View>
+  );
+}

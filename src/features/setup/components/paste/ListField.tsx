@@ -1,0 +1,68 @@
+import { getStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { RowCard } from '@/components/RowCard';
+import { SectionTitle } from '@/components/SectionTitle';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { say } from '@/stores/snackbar';
+
+const EXAMPLES = ['byCommission', 'byPerson', 'sheet'] as const;
+
+/** Where the list goes, with examples for as long as it is empty. */
+export function ListField({
+  text,
+  onChange,
+}: {
+  text: string;
+  onChange: (text: string) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+
+  async function paste(): Promise<void> {
+    const copied = await getStringAsync().catch(() => '');
+    if (copied.trim() === '') say(t('setup.paste.noClipboard'));
+    else onChange(copied);
+  }
+
+  return (
+    <>
+      <TextField
+        multiline
+        label={t('setup.paste.field')}
+        // On a phone the keyboard would only hide the button and the preview.
+        autoFocus={Platform.OS === 'web'}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        value={text}
+        onChangeText={onChange}
+        style={{ height: 132 }}
+      />
+      {text.trim() === '' && (
+        <>
+          <Button
+            kind="outline"
+            icon="content-paste"
+            label={t('setup.paste.fromClipboard')}
+            onPress={paste}
+          />
+          <SectionTitle title={t('setup.paste.examplesTitle')} />
+          <RowCard>
+            {EXAMPLES.map((example) => (
+              <View key={example} className="gap-0.5 px-4 py-3">
+                <Text variant="label">{t(`setup.paste.examples.${example}.title`)}</Text>
+                <Text variant="small" tone="muted">
+                  {t(`setup.paste.examples.${example}.text`)}
+                </Text>
+              </View>
+            ))}
+          </RowCard>
+        </>
+      )}
+    </>
+  );
+}
