@@ -1,1 +1,26 @@
-export const absences = { title: 'I’m unavailable' };
+export const absences = {
+  title: "I'm unavailable",
+  add: 'Add an absence',
+  change: 'Change an absence',
+  changeOne: 'Change {{when}}',
+  removeOne: 'Remove {{when}}',
+  removed: 'Absence removed',
+  undo: 'Undo',
+  gone: 'This absence no longer exists.',
+  none: 'No absences coming up.',
+  noneHint: 'Add the hours or days when you are booked outside this project.',
+  privacy: 'Others see only that you are unavailable, and suggested times work around it.',
+  days_one: 'All day',
+  days_other: '{{count}} days',
+  fromUntil: 'From {{start}} on the first day until {{end}} on the last',
+  missed_one: 'Overlaps {{count}} of your meetings',
+  missed_other: 'Overlaps {{count}} of your meetings',
+  form: {
+    extent: 'Whole days or hours',
+    days: 'Whole days',
+    hours: 'Hours',
+    from: 'From',
+    until: 'Until',
+    past: 'This time has already passed.',
+  },
+};

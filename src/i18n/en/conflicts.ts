@@ -54,6 +54,7 @@ export const conflicts = {
     hint: 'One tap moves it and tells the people invited.',
     hintSeries: 'One tap moves this date alone and tells the people invited.',
     other: 'Choose another time',
+    taken: 'That time has just been taken, so the meeting was not moved. Choose another.',
     toTime: 'Move to {{time}}',
     toDay: 'Move to {{day}}',
     toDayAndTime: 'Move to {{day}}, {{time}}',

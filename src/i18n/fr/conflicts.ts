@@ -56,6 +56,7 @@ export const conflicts: typeof english = {
     hint: 'Un appui la déplace et prévient les personnes invitées.',
     hintSeries: 'Un appui déplace cette seule date et prévient les personnes invitées.',
     other: 'Choisir un autre horaire',
+    taken: 'Ce créneau vient d’être pris et la réunion n’a pas bougé. Choisissez-en un autre.',
     toTime: 'Déplacer à {{time}}',
     toDay: 'Déplacer au {{day}}',
     toDayAndTime: 'Déplacer au {{day}}, {{time}}',

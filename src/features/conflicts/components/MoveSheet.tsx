@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
@@ -11,6 +12,7 @@ import { WriteNotice } from '@/components/WriteNotice';
 import { useProject } from '@/features/project/hooks/useProject';
 import { capitalised, formatSlot } from '@/i18n/format';
 import { explainError } from '@/i18n/messages';
+import { failedWith } from '@/services/api/ApiError';
 import { useOffline } from '@/stores/connection';
 import { say } from '@/stores/snackbar';
 
@@ -68,7 +70,11 @@ export function MoveSheet({ meeting, onDismiss }: MoveSheetProps): ReactNode {
       <Text variant="small" tone="muted">
         {t(meeting.seriesId ? 'conflicts.move.hintSeries' : 'conflicts.move.hint')}
       </Text>
-      <WriteNotice error={move.error} />
+      {failedWith(move.error, 'conflicts_changed') ? (
+        <Banner tone="danger" text={t('conflicts.move.taken')} />
+      ) : (
+        <WriteNotice error={move.error} />
+      )}
       <Button
         kind="outline"
         label={t('conflicts.move.other')}

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { CalendarDay } from '@/components/calendarDays';
+import { DateField } from '@/components/DateField';
+import { Segments } from '@/components/Segments';
+import { TimeField } from '@/components/TimeField';
+
+import { type AbsenceDraft, lastDayAfterMove } from '../absenceDraft';
+
+const TIME_WIDTH = 128;
+
+interface AbsenceFieldsProps {
+  control: Control<{ draft: AbsenceDraft }>;
+  today: CalendarDay;
+  /** The id of the message under the fields, while there is one. */
+  errorId?: string;
+}
+
+export function AbsenceFields({ control, today, errorId }: AbsenceFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const timeSize = { width: TIME_WIDTH * useWindowDimensions().fontScale };
+  const { value: draft, onChange } = useController({ control, name: 'draft' }).field;
+  const change = (part: Partial<AbsenceDraft>): void => onChange({ ...draft, ...part });
+  const hours = draft.extent === 'hours';
+
+  return (
+    <View className="gap-3">
+      <Segments
+        label={t('absences.form.extent')}
+        options={[
+          { value: 'days', label: t('absences.form.days') },
+          { value: 'hours', label: t('absences.form.hours') },
+        ]}
+        value={draft.extent}
+        onChange={(extent) => change({ extent })}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        <DateField
+          label={t('absences.form.from')}
+          className="max-w-full grow"
+          value={draft.firstDay}
+          min={draft.firstDay < today ? draft.firstDay : today}
+          onChange={(firstDay) => change({ firstDay, lastDay: lastDayAfterMove(draft, firstDay) })}
+        />
+        {hours && (
+          <View style={timeSize}>
+            <TimeField
+              label={t('meetings.fields.start')}
+              value={draft.start}
+              errorId={draft.start ? undefined : errorId}
+              onChange={(start) => change({ start })}
+            />
+          </View>
+        )}
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <DateField
+          label={t('absences.form.until')}
+          className="max-w-full grow"
+          value={draft.lastDay}
+          min={draft.firstDay}
+          onChange={(lastDay) => change({ lastDay })}
+        />
+        {hours && (
+          <View style={timeSize}>
+            <TimeField
+              label={t('meetings.fields.end')}
+              value={draft.end}
+              after={draft.firstDay === draft.lastDay ? draft.start : undefined}
+              errorId={draft.start ? errorId : undefined}
+              onChange={(end) => change({ end })}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
