@@ -66,11 +66,13 @@ export function readCommissions(
   let lists = open.map((cell) => ({
     cell,
     names: namesOf(cell).flatMap((name) => {
+      const stands = (part: string): boolean => alone.has(nameKey(part));
+      if (name.includes('/') && !certain.has(nameKey(name)) && name.split('/').every(stands))
+        return split(name, '/');
       if (!name.includes(',') || certain.has(nameKey(name)) || /^"[^"]*"$/.test(cell.text))
         return [name];
       const isOnly = namesOf(cell).length === 1;
       const parts = split(isOnly ? cell.text : name, ',');
-      const stands = (part: string): boolean => alone.has(nameKey(part));
       if ((commasPart && isOnly) || parts.every(stands)) return parts;
       return parts.some(stands) && !ask(cell.line, name, parts, true) ? parts : [name];
     }),

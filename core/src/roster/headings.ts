@@ -3,7 +3,7 @@ import { type Line, splitAtColon } from './lines';
 import { isRole } from './offices';
 import type { Clues } from './orientation';
 import type { RosterLayout } from './types';
-import { isFirstNameHeader, isNameHeader, isPeopleHeader } from './vocabulary';
+import { isFirstNameHeader, isNameHeader, isNumbered, isPeopleHeader } from './vocabulary';
 
 const SEPARATOR = /[,;\t|]\s*[^\s,;|]/;
 
@@ -11,18 +11,36 @@ export const isList = ({ text }: Line): boolean => SEPARATOR.test(text.trim());
 
 /** "Members" or "Chair": it introduces people, and names no commission. */
 export function introducesPeople(label: string): boolean {
-  return [isPeopleHeader, isFirstNameHeader, isNameHeader, isRole].some((test) => test(label));
+  return (
+    !isNumbered(label) &&
+    [isPeopleHeader, isFirstNameHeader, isNameHeader, isRole].some((test) => test(label))
+  );
 }
 
 function standsOver(line: Line, next: Line | undefined): boolean {
   if (line.depth < 0) return true;
-  if (!next) return false;
+  if (!next || splitAtColon(line.text)?.[1]) return false;
   const [label, rest] = splitAtColon(next.text) ?? [];
   const overRoles =
     !!label &&
     introducesPeople(label) &&
     (line.afterBlank || (!!rest && !next.afterBlank && line.depth < 2));
-  return (next.depth > line.depth || overRoles) && !/[\t;|]/.test(line.text.trim());
+  const endsParagraph = next.afterBlank && !line.afterBlank;
+  return (
+    ((next.depth > line.depth && !endsParagraph) || overRoles) && !/[\t;|]/.test(line.text.trim())
+  );
+}
+
+/** Lines set like the headings: next in their numbering, or an empty one between two of them. */
+function peersOf(marked: readonly Line[], lines: readonly Line[]): Line[] {
+  const [first, last] = [marked[0], marked[marked.length - 1]];
+  if (!first || !last || lines[lines.indexOf(last) + 1]?.depth === last.depth) return [];
+  return lines.filter(
+    (line) =>
+      line.depth === last.depth &&
+      line.number > first.number &&
+      (line.depth > 0 || (line.number < last.number && line.afterBlank && !isList(line)))
+  );
 }
 
 /**
@@ -40,7 +58,7 @@ export function findHeadings(
     lines.some(({ text }) => splitAtColon(text)) ||
     (layout && layout !== 'headings')
   )
-    return { headings: new Set(marked), sure: true };
+    return { headings: new Set([...marked, ...peersOf(marked, lines)]), sure: true };
 
   const areHeadings = (some: Line[]): boolean =>
     some.length * 2 <= lines.length && some.filter(isList).length * 2 < some.length;

@@ -28,6 +28,7 @@ function plainCharacters(raw: string): string {
   return printable(raw)
     .replace(/[^\S\t]/g, ' ')
     .replace(/[，；：（）]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/[、،]/g, ',')
     .replace(/« ?| ?»|[“”]/g, '"')
     .replace(QUOTED_REPLY, '');
 }

@@ -6,13 +6,14 @@ import * as words from './vocabulary';
 
 const cellsOf = (text: string): string[] => text.split(/[\t;,|]/).filter((cell) => cell.trim());
 
-export function isSentence(text: string): boolean {
+export function isSentence(written: string): boolean {
+  const text = written.replace(/\([^()]*\)(?=:?$)/, (remark, at: number) => (at > 0 ? '' : remark));
   const count = text.trim().split(/\s+/).length;
   const prose = count > 3 && /[a-zà-ÿ\d]{2} ?[.!?]$/.test(text.trim()) && / [a-zà-ÿ]{3}/.test(text);
   return (count > 2 && words.hasSentenceWords(text)) || (prose && !/ (and|et|[-–]) /.test(text));
 }
 
-function reasonToSkip({ text }: Line): SkipReason | null {
+function reasonToSkip({ text }: Line, begun: boolean): SkipReason | null {
   const [label, rest] = splitAtColon(text) ?? splitAtVerb(text) ?? [];
   const [first = '', ...others] = cellsOf(text);
   if (words.isTotal(first)) return 'total';
@@ -23,10 +24,18 @@ function reasonToSkip({ text }: Line): SkipReason | null {
   }
   if (/[\t|]/.test(text.trim())) return null;
   if (words.isGreeting(text)) return 'mail';
-  if (label && splitAtVerb(label)) return null;
+  // A sentence that opens a list must stay, or its names would join the list before it.
+  if (label && (begun || words.namesABody(label) || splitAtVerb(text))) return null;
   const runsOn =
     !text.includes(';') && others.some((cell) => /^ [a-z]/.test(cell) && isSentence(cell));
   return isSentence(first) || runsOn ? 'sentence' : null;
+}
+
+/** Whether a line heads a list as later lines do, which makes it their equal and no title. */
+function hasPeers(line: Line, next: Line, lines: readonly Line[]): boolean {
+  const isPeer = (other: Line, at: number): boolean =>
+    other.number > line.number && other.depth === line.depth && lines[at + 1]?.depth === next.depth;
+  return next.depth > line.depth && !next.afterBlank && lines.some(isPeer);
 }
 
 function isTitle(line: Line, next: Line, clues: Clues): boolean {
@@ -51,11 +60,15 @@ export function findNoise(lines: readonly Line[], clues: Clues): Map<number, Ski
   lines.forEach((line, index) => {
     const next = lines[index + 1];
     const signsOff = line.depth <= 0 && words.isSignOff(line.text);
-    let reason = signed || signsOff ? 'mail' : reasonToSkip(line);
-    if (!reason && !begun && next && isTitle(line, next, clues)) reason = 'title';
+    const [label = '', rest = ''] = splitAtColon(line.text) ?? [];
+    if (line.depth > 0 || line.text.includes('\t') || (rest && clues.isCommission(label)))
+      signed = false;
+    let reason = signed || signsOff ? 'mail' : reasonToSkip(line, begun);
+    if (!reason && !begun && next && isTitle(line, next, clues) && !hasPeers(line, next, lines))
+      reason = 'title';
     if (reason) noise.set(line.number, reason);
     else begun = true;
-    // A signature runs to the end, or to the mail that this one quotes.
+    // A signature runs to the end, to more of the roster, or to the mail that this one quotes.
     signed = (signed || (begun && signsOff)) && !words.isMailFooter(line.text);
   });
   return noise;

@@ -17,7 +17,7 @@ const ONLY_ROLE = new RegExp(
 
 const HONORIFIC =
   '(?:mrs?|ms|mx|miss|dre?|prof|sir|cllr|rep|sen|hon|mm?|mmes?|mlle|monsieur|madame|messieurs|mesdames)';
-const TITLES = new RegExp(`^(?:(?:${HONORIFIC}\\.?|${ROLE}) ){1,4}`, 'i');
+const TITLES = new RegExp(`^(?:(?:${HONORIFIC}\\.?|${ROLE}) ){1,4}(?=\\D.)`, 'i');
 
 /** "chair", "Vice-présidente", "adjoint aux finances". */
 export function isRole(text: string): boolean {

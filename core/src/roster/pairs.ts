@@ -2,7 +2,7 @@ import { type Line, splitAtColon } from './lines';
 import { isRole } from './offices';
 import type { Clues } from './orientation';
 import { isName } from './tidy';
-import type { NameRole } from './types';
+import type { NameRole, RosterLayout } from './types';
 
 type Pair = [label: string, rest: string];
 
@@ -10,6 +10,8 @@ type Pair = [label: string, rest: string];
 export interface Pairing {
   split(text: string): Pair | null;
   labelRole: NameRole;
+  /** Brackets also hold a party or a ward. */
+  unsure?: boolean;
 }
 
 const DASH = / (?:[-–—=→]|[-=]>) /;
@@ -53,12 +55,24 @@ function byDash(labelRole: NameRole): Pairing {
 }
 
 /** Colons always pair. Dashes and brackets also occur in names, so most lines must have them. */
-export function choosePairing(lines: readonly Line[], clues: Clues): Pairing {
+export function choosePairing(
+  lines: readonly Line[],
+  clues: Clues,
+  layout?: RosterLayout
+): Pairing {
   const texts = lines.map(({ text }) => text).filter((text) => !splitAtColon(text));
   const dashed = texts.map(dashedParts).filter(([first]) => first && !/[,;\t|]/.test(first));
-  const isFlat = lines.every(({ depth }, index) => index < 2 || depth === lines[1]?.depth);
-  if (isFlat && texts.filter(splitAtBracket).length * 2 > lines.length)
-    return { labelRole: 'member', split: (text) => splitAtColon(text) ?? splitAtBracket(text) };
+  const isFlat =
+    layout !== 'people' &&
+    lines.every(({ depth }, index) => index < 2 || depth === lines[1]?.depth);
+  if (isFlat && texts.filter(splitAtBracket).length * 2 > lines.length) {
+    const unsure = !layout && !texts.some((text) => splitAtBracket(text)?.some(clues.isCommission));
+    return {
+      labelRole: 'member',
+      unsure,
+      split: (text) => splitAtColon(text) ?? splitAtBracket(text),
+    };
+  }
   if (isFlat && dashed.length * 2 > lines.length) {
     const firsts = clues.leaning(dashed.flatMap((parts) => parts.slice(0, 1)));
     const lasts = clues.leaning(dashed.flatMap((parts) => parts.slice(-1)));

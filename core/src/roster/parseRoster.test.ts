@@ -30,6 +30,8 @@ const TEXTS = {
     'Finance consists of Léa and Marc.\nUrbanism est composée de Marc et Inès.',
     'Objet : commissions\nBonjour à tous,\n\nVoici la liste :\nFinance : Léa, Marc\nUrbanism : Marc, Inès\n\nMerci de vérifier.\nCordialement,\nSophie\nTél : 01 23 45 67 89',
     'Hi all,\nAs agreed last night, here are the groups.\nFinance: Léa, Marc\nUrbanism: Marc, Inès\nThanks, Sam',
+    'Finance: Léa (Labour)、Marc. Urbanism: Marc (from May), Inès',
+    'CONSEIL DU 12 MARS 2027\nDélibération n°4 : commissions\n\nLe conseil, après en avoir délibéré, désigne :\nFinance : Léa, Marc\nUrbanism : Marc, Inès\n\nAdopté à l’unanimité.\nVote : pour 12, contre 0',
     'Saint Aubin\n\nFinance: Léa, Marc\nUrbanism: Marc, Inès\nTotal: 3',
   ],
   linePerPerson: [
@@ -40,6 +42,7 @@ const TEXTS = {
     'N°;Nom;Prénom;Courriel;Commission 1;Commission 2\n1;Roy;Léa;l@t.example;Finance;\n2;Gil;Marc;;Finance;Urbanism\n3;Sy;Inès;;Urbanism;-',
     'Léa\tRoy\tFinance\nMarc\tGil\tFinance\tUrbanism\nInès\tSy\tUrbanism',
     'Léa\tl@t.example\tFinance\nMarc\t06 12 34 56 78\tFinance et Urbanism\nInès\t\tUrbanism',
+    'Name,Committees\nLéa,Finance\nMarc,Finance/Urbanism\nInès,Urbanism',
     'Léa - Finance\nMarc - Finance and Urbanism\nInès - Urbanism',
     '- Léa (Finance)\n- Marc (Finance, Urbanism)\n- Inès (Urbanism)',
     '| Name | Groups |\n|:--|--:|\n| Léa | Finance (chair) |\n| Marc | Finance / Urbanism |\n| Inès | Urbanism |',
@@ -65,6 +68,9 @@ const TEXTS = {
   columnPerCommission: ['Finance\tUrbanism\nLéa\tMarc\nMarc\tInès'],
   commissionHeadings: [
     'Finance\n- Léa\n- Marc\n\nUrbanism\n• Marc\n• Inès',
+    'Finance\nName\tRole\nLéa\tChair\nMarc\t\n\nUrbanism\nName\tRole\nMarc\tChair\nInès\t',
+    'Minutes of 3 March\nPresent: Léa, Marc\n\n1. Finance\nChair: Léa\nMembers: Marc\nMeets on Tuesdays at 18:30\n\n2. Urbanism\nMarc (Chair), Inès\n\nThe meeting closed at 9pm.',
+    'Finance\n- Léa\n- Marc\nUrbanism\n- Marc\n- Inès\nThese were absent last time:\n- Léa',
     'Finance:\nLéa\nMarc\nUrbanism:\nMarc\nInès',
     'Finance:\n\nLéa\n\nMarc\n\nUrbanism:\n\nMarc\n\nInès',
     'Finance\nLéa, Marc\nUrbanism\nMarc, Inès',
@@ -86,6 +92,21 @@ describe.each(Object.entries(TEXTS))('a roster as %s', (form, texts) => {
     expect(parseRoster(text, { members: ['Léa'] })).toMatchObject(COUNCIL);
     expect(parseRoster(text, all)).toMatchObject(COUNCIL);
   });
+});
+
+it('finds a commission in the sentence that opens its list', () => {
+  const text =
+    'The following were appointed to the Parks and Roads Committee:\n- Léa\nSont élus à la commission des fêtes : Marc\nOars (meets on Mondays): Inès';
+  expect(parseRoster(text).members).toEqual([
+    { firstName: 'Léa', commissions: ['Parks and Roads Committee'] },
+    { firstName: 'Marc', commissions: ['commission des fêtes'] },
+    { firstName: 'Inès', commissions: ['Oars (meets on Mondays)'] },
+  ]);
+});
+
+it('keeps reading rows when one name holds a colon', () => {
+  const text = 'Léa, Oars\nHugo, Oars\nMarc, Board: Audit\nInès, Oars';
+  expect(parseRoster(text).commissions).toEqual(['Oars', 'Board: Audit']);
 });
 
 describe('a plain list', () => {
@@ -132,6 +153,8 @@ describe('any roster', () => {
     'राम',
     'Jean Luc',
     'Cher',
+    'Member 12',
+    'Person 3',
   ];
   const COMMISSIONS = [
     'Finance',
@@ -140,6 +163,7 @@ describe('any roster', () => {
     'Board of Health - Budget',
     'Roads & Water',
     'Fêtes 2027',
+    'Commission 2',
   ];
   const rosters = fc
     .tuple(
@@ -160,10 +184,15 @@ describe('any roster', () => {
       })
     );
 
-  it.each(Object.entries(ROSTER_FORMS))('reads back from %s', (_, write) => {
+  it.each(Object.entries(ROSTER_FORMS))('reads back from %s', (form, write) => {
     fc.assert(
       fc.property(rosters, (roster) => {
-        const parsed = parseRoster(write(roster));
+        // Between bare commas, two commissions with the same members look like one name.
+        const asked = form === 'line per person, commas' ? parseRoster(write(roster)).problems : [];
+        const confirmed = Object.fromEntries(
+          asked.map(({ id, name }) => [id, roster.commissions.includes(name)])
+        );
+        const parsed = parseRoster(write(roster), {}, { confirmed });
         expect(parsed.problems, write(roster)).toEqual([]);
         expect(factsOf(parsed), write(roster)).toEqual(factsOf(roster));
       }),

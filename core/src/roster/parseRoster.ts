@@ -17,7 +17,7 @@ import type { KnownNames, ParsedRoster, RosterAnswers, RosterProblem, SkipReason
 function readLayout(lines: readonly Line[], clues: Clues, answers: RosterAnswers): Reading {
   const table = toTable(lines);
   const found =
-    readGrid(table.rows, answers) ??
+    readGrid(table.rows, clues, answers) ??
     readHeadedTable(table.rows, clues, answers) ??
     readOutline(lines, clues, answers) ??
     readBareRows(table, clues, answers);

@@ -62,6 +62,11 @@ describe('an unclear layout', () => {
     expect(settled(text, yes).Marc).toEqual(['Oars', 'Boats']);
   });
 
+  it('keeps a commission whose column holds only strange marks', () => {
+    const text = 'Name,Finance,Oars\nLéa,maybe,x\nMarc,,x';
+    expect(settled(text, yes)).toEqual({ Léa: ['Finance', 'Oars'], Marc: ['Oars'] });
+  });
+
   it('asks whether empty cells were merged with the one above', () => {
     const text = 'Commission\tName\nFinance\tLéa\n\tMarc';
     expect(settled(text, yes)).toEqual({ Léa: ['Finance'], Marc: ['Finance'] });
@@ -84,6 +89,21 @@ describe('namesakes', () => {
     const sheet = 'Prénom;Nom\nMarc;Dupont\nMarc;Durand\nMarc;Petit\nLéa;Roy';
     expect(namesOf(parseRoster(sheet))).toEqual(['Marc Dup.', 'Marc Dur.', 'Marc P.', 'Léa']);
     expect(namesOf(parseRoster('Oars: M. Roy\nBoats: Mme Roy'))).toEqual(['M. Roy', 'Mme Roy']);
+  });
+
+  it('tells a shortened surname from the end of a sentence', () => {
+    const text = 'Oars: Kim McG.\nBoats: Marc Roy.\nBar: Frank Rog., Frank Rob.';
+    expect(namesOf(parseRoster(text))).toEqual([
+      'Kim McG.',
+      'Marc Roy',
+      'Frank Rog.',
+      'Frank Rob.',
+    ]);
+  });
+
+  it('seats the whole project where the text says "everyone"', () => {
+    const parsed = parseRoster('Oars: Marc\nAssembly: everyone', { members: ['Léa'] });
+    expect(seatsOf(parsed)).toEqual({ Marc: ['Oars', 'Assembly'], Léa: ['Assembly'] });
   });
 
   it("takes the project's spellings", () => {

@@ -1,6 +1,7 @@
 import { columnsOf, type Row } from './cells';
 import { bodyUnder, kindsOf, nameCell } from './header';
 import { isRole } from './offices';
+import type { Clues } from './orientation';
 import type { Cell, Entry, Reading } from './reading';
 import { isName } from './tidy';
 import type { RosterAnswers, RosterProblem } from './types';
@@ -27,7 +28,11 @@ function findHeader(rows: readonly Row[]): Row | undefined {
 }
 
 /** A table of marks, with names down its side and across its top. */
-export function readGrid(rows: readonly Row[], answers: RosterAnswers): Reading | null {
+export function readGrid(
+  rows: readonly Row[],
+  clues: Clues,
+  answers: RosterAnswers
+): Reading | null {
   const header = findHeader(rows);
   if (!header) return null;
   const { body, skipped } = bodyUnder(header, rows);
@@ -50,7 +55,10 @@ export function readGrid(rows: readonly Row[], answers: RosterAnswers): Reading 
   const ignoredColumns: string[] = [];
   titles.forEach((text, at) => {
     if (at === side || kinds[at] === 'surname' || text === '') return;
-    const isSeats = kinds[at] !== 'unrelated' && !isRole(text) && mostlyMarks(columns[at] ?? []);
+    const isSeats =
+      kinds[at] !== 'unrelated' &&
+      !isRole(text) &&
+      (mostlyMarks(columns[at] ?? []) || (kinds[at] === 'unknown' && clues.isCommission(text)));
     if (isSeats) across.set(at, { line: header.line, text, holds: 'name' });
     else ignoredColumns.push(text);
   });
@@ -62,7 +70,10 @@ export function readGrid(rows: readonly Row[], answers: RosterAnswers): Reading 
   );
   // Roles also follow names in a list, so they make a grid only under a true header.
   const hasCorner = !titles[side] || kinds[side] !== 'unknown';
-  const marks = [...across.keys()].flatMap((at) => columns[at] ?? []);
+  const marks = [...across.keys()]
+    .map((at) => columns[at] ?? [])
+    .filter(mostlyMarks)
+    .flat();
   if (side < 0 || listsSeats || !marks.some((mark) => isYes(mark) || (hasCorner && isRole(mark))))
     return null;
 

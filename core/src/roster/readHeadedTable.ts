@@ -4,6 +4,7 @@ import { isRole } from './offices';
 import type { Clues } from './orientation';
 import type { Cell, Entry, Reading } from './reading';
 import type { RosterAnswers, RosterProblem } from './types';
+import { isNumbered } from './vocabulary';
 
 type Question = Extract<RosterProblem, { kind: 'sameAsAbove' }>;
 
@@ -15,7 +16,7 @@ const holdsNames = (kind: ColumnKind): boolean => holdsPeople(kind) || kind === 
 
 /** One telling word is enough only at the start of a row: "Léa, member" is no header. */
 function isHeader({ cells }: Row): boolean {
-  const kinds = kindsOf(cells.filter(Boolean));
+  const kinds = kindsOf(cells.filter(Boolean).map((cell) => (isNumbered(cell) ? '' : cell)));
   const told = kinds.filter((kind) => kind !== 'unknown').length;
   const opens = kinds[0] !== 'unknown' && !isRole(cells[0] ?? '');
   return (
@@ -49,6 +50,24 @@ function toEntry(row: Row, header: Row, kinds: ColumnKind[], holds: Cell['holds'
   return entry;
 }
 
+/** A table for each commission: its name stands alone above each copy of the header. */
+function readTablePerCommission(
+  rows: readonly Row[],
+  header: Row,
+  kinds: ColumnKind[],
+  headerLines: ReadonlySet<number>
+): Entry[] {
+  const entries: Entry[] = [];
+  rows.forEach((row, index) => {
+    const [text = '', other] = row.cells.filter(Boolean);
+    if (!other && headerLines.has(rows[index + 1]?.line ?? 0))
+      entries.push({ people: [], commissions: [{ line: row.line, text, holds: 'name' }] });
+    else if (!headerLines.has(row.line))
+      entries[entries.length - 1]?.people.push(...toEntry(row, header, kinds, 'field').people);
+  });
+  return (entries[0]?.commissions[0]?.line ?? Infinity) < header.line ? entries : [];
+}
+
 /** A table whose header says which columns hold people and which hold commissions. */
 export function readHeadedTable(
   rows: readonly Row[],
@@ -73,6 +92,17 @@ export function readHeadedTable(
     );
     if (at >= 0) kinds[at] = 'commissions';
   }
+  const ignoredColumns = header.cells.filter(
+    (text, at) => text && (kinds[at] === 'unrelated' || kinds[at] === 'unknown')
+  );
+  if (!kinds.includes('commissions')) {
+    const headerLines = new Set(
+      skipped?.filter(({ reason }) => reason === 'header').map(({ line }) => line)
+    );
+    const entries = readTablePerCommission(rows, header, kinds, headerLines);
+    if (entries.length > 1) return { form: 'commissionHeadings', entries, ignoredColumns, skipped };
+  }
+
   const first = kinds.findIndex(holdsNames);
   const commissionColumns = kinds.filter((kind) => kind === 'commissions').length;
   const hasSeats = commissionColumns > 0 && kinds.some(holdsPeople);
@@ -84,9 +114,7 @@ export function readHeadedTable(
   return {
     form: hasSeats ? seatedForm : byCommission ? 'commissions' : 'people',
     entries: filled.map((row) => toEntry(row, header, kinds, oneEach ? 'field' : 'list')),
-    ignoredColumns: header.cells.filter(
-      (text, at) => text && (kinds[at] === 'unrelated' || kinds[at] === 'unknown')
-    ),
+    ignoredColumns,
     skipped,
     problems: problems.filter(({ line }) => !answers.leftOut?.includes(line)).slice(0, 1),
   };

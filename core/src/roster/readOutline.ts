@@ -1,55 +1,73 @@
 import { findHeadings, introducesPeople, isList } from './headings';
 import type { Line } from './lines';
-import { isSentence } from './noise';
 import { isRole } from './offices';
 import { type Clues, swap } from './orientation';
-import { choosePairing, type Pairing, saysWhereOneSits } from './pairs';
+import { choosePairing, type Pairing } from './pairs';
 import type { Cell, Entry, Reading } from './reading';
+import { reflow } from './reflow';
+import {
+  belongsTo,
+  introducesCommissions,
+  isSubheading,
+  openSection,
+  type Section,
+} from './sections';
 import type { RosterAnswers, RosterForm } from './types';
-import { isCommissionHeader, isUnseatedLabel, namesADocument } from './vocabulary';
+import { namesADocument } from './vocabulary';
 
-/** Mail programs break a long line. Its remainder has no label, and carries on the list. */
-function unwrap(lines: readonly Line[], { split }: Pairing): Line[] {
-  const whole: Line[] = [];
-  let open: Line | undefined;
-  lines.forEach((line, index) => {
-    const pair = split(line.text);
-    const dangles = /(?:[,;&]| and| et)$/.test(lines[index - 1]?.text.trimEnd() ?? '');
-    if (
-      open &&
-      !pair &&
-      !line.afterBlank &&
-      (dangles || (isList(line) && line.depth <= open.depth))
-    ) {
-      const wasCut = (lines[index - 1]?.text.length ?? 0) > 55;
-      open.text += `${dangles || wasCut ? '' : ','} ${line.text.trim()}`;
-      return;
+interface Outline {
+  entries: Entry[];
+  labelled: Line[];
+  /** The lines that stand under no label. */
+  strays: Line[];
+}
+
+function walk(
+  lines: readonly Line[],
+  headings: ReadonlySet<Line>,
+  pairing: Pairing,
+  clues: Clues
+): Outline {
+  const outline: Outline = { entries: [], labelled: [], strays: [] };
+  let section: Section | undefined;
+  for (const line of lines) {
+    const { text } = line;
+    const cell: Cell = { line: line.number, text, holds: 'label' };
+    const isLabel =
+      headings.has(line) || introducesPeople(text) || (!section && introducesCommissions(text));
+    const [label, rest = ''] = pairing.split(text) ?? (isLabel ? [text] : []);
+    if (label !== undefined && !isRole(rest)) {
+      if (!section || !isSubheading(section, line, label)) {
+        section = openSection(line, label, clues);
+        outline.entries.push(section.entry);
+      }
+      if (rest) section.items.push({ ...cell, text: rest, holds: 'list' });
+      section.itemDepth = rest ? section.heading.depth + 1 : undefined;
+      outline.labelled.push(line);
+    } else if (section && belongsTo(section, line)) {
+      section.itemDepth ??= line.depth;
+      section.items.push(cell);
+    } else {
+      const side = clues.isCommission(text) && !label ? 'commissions' : 'people';
+      outline.entries.push({ people: [], commissions: [], [side]: [cell], aside: true });
+      outline.strays.push(line);
+      section = undefined;
     }
-    const copy = { ...line };
-    whole.push(copy);
-    open = pair?.[1] ? copy : undefined;
-  });
-  return whole;
+  }
+  return outline;
 }
 
-/** The list that the lines under a heading join. */
-interface Section {
-  heading: Line;
-  entry: Entry;
-  items: Cell[];
-  itemDepth?: number;
-}
-
-function belongsTo({ heading, items, itemDepth }: Section, line: Line): boolean {
-  if (itemDepth === undefined) return true;
-  const isSpaced = (items[0]?.line ?? 0) > heading.number + 1;
-  return itemDepth > heading.depth ? line.depth > heading.depth : isSpaced || !line.afterBlank;
-}
-
-/** "Chair: Léa" adds to the commission above, unless that one's own line already lists its people. */
-function isSubheading({ heading, entry, items }: Section, line: Line, label: string): boolean {
-  const isOpen = items[0]?.line !== heading.number || line.depth > heading.depth;
-  return isOpen && !entry.aside && introducesPeople(label) && !isUnseatedLabel(label);
+/** The line of an entry such as "Our committees" with nothing under it, or "Saint Aubin" on top. */
+function titleLine(
+  { people: [person], commissions: [head], aside }: Entry,
+  [top, second]: readonly Line[],
+  clues: Clues
+): number | undefined {
+  if (head && !person && !aside && namesADocument(head.text) && !clues.isCommission(head.text))
+    return head.line;
+  const standsOnTop =
+    aside && top && person?.text === top.text && second?.afterBlank && !isList(top);
+  return standsOnTop && / \S{3}/.test(top.text) ? top.number : undefined;
 }
 
 function formOf(entries: readonly Entry[]): RosterForm {
@@ -68,92 +86,45 @@ export function readOutline(
   clues: Clues,
   answers: RosterAnswers
 ): Reading | null {
-  const pairing = choosePairing(all, clues);
-  const lines = unwrap(all, pairing);
-  const { headings, sure } = findHeadings(lines, clues, answers.layout);
-  const entries: Entry[] = [];
-  const skipped: Reading['skipped'] = [];
-  let section: Section | undefined;
-  let strays = 0;
-
-  function open(heading: Line, label: string): Section {
-    const entry: Entry = { people: [], commissions: [] };
-    entries.push(entry);
-    const listsCommissions = isCommissionHeader(label) && !/\d/.test(label);
-    entry.aside =
-      !clues.knownAs(label) &&
-      (listsCommissions ||
-        introducesPeople(label) ||
-        (isSentence(label) && !saysWhereOneSits(heading.text)));
-    const holds = saysWhereOneSits(heading.text) ? 'list' : 'label';
-    if (entry.aside) skipped?.push({ line: heading.number, reason: 'header' });
-    else entry.commissions.push({ line: heading.number, text: label, holds });
-    return {
-      heading,
-      entry,
-      items: entry.aside && listsCommissions ? entry.commissions : entry.people,
-    };
-  }
-
-  for (const line of lines) {
-    const cell: Cell = { line: line.number, text: line.text, holds: 'label' };
-    const isLabel =
-      headings.has(line) ||
-      introducesPeople(line.text) ||
-      (!section && isCommissionHeader(line.text));
-    const [label, rest] = pairing.split(line.text) ?? (isLabel ? [line.text, ''] : []);
-    if (label === undefined) {
-      if (section && belongsTo(section, line)) {
-        section.itemDepth ??= line.depth;
-        section.items.push(
-          isList(line) && section.entry.aside ? { ...cell, holds: 'field' } : cell
-        );
-        continue;
-      }
-      section = undefined;
-      strays += 1;
-      const side = clues.isCommission(line.text) ? 'commissions' : 'people';
-      const isTitle =
-        line === lines[0] &&
-        lines[1]?.afterBlank &&
-        !isList(line) &&
-        / \S{3}/.test(line.text) &&
-        side === 'people';
-      if (isTitle && !answers.kept?.includes(line.number))
-        skipped.push({ line: line.number, reason: 'title' });
-      else entries.push({ people: [], commissions: [], [side]: [cell], aside: true });
-    } else if (rest && isRole(rest)) {
-      (section ?? open(line, 'members')).items.push({ ...cell, text: label });
-    } else {
-      const within = section && isSubheading(section, line, label) ? section : undefined;
-      const target = within ?? open(line, label);
-      if (rest) target.items.push({ ...cell, text: rest, holds: 'list' });
-      else if (within) skipped.push({ line: line.number, reason: 'header' });
-      target.itemDepth = rest ? target.heading.depth + 1 : undefined;
-      section = target;
-    }
-  }
+  const pairing = choosePairing(all, clues, answers.layout);
+  // Rows of cells stay rows, even if a name somewhere holds a colon.
+  const [top, second] = all.map((line) => isList(line) && !pairing.split(line.text));
   if (
-    strays * 2 > lines.length &&
-    (strays === lines.length || lines.filter(isList).length * 2 > lines.length)
+    top &&
+    second &&
+    all.every(({ depth }) => depth === 0) &&
+    all.filter(isList).length * 4 > all.length * 3
   )
     return null;
 
-  // A heading with nothing under it, such as "Our committees", is a title.
-  const read = entries.filter(({ people, commissions: [head], aside }) => {
-    if (aside || !head || people.length > 0 || answers.kept?.includes(head.line)) return true;
-    const isTitle = namesADocument(head.text) && !clues.isCommission(head.text);
-    if (isTitle) skipped.push({ line: head.line, reason: 'title' });
-    return !isTitle;
+  const lines = reflow(all, pairing);
+  const { headings, sure } = findHeadings(lines, clues, answers.layout);
+  const { entries: found, labelled, strays } = walk(lines, headings, pairing, clues);
+  const areMost = (some: Line[]): boolean => some.length * 2 > lines.length;
+  if (strays.length === lines.length || areMost(strays.filter(isList))) return null;
+
+  const skipped: Reading['skipped'] = labelled.map(({ number }) => ({
+    line: number,
+    reason: 'header',
+  }));
+  const entries = found.filter((entry) => {
+    const line = titleLine(entry, lines, clues);
+    if (line === undefined || answers.kept?.includes(line)) return true;
+    skipped.push({ line, reason: 'title' });
+    return false;
   });
-  const form = formOf(read);
+  const form = formOf(entries);
   const reading: Reading = {
     form,
-    entries: read,
-    starts: lines.map(({ number }) => number),
+    entries,
     skipped,
-    swappedBy: form === 'commissionHeadings' ? 'anyClue' : 'knownNames',
-    problems: sure ? [] : [{ kind: 'unclearLayout', choices: ['headings', 'people'] }],
+    starts: lines.map(({ number }) => number),
+    swappedBy:
+      form === 'commissionHeadings' || pairing.labelRole === 'member' ? 'anyClue' : 'knownNames',
+    problems:
+      sure && !pairing.unsure
+        ? []
+        : [{ kind: 'unclearLayout', choices: [sure ? 'rows' : 'headings', 'people'] }],
   };
   return pairing.labelRole === 'member' ? swap(reading) : reading;
 }

@@ -1,14 +1,20 @@
 /** The English and French words that give a roster's layout away. Patterns have no accents. */
 
+/** A text is tried against one pattern after another, so the last one folded is kept. */
+let latest = { text: '', folded: '' };
+
 function fold(text: string): string {
-  return text
-    .normalize('NFD')
+  if (text === latest.text) return latest.folded;
+  const folded = text
+    .normalize('NFKD')
     .replace(/[\u0300-\u036f]|\ufe0f/g, '')
     .toLowerCase()
     .replace(/\((s|e|es)\)/g, '$1')
     .replace(/’/g, "'")
     .replace(/[\s_:.*"-]+/g, ' ')
     .trim();
+  latest = { text, folded };
+  return folded;
 }
 
 function matcher(before: string, after: string, words: string[]): (text: string) => boolean {
@@ -35,7 +41,7 @@ export const isNameHeader = header(
 export const isPeopleHeader = header(
   '(?:(?:other|autres?|council|committee) )?(?:members?|membres?)(?: titulaires| suppleants)?',
   'names|noms|people|persons?|personnes?|who|qui|elue?s?|councill?ors?|conseill(?:er|ere)s?',
-  'participante?s?|attendees|volunteers?|benevoles?|titulaires|suppleante?s|substitutes',
+  'participante?s?|attendees|volunteer|benevole|titulaires|suppleante?s|substitutes',
   '(?:etaient |also )?(?:presente?s?|absente?s?|excusee?s?)|apologies',
   UNSEATED
 );
@@ -51,6 +57,10 @@ export const isUnrelatedHeader = header(
   'notes?|comments?|commentaires?|remarques?|remarks?|observations?|ward|district|age|sexe?|gender',
   'totals?|totaux|count|nombre|nb|#|n°|no|id|numero|number|date.*|since|depuis|active|actif'
 );
+
+/** "Commission 2" may head a column, but it may as well be a name. */
+export const isNumbered = (text: string): boolean =>
+  /\d\W*$/.test(text.slice(-4)) && !/\d{4}|\(/.test(text);
 
 export const namesABody = containing(BODY, 'board|panel|bureau|working group|groupe de travail');
 const namesATopic = containing(
@@ -75,7 +85,7 @@ export const isGreeting = startingWith(
   'chere?s?(?= [a-z]{2})|mesdames|messieurs(?=,|$)|madame, monsieur'
 );
 export const isSignOff = matcher('^', '(?: ?[,!].{0,30})?$', [
-  '(?:best|kind|warm) (?:regards|wishes)|regards|best|cheers|sincerely|yours(?: [a-z]+)?',
+  '(?:best|kind|warm) (?:regards|wishes)|regards|best(?=,)|cheers|sincerely|yours(?: [a-z]+)?',
   '(?:many )?thanks(?: all| again| in advance| a lot)?|thank you|see you(?: [a-z]+){0,2}',
   "merci(?: a tous| beaucoup| d'avance)?|(?:bien |tres )?(?:cordialement|amicalement)|cdlt|amities",
   'bien a (?:vous|toi)|a bientot|bonne (?:journee|soiree|reception)|(?:[a-z]+ )?salutations.*',
@@ -84,11 +94,15 @@ export const isMailFooter = startingWith('sent from|envoye (?:de|depuis)|.* (?:w
 export const isMailLabel = exactly(
   'from|to|cc|bcc|cci|subject|sent|re|fwd?|de|a|objet|envoye|date'
 );
-export const isNoteLabel = exactly('notes?|nb|n b|ps|p s|source|updated|mise? a jour|lieu|venue');
+export const isNoteLabel = exactly(
+  'notes?|nb|n b|ps|p s|source|updated|mise? a jour|lieu|venue',
+  'votes?|pour|contre|abstentions?|quorum|(?:deliberation|resolution|item|point) .*\\d.*'
+);
 export const isTotal = startingWith(
   '(?:sub ?|sous |grand )?(?:totals?|totaux)|nombre de|number of'
 );
 export const hasSentenceWords = containing(
+  'meets|met on|appoints|resolved|agreed|se reunit|designe|delibere|adoptee?|unanimite|unanimously',
   "here (?:is|are)|here's|please|attached|below|as follows|let me|thanks|thank you",
   '(?:i|we|you|it|this|there|they) (?:am|is|are|was|have|has|will|can|hope|need)',
   '(?:is|are|was|were|will be|has been|have been) [a-z]+|voici|voila|veuillez|merci',
@@ -97,6 +111,9 @@ export const hasSentenceWords = containing(
 
 export const isYes = exactly('x|y|yes|o|oui|true|vrai|ok|1|1[ ,]0+|[✓✔☑☒✅√●•■×+]');
 export const isNo = exactly('|n|no|non|false|faux|0|0[ ,]0+|n/a|[☐□❌–—/]');
+export const isEveryone = exactly(
+  'every(?:one|body)|all(?: members| councill?ors)?|tous(?: les [a-z]+)?|tout le monde'
+);
 export const isNothing = exactly(
   'none|nobody|aucune?|neant|personne|n/a|#n/a|null|tb[acd]|vacante?|vacancy|a (?:pourvoir|definir)|etc'
 );
