@@ -91,3 +91,29 @@ test('upcoming clashes are those found by trying every pair, in the order in whi
   });
   fc.assert(property, RUNS);
 });
+
+test('two candidates share a fingerprint exactly when they have the same conflicts', () => {
+  const someCandidate = fc
+    .tuple(someCommissions, someSlot(ORIGIN, 4))
+    .map(([commissionIds, slot]) => ({ commissionIds, ...slot, replaces: [] }));
+  const property = fc.property(
+    someWorld(ORIGIN, 4, 25),
+    someCandidate,
+    someCandidate,
+    (world, ...both) => {
+      const [a, b] = both.map((one) => checkConflicts(scheduleOf(world), one).fingerprint);
+      const [pairsA, pairsB] = both.map((one) =>
+        PEOPLE.filter((id) => attends(world.memberships, id, one))
+          .flatMap((id) =>
+            otherMeetingsOf(world, id, one)
+              .filter((meeting) => collide(meeting, one))
+              .map((meeting) => id + meeting.id)
+          )
+          .join()
+      );
+      expect(a === b).toBe(pairsA === pairsB);
+      expect(a === NO_CONFLICTS).toBe(pairsA === '');
+    }
+  );
+  fc.assert(property, RUNS);
+});

@@ -28,8 +28,8 @@ export function nameKey(name: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(FUSED_LETTER, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(ACCENTED_LETTER, '$1')
     .replace(GAP, '')
+    .replace(ACCENTED_LETTER, '$1')
     .normalize('NFC');
 }
 
