@@ -7,12 +7,21 @@ import { rosterImportSchema } from '../schemas/roster';
 import { parseRoster } from './parseRoster';
 import { toRosterImport } from './toRosterImport';
 
-it('gives seats as positions, and hands out the unused colours first', () => {
+it('gives seats as positions, and unused colours to the new commissions only', () => {
   const parsed = parseRoster('Finance: Léa, Marc\nUrbanism: Marc');
-  expect(toRosterImport(parsed, ['blue', 'pink'], randomUUID)).toMatchObject({
+  expect(
+    toRosterImport(
+      parsed,
+      [
+        { name: 'Roads', colour: 'blue' },
+        { name: 'Finance', colour: 'pink' },
+      ],
+      randomUUID
+    )
+  ).toMatchObject({
     commissions: [
-      { name: 'Finance', colour: 'teal' },
-      { name: 'Urbanism', colour: 'amber' },
+      { name: 'Finance', colour: 'pink' },
+      { name: 'Urbanism', colour: 'teal' },
     ],
     members: [
       { firstName: 'Léa', commissions: [0] },

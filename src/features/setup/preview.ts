@@ -41,11 +41,7 @@ export function previewImport(
     parsed.members.length > 2 * LIMITS.members ||
     parsed.commissions.length > 2 * LIMITS.commissions;
   const shown = hopeless ? { members: [], commissions: [] } : parsed;
-  const request = toRosterImport(
-    shown,
-    present.commissions.map(({ colour }) => colour),
-    makeId
-  );
+  const request = toRosterImport(shown, present.commissions, makeId);
   const memberIds = new Map(present.members.map((one) => [nameKey(one.firstName), one.id]));
   const stored = new Map(present.commissions.map((one) => [nameKey(one.name), one]));
   const commissions = request.commissions.map((commission) => {
