@@ -26,7 +26,15 @@ const forbid = (files, ...patterns) => ({
 });
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results', 'playwright-report']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    'dev/public',
+    'android',
+    'ios',
+    'test-results',
+    'playwright-report',
+  ]),
   js.configs.recommended,
   typescript.configs.strict,
   {

@@ -12,6 +12,8 @@ const STEPS = [
 
 module.exports = {
   content: [`${__dirname}/src/**/*.{ts,tsx}`],
+  // No `dark:` class is used; with the default, NativeWind throws in a browser under `expo start`.
+  darkMode: 'class',
   presets: [require('nativewind/preset')],
   theme: {
     colors: {
