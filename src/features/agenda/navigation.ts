@@ -1,4 +1,5 @@
 import { type Destination, enterProject } from '@/app/navigation';
+import type { OpenProject } from '@/features/project/types';
 import { changeAgendaView, useAgendaView } from '@/stores/agendaView';
 
 import type { Entry } from './types';
@@ -13,7 +14,10 @@ export function openMeeting({ project, meeting }: Entry): void {
   visit(project.id, { name: 'MeetingDetail', params: { meetingId: meeting.id } });
 }
 
-/** With no conflict of my own, the screen is left to choose whose it shows. */
-export function openConflicts(projectId: string, ownCount: number): void {
-  visit(projectId, { name: 'Conflicts', params: ownCount > 0 ? { whose: 'mine' } : undefined });
+/** Opens my conflicts. A clerk who sits on no commission can have none, and gets everyone's. */
+export function openConflicts({ id, myCommissionIds }: OpenProject): void {
+  visit(id, {
+    name: 'Conflicts',
+    params: { whose: myCommissionIds.length > 0 ? 'mine' : 'everyone' },
+  });
 }

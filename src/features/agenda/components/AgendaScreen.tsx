@@ -31,7 +31,8 @@ type OpenSheet =
 
 function Home(): ReactNode {
   const { t } = useTranslation();
-  const { id, me, snapshot } = useProject();
+  const active = useProject();
+  const { id, me, snapshot } = active;
   const agenda = useAgenda();
   const offline = useOffline();
   const week = useAgendaView(({ layout }) => layout === 'week');
@@ -52,7 +53,7 @@ function Home(): ReactNode {
     showConflicts: () =>
       agenda.across || agenda.clashes.flat().some(({ project }) => project.id !== id)
         ? open({ name: 'conflicts' })
-        : openConflicts(id, agenda.clashes.length),
+        : openConflicts(active),
     newMeeting: (from) =>
       go({
         name: 'MeetingEditor',

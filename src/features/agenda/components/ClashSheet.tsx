@@ -56,7 +56,7 @@ export function ClashSheet({ agenda, entryKey, onDismiss }: ClashSheetProps): Re
         <Button
           kind="outline"
           label={t('agenda.clashes.resolve')}
-          onPress={() => openConflicts(entry.project.id, within)}
+          onPress={() => openConflicts(entry.project)}
         />
       )}
     </Sheet>

@@ -33,7 +33,8 @@ export function MyConflictsSheet({
   return (
     <Sheet title={t('agenda.clashes.mine')} onDismiss={onDismiss}>
       <View className="-mx-4">
-        {agenda.projects.map(({ id, snapshot }) => {
+        {agenda.projects.map((shown) => {
+          const { id, snapshot } = shown;
           const count = agenda.clashes.filter((pair) =>
             pair.every(({ project }) => project.id === id)
           ).length;
@@ -43,7 +44,7 @@ export function MyConflictsSheet({
               title={snapshot.project.name}
               detail={t('agenda.clashes.within', { count })}
               leading={<Initials name={snapshot.project.name} />}
-              onPress={() => openConflicts(id, count)}
+              onPress={() => openConflicts(shown)}
             />
           );
         })}

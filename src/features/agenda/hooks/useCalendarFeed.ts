@@ -1,19 +1,15 @@
 import type { DeviceState } from '@quorate/core';
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
 import { useProject } from '@/features/project/hooks/useProject';
+import { useDevice } from '@/features/settings/hooks/useDevice';
 import { cacheKeys } from '@/services/cache/keys';
 import { amendSession } from '@/stores/sessions';
 
 /** Whether I have a feed, and its address if the device knows it. A lost answer can part the two. */
 export function useCalendarFeed(): { exists: boolean; url?: string } {
-  const { id, api, session } = useProject();
-  const { data } = useQuery({ queryKey: cacheKeys.device(id), queryFn: () => api.device() });
+  const { session } = useProject();
+  const { data } = useDevice();
   const exists = data?.hasFeed ?? session.feedUrl !== undefined;
   return { exists, url: exists ? session.feedUrl : undefined };
 }

@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 
 import type { Agenda, Entry } from '../../types';
-import { frameOf, gridText, LINE } from './measures';
+import { frameOf, gridText, lineHeightOf } from './measures';
 
 interface FoldedBlockProps {
   block: Block<Entry>;
@@ -28,7 +28,7 @@ export function FoldedBlock({ block, pieces, agenda, onPress }: FoldedBlockProps
   const clashing = pieces.some(({ item }) => agenda.rivals.has(item));
   const meetings = pieces.map(({ item }) => item.meeting);
   const listed = alone
-    ? meetings.slice(0, Math.max(0, Math.floor((frame.height - 8) / LINE) - 1))
+    ? meetings.slice(0, Math.max(0, Math.floor((frame.height - 8) / lineHeightOf()) - 1))
     : [];
 
   return (

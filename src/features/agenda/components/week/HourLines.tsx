@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { formatAs } from '@/i18n/format';
 import { habits } from '@/i18n/habits';
 
-import { gridText, GUTTER, LINE, POINTS_PER_MINUTE } from './measures';
+import { gridText, GUTTER, lineHeightOf, POINTS_PER_MINUTE } from './measures';
 
 const HOURS = Array.from({ length: 23 }, (_, hour) => hour + 1);
 const HOUR_HEIGHT = 60 * POINTS_PER_MINUTE;
@@ -22,7 +22,11 @@ export const HourLines = memo(function HourLines(): ReactNode {
         />
       ))}
       <View
-        style={{ width: GUTTER - 4, paddingTop: HOUR_HEIGHT - LINE / 2, gap: HOUR_HEIGHT - LINE }}>
+        style={{
+          width: GUTTER - 4,
+          paddingTop: HOUR_HEIGHT - lineHeightOf() / 2,
+          gap: HOUR_HEIGHT - lineHeightOf(),
+        }}>
         {HOURS.map((hour) => (
           <Text
             key={hour}

@@ -8,16 +8,27 @@ const SCALE = Math.min(Math.max(PixelRatio.getFontScale(), 1), 1.3);
 
 export const POINTS_PER_MINUTE = (50 * SCALE) / 60;
 export const GUTTER = (habits.twelveHour ? 40 : 26) * SCALE;
-export const LINE = 14 * SCALE;
-export const LETTER = 6 * SCALE;
+/** From this width on, a block has room for times and names. */
+export const ROOMY = 84;
 /** What the floating button covers of the grid’s foot. */
 export const BUTTON_ROOM = 64;
 
+const SMALL = 11;
+
+export function lineHeightOf(size = SMALL): number {
+  return (size + 3) * SCALE;
+}
+
+/** About how many letters fit on a line of a block. */
+export function lettersIn(width: number, size = SMALL): number {
+  return (width - 8) / (size * SCALE * 0.55);
+}
+
 /** The props of a text on the grid. */
-export function gridText(color?: string, size = 11): TextProps {
+export function gridText(color?: string, size = SMALL): TextProps {
   return {
     allowFontScaling: false,
-    style: { fontSize: size * SCALE, lineHeight: (size + 3) * SCALE, ...(color && { color }) },
+    style: { fontSize: size * SCALE, lineHeight: lineHeightOf(size), ...(color && { color }) },
   };
 }
 
