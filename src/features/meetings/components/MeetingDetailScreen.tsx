@@ -1,9 +1,142 @@
-import type { ReactNode } from 'react';
+import { toMillis } from '@quorate/core';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { goBack } from '@/app/navigation';
+import type { ScreenProps } from '@/app/routes';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { RowCard } from '@/components/RowCard';
 import { Screen } from '@/components/Screen';
+import { WriteNotice } from '@/components/WriteNotice';
+import { OtherProjectsNotice } from '@/features/agenda/components/OtherProjectsNotice';
+import { MeetingConflicts } from '@/features/conflicts/components/MeetingConflicts';
+import { useProject } from '@/features/project/hooks/useProject';
+import { useNow } from '@/hooks/useNow';
+import { useOffline } from '@/stores/connection';
+import { say } from '@/stores/snackbar';
 
-export function MeetingDetailScreen(): ReactNode {
+import { useDeleteMeeting } from '../hooks/useDeleteMeeting';
+import { useMeeting } from '../hooks/useMeeting';
+import { followingDates } from '../utils';
+import { CancelDialog } from './CancelDialog';
+import { InvitedPeople } from './InvitedPeople';
+import { MeetingFacts } from './MeetingFacts';
+import { MissingMeeting } from './MissingMeeting';
+
+export function MeetingDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'MeetingDetail'>): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('meetings.title')}>{null}</Screen>;
+  const { me, snapshot } = useProject();
+  const offline = useOffline();
+  const now = useNow();
+  const lookup = useMeeting(route.params.meetingId);
+  const [asking, setAsking] = useState<'edit' | 'cancel' | 'delete' | null>(null);
+  const deletion = useDeleteMeeting(() => {
+    say(t('meetings.delete.done'));
+    if (navigation.isFocused()) goBack();
+  });
+
+  const { meeting } = lookup;
+  if (!meeting) return <MissingMeeting {...lookup} />;
+  const scheduled = meeting.status === 'scheduled';
+  const toCome = scheduled && toMillis(meeting.end) > now;
+  const following = followingDates(snapshot.meetings, meeting);
+
+  const dismiss = (): void => {
+    setAsking(null);
+    if (deletion.isError) deletion.reset();
+  };
+  const edit = (scope?: 'following'): void => {
+    dismiss();
+    navigation.push('MeetingEditor', { meetingId: meeting.id, ...(scope && { scope }) });
+  };
+
+  return (
+    <Screen
+      title={t('meetings.title')}
+      subtitle={snapshot.project.name}
+      footer={
+        scheduled && (
+          <>
+            <WriteNotice />
+            <Button
+              icon="pencil-outline"
+              label={t('common.edit')}
+              disabled={offline}
+              onPress={() => (following.length > 0 ? setAsking('edit') : edit())}
+            />
+          </>
+        )
+      }>
+      {!scheduled && <Banner icon="calendar-remove-outline" text={t('meetings.ended.cancelled')} />}
+      <MeetingFacts meeting={meeting} following={following} now={now} />
+      <MeetingConflicts meeting={meeting} />
+      {toCome && <OtherProjectsNotice slots={[meeting]} commissionIds={meeting.commissionIds} />}
+      <InvitedPeople meeting={meeting} />
+      <RowCard className="mt-2">
+        {scheduled && (
+          <Row
+            title={t('meetings.cancel.action')}
+            tone="danger"
+            leading={<Icon name="calendar-remove-outline" tone="danger" />}
+            trailing={null}
+            disabled={offline}
+            onPress={() => setAsking('cancel')}
+          />
+        )}
+        {meeting.createdByMemberId === me.id && (
+          <Row
+            title={t('common.delete')}
+            tone="danger"
+            leading={<Icon name="trash-can-outline" tone="danger" />}
+            trailing={null}
+            disabled={offline}
+            onPress={() => setAsking('delete')}
+          />
+        )}
+      </RowCard>
+
+      {asking === 'edit' && (
+        <Dialog title={t('meetings.series.editWhich')} onDismiss={dismiss}>
+          <Button kind="outline" label={t('meetings.series.one')} onPress={() => edit()} />
+          <Button
+            kind="outline"
+            label={t('meetings.series.following')}
+            onPress={() => edit('following')}
+          />
+        </Dialog>
+      )}
+      {asking === 'cancel' && (
+        <CancelDialog meeting={meeting} following={following} onDismiss={dismiss} />
+      )}
+      {asking === 'delete' && (
+        <Dialog
+          title={t('meetings.delete.title')}
+          message={[
+            t('meetings.delete.message'),
+            toCome && t('meetings.delete.orCancel'),
+            meeting.seriesId && t('meetings.delete.seriesStays'),
+          ]
+            .filter(Boolean)
+            .join(' ')}
+          confirm={{
+            kind: 'danger',
+            label: t('common.delete'),
+            busy: deletion.isPending,
+            disabled: offline,
+            onPress: () => deletion.mutate(meeting.id),
+          }}
+          dismissLabel={t('meetings.keep')}
+          onDismiss={dismiss}>
+          <WriteNotice error={deletion.error} />
+        </Dialog>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,88 @@
+import type { Meeting } from '@quorate/core';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Dialog } from '@/components/Dialog';
+import { RadioRow } from '@/components/RadioRow';
+import { Text } from '@/components/Text';
+import { WriteNotice } from '@/components/WriteNotice';
+import { formatDayOfMonth, formatSlot } from '@/i18n/format';
+import { failedWith } from '@/services/api/ApiError';
+import { useOffline } from '@/stores/connection';
+import { say } from '@/stores/snackbar';
+
+import { useCancelMeeting } from '../hooks/useCancelMeeting';
+
+interface CancelDialogProps {
+  meeting: Meeting;
+  following: readonly Meeting[];
+  onDismiss: () => void;
+}
+
+export function CancelDialog({
+  meeting: opened,
+  following,
+  onDismiss,
+}: CancelDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const offline = useOffline();
+  const cancellation = useCancelMeeting();
+  // The user decides on what they read, so a change made meanwhile is told and asked about again.
+  const [meeting, setMeeting] = useState(opened);
+  const [onwards, setOnwards] = useState(false);
+  const last = following.at(-1);
+  const count = onwards ? following.length + 1 : 1;
+
+  const cancel = (): void =>
+    cancellation.mutate(
+      { meeting, following: count > 1 },
+      {
+        onSuccess() {
+          say(t('meetings.cancel.done', { count }));
+          onDismiss();
+        },
+        onError(error) {
+          if (failedWith(error, 'stale_version')) setMeeting(error.details.meeting ?? meeting);
+        },
+      }
+    );
+
+  return (
+    <Dialog
+      title={t('meetings.cancel.title')}
+      confirm={{
+        kind: 'danger',
+        label: t('meetings.cancel.confirm', { count }),
+        busy: cancellation.isPending,
+        disabled: offline,
+        onPress: cancel,
+      }}
+      dismissLabel={t('meetings.keep')}
+      onDismiss={onDismiss}>
+      <Text variant="strong">
+        {meeting.title} · {formatSlot(meeting)}
+      </Text>
+      <Text tone="muted">{t('meetings.cancel.message')}</Text>
+      {last && (
+        <View role="radiogroup" aria-label={t('meetings.series.which')} className="-mx-4">
+          <RadioRow
+            label={t('meetings.series.one')}
+            checked={!onwards}
+            onPress={() => setOnwards(false)}
+          />
+          <RadioRow
+            label={t('meetings.series.following')}
+            detail={t('meetings.series.dates', {
+              count: following.length + 1,
+              day: formatDayOfMonth(last.start),
+            })}
+            checked={onwards}
+            onPress={() => setOnwards(true)}
+          />
+        </View>
+      )}
+      <WriteNotice error={cancellation.error} />
+    </Dialog>
+  );
+}

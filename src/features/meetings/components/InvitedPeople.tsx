@@ -1,0 +1,60 @@
+import { attendeesOf, type Meeting } from '@quorate/core';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Initials } from '@/components/Initials';
+import { PillButton } from '@/components/PillButton';
+import { SectionTitle } from '@/components/SectionTitle';
+import { SoftCard } from '@/components/SoftCard';
+import { Text } from '@/components/Text';
+import { useProject } from '@/features/project/hooks/useProject';
+
+const FIRST_FEW = 18;
+
+export function InvitedPeople({ meeting: { commissionIds } }: { meeting: Meeting }): ReactNode {
+  const { t } = useTranslation();
+  const { schedule, snapshot, membersIn } = useProject();
+  const [most, setMost] = useState(FIRST_FEW);
+  const people = membersIn([
+    ...attendeesOf(schedule.seating, commissionIds),
+    ...snapshot.formerCommissions.flatMap(({ id, memberIds }) =>
+      commissionIds.includes(id) ? memberIds : []
+    ),
+  ]);
+
+  return (
+    <View role="region" aria-label={t('meetings.detail.invited')} className="gap-3">
+      <SectionTitle title={t('meetings.detail.invited')}>
+        <Text variant="small" tone="muted">
+          {t('common.people', { count: people.length })}
+        </Text>
+      </SectionTitle>
+      <SoftCard className="gap-2 p-4">
+        {people.length === 0 ? (
+          <Text tone="muted">{t('meetings.detail.nobody', { count: commissionIds.length })}</Text>
+        ) : (
+          <View role="list" className="flex-row flex-wrap gap-y-2.5">
+            {people.slice(0, most).map(({ id, firstName }) => (
+              <View
+                key={id}
+                role="listitem"
+                className="w-1/2 flex-row items-center gap-2 pr-2 sm:w-1/3">
+                <Initials name={firstName} size={32} />
+                <Text className="flex-1">{firstName}</Text>
+              </View>
+            ))}
+          </View>
+        )}
+        {people.length > most && (
+          <PillButton
+            icon="chevron-down"
+            label={t('meetings.detail.showAll', { total: people.length })}
+            className="-mb-2 self-start"
+            onPress={() => setMost(Infinity)}
+          />
+        )}
+      </SoftCard>
+    </View>
+  );
+}

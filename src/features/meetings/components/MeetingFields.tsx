@@ -1,0 +1,75 @@
+import { toMillis } from '@quorate/core';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { CommissionsField } from '@/components/CommissionsField';
+import { FormField } from '@/components/FormField';
+import { draftOfSlot, slotOfDraft } from '@/components/slotDraft';
+import { SlotFields } from '@/components/SlotFields';
+import { OtherProjectsNotice } from '@/features/agenda/components/OtherProjectsNotice';
+import { ConflictPanel } from '@/features/conflicts/components/ConflictPanel';
+import type { LiveCheck } from '@/features/conflicts/types';
+import { useProject } from '@/features/project/hooks/useProject';
+import { useNow } from '@/hooks/useNow';
+
+import type { MeetingForm } from '../hooks/useMeetingForm';
+import { RepeatField } from './RepeatField';
+
+export function MeetingFields({ form, check }: { form: MeetingForm; check: LiveCheck }): ReactNode {
+  const { t } = useTranslation();
+  const { schedule } = useProject();
+  const now = useNow();
+  const { values } = form;
+  const { control } = form.fields;
+  const commissions = useController({ control, name: 'commissionIds' });
+  const time = useController({ control, name: 'slot' }).field;
+  const repeat = useController({ control, name: 'repeat' }).field;
+  const slot = slotOfDraft(values.slot);
+
+  return (
+    <>
+      <View className="gap-1">
+        <FormField
+          control={control}
+          name="title"
+          label={t('meetings.fields.title')}
+          autoFocus={values.title === ''}
+          enterKeyHint="done"
+        />
+        <CommissionsField
+          commissions={form.offered}
+          seating={schedule.seating}
+          chosenIds={values.commissionIds}
+          error={commissions.fieldState.error && t('meetings.editor.needsCommission')}
+          onChange={commissions.field.onChange}
+        />
+        <SlotFields value={values.slot} onChange={time.onChange} />
+      </View>
+      {slot && toMillis(slot.start) < now && (
+        <Banner icon="history" text={t('meetings.editor.past')} />
+      )}
+      <ConflictPanel check={check} onPick={(free) => time.onChange(draftOfSlot(free))}>
+        {slot && <OtherProjectsNotice slots={[slot]} commissionIds={values.commissionIds} />}
+      </ConflictPanel>
+      {form.before.length === 0 && (
+        <RepeatField firstDay={values.slot.date} value={values.repeat} onChange={repeat.onChange} />
+      )}
+      <FormField
+        control={control}
+        name="location"
+        label={t('meetings.fields.location')}
+        enterKeyHint="done"
+      />
+      <FormField
+        control={control}
+        name="notes"
+        label={t('meetings.fields.notes')}
+        multiline
+        style={{ minHeight: 112 }}
+      />
+    </>
+  );
+}

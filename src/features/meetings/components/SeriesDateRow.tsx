@@ -1,0 +1,111 @@
+import { absentDuring, attendeesOf, groupByMeeting, type Slot, type Span } from '@quorate/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { PillButton } from '@/components/PillButton';
+import { Text } from '@/components/Text';
+import { Tickable } from '@/components/Tickable';
+import { MoveChoices } from '@/features/conflicts/components/MoveChoices';
+import { timesBeside } from '@/features/conflicts/utils';
+import { useProject } from '@/features/project/hooks/useProject';
+import { capitalised, formatNames, formatShortDay, formatSlot, formatTimes } from '@/i18n/format';
+
+import type { DateChoices, ReviewedDate } from '../types';
+
+const MOST_NAMES = 6;
+
+interface SeriesDateRowProps {
+  date: ReviewedDate;
+  /** The series' own times, which a row leaves out. */
+  usual: Slot;
+  /** Where the date of an edited series stays if it is unticked. */
+  stored?: Slot;
+  replaces: string[];
+  otherDates: () => Span[];
+  onChoose: (choice: DateChoices[string]) => void;
+}
+
+export function SeriesDateRow({
+  date,
+  usual,
+  stored,
+  replaces,
+  otherDates,
+  onChoose,
+}: SeriesDateRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { schedule, snapshot, membersIn } = useProject();
+  const { start, end, commissionIds, planned, skipped, moved } = date;
+  const shown = skipped ? (stored ?? date) : date;
+  const day = capitalised(formatShortDay(shown.start));
+  const when = formatTimes(shown) === formatTimes(usual) ? day : capitalised(formatSlot(shown));
+  const absent = membersIn(
+    absentDuring(snapshot.absences, attendeesOf(schedule.seating, commissionIds), date)
+  );
+  const hindered = date.conflicts.length > 0 || absent.length > 0;
+  const status = skipped
+    ? t(stored ? 'meetings.series.unchanged' : 'meetings.series.skipped')
+    : !hindered && t('meetings.series.allFree');
+
+  return (
+    <View role="group" aria-label={day}>
+      <Tickable
+        label={status ? `${when}, ${status}` : when}
+        checked={!skipped}
+        className="min-h-14 gap-4 px-4 py-2"
+        onChange={(kept) => onChoose({ skipped: !kept })}>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="strong" tone={skipped ? 'muted' : 'ink'} className="shrink">
+            {when}
+          </Text>
+          {status ? (
+            <View className="flex-row items-center gap-1">
+              {!skipped && <Icon name="check" size={16} tone="free" />}
+              <Text variant="small" tone={skipped ? 'muted' : 'free'}>
+                {status}
+              </Text>
+            </View>
+          ) : null}
+        </View>
+      </Tickable>
+      {!skipped && (hindered || moved) && (
+        <View className="-mt-3 ml-[54px] gap-0.5 pb-2 pr-4">
+          {groupByMeeting(date.conflicts).map(({ meeting, people }) => (
+            <Text key={meeting.id} variant="small" tone="danger">
+              {formatNames([...people.values()], MOST_NAMES)} · {meeting.title},{' '}
+              {timesBeside(meeting, start)}
+            </Text>
+          ))}
+          {absent.length > 0 && (
+            <Text variant="small" tone="notice">
+              {t('conflicts.absent', {
+                count: absent.length,
+                names: formatNames(
+                  absent.map(({ firstName }) => firstName),
+                  MOST_NAMES
+                ),
+              })}
+            </Text>
+          )}
+          {moved && (
+            <View className="flex-row items-center gap-2">
+              <Text variant="small" tone="muted" className="flex-1">
+                {t('meetings.series.movedFrom', { slot: formatSlot(planned) })}
+              </Text>
+              <PillButton label={t('conflicts.move.undo')} onPress={() => onChoose({})} />
+            </View>
+          )}
+          {hindered && (
+            <MoveChoices
+              candidate={{ start, end, commissionIds, replaces }}
+              avoid={otherDates()}
+              onPick={(to) => onChoose({ move: { from: planned, to } })}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,172 @@
+import { type Meeting, toSpan } from '@quorate/core';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { dayOf } from '@/components/calendarDays';
+import { COLUMN } from '@/components/column';
+import { EmptyState } from '@/components/EmptyState';
+import { Rule } from '@/components/RowCard';
+import { Screen } from '@/components/Screen';
+import { SectionTitle } from '@/components/SectionTitle';
+import { Spinner } from '@/components/Spinner';
+import { WriteNotice } from '@/components/WriteNotice';
+import { OtherProjectsNotice } from '@/features/agenda/components/OtherProjectsNotice';
+import { useProject } from '@/features/project/hooks/useProject';
+import { formatDayOfMonth, formatNames, formatTimes } from '@/i18n/format';
+import { explainError } from '@/i18n/messages';
+import { failedWith } from '@/services/api/ApiError';
+import { useOffline } from '@/stores/connection';
+
+import { describeRhythm } from '../describeRhythm';
+import type { NewIds } from '../hooks/useNewIds';
+import type { MeetingSave } from '../hooks/useSaveMeeting';
+import { useSeriesPreview } from '../hooks/useSeriesPreview';
+import { reviewDates } from '../review';
+import type { DateChoices, Details, SeriesRequest } from '../types';
+import { ConfirmButton } from './ConfirmButton';
+import { SeriesDateRow } from './SeriesDateRow';
+
+interface SeriesReviewProps {
+  request: SeriesRequest;
+  details: Details;
+  before: Meeting[];
+  ids: NewIds;
+  save: MeetingSave;
+  choices: DateChoices;
+  onChoose: (choices: DateChoices) => void;
+  onBack: () => void;
+}
+
+/** Every date of a series with its own conflicts, before any of them is saved. */
+export function SeriesReview({
+  request,
+  details,
+  before,
+  ids,
+  save,
+  choices,
+  onChoose,
+  onBack,
+}: SeriesReviewProps): ReactNode {
+  const { t } = useTranslation();
+  const { schedule, meetingsById, commissionsIn } = useProject();
+  const offline = useOffline();
+  const preview = useSeriesPreview(request);
+  const isNew = 'plan' in request;
+  const asked = isNew ? request.plan : request.move;
+
+  const planned = (preview.data?.occurrences ?? []).map((date) => {
+    const id = date.id ?? ids.idFor(dayOf(date.start));
+    return {
+      ...date,
+      id,
+      commissionIds: asked.commissionIds ?? (meetingsById.get(id) ?? details).commissionIds,
+    };
+  });
+  const { dates, replaces } = reviewDates(schedule, planned, choices, {
+    editedIds: isNew ? [] : planned.map(({ id }) => id),
+    createdIds: ids.storedIds,
+  });
+  const kept = dates.filter(({ skipped }) => !skipped);
+  const clashing = kept.filter(({ conflicts }) => conflicts.length > 0).length;
+  const last = kept.at(-1);
+
+  function confirm(): void {
+    const [first, ...rest] = kept;
+    const seriesId = isNew ? ids.idFor('series') : request.seriesId;
+    if (first) save.confirm({ seriesId, details, dates: [first, ...rest], before });
+  }
+
+  const commissions = formatNames(
+    commissionsIn(details.commissionIds).map(({ name }) => name),
+    2
+  );
+  const summary = (
+    <View className="gap-3 pb-3">
+      <SectionTitle
+        title={
+          last
+            ? t('meetings.series.dates', { count: kept.length, day: formatDayOfMonth(last.start) })
+            : t('meetings.series.noDate')
+        }>
+        {clashing > 0 && (
+          <Badge kind="conflict" label={t('meetings.series.clashing', { count: clashing })} />
+        )}
+      </SectionTitle>
+      <OtherProjectsNotice slots={kept} commissionIds={details.commissionIds} />
+    </View>
+  );
+
+  return (
+    <Screen
+      title={
+        isNew
+          ? describeRhythm(request.plan.every, dayOf(asked.start))
+          : t('meetings.series.following')
+      }
+      subtitle={`${commissions} · ${formatTimes(asked)}`}
+      onBack={onBack}
+      scroll={false}
+      footer={
+        <>
+          <WriteNotice error={!save.question && save.error} />
+          <ConfirmButton
+            anyway={clashing > 0}
+            disabled={offline || !last}
+            busy={save.busy}
+            onPress={confirm}
+          />
+        </>
+      }>
+      {preview.isPending && <Spinner />}
+      {preview.isLoadingError && (
+        <EmptyState icon="calendar-alert-outline" title={explainError(preview.error)}>
+          {failedWith(preview.error, 'limit_reached') ? (
+            <Button kind="outline" label={t('meetings.series.shorten')} onPress={onBack} />
+          ) : (
+            <Button
+              kind="outline"
+              label={t('common.tryAgain')}
+              onPress={() => void preview.refetch()}
+            />
+          )}
+        </EmptyState>
+      )}
+      {preview.data && (
+        <FlatList
+          data={dates}
+          initialNumToRender={14}
+          windowSize={7}
+          contentContainerClassName={clsx(COLUMN, 'pb-6')}
+          ListHeaderComponent={summary}
+          renderItem={({ item: date, index }) => (
+            <View
+              className={clsx(
+                'bg-card',
+                index === 0 && 'rounded-t-card',
+                index === dates.length - 1 && 'rounded-b-card'
+              )}>
+              {index > 0 && <Rule />}
+              <SeriesDateRow
+                date={date}
+                usual={asked}
+                stored={isNew ? undefined : meetingsById.get(date.id)}
+                replaces={replaces}
+                otherDates={() =>
+                  dates.flatMap((other) =>
+                    other === date ? [] : [toSpan(other), toSpan(other.planned)]
+                  )
+                }
+                onChoose={(choice) => onChoose({ ...choices, [date.id]: choice })}
+              />
+            </View>
+          )}
+        />
+      )}
+    </Screen>
+  );
+}
