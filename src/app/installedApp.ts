@@ -13,7 +13,8 @@ function reloadAtRest(): void {
 }
 
 async function install(workers: ServiceWorkerContainer): Promise<void> {
-  const registration = await workers.register('/sw.js');
+  await workers.register('/sw.js');
+  const registration = await workers.ready;
   const lookForRelease = (): void => void registration.update().catch(() => 'offline');
   setInterval(lookForRelease, HOUR);
   document.addEventListener('visibilitychange', lookForRelease);

@@ -33,7 +33,14 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         enterKeyHint="search"
         value={value}
         onChangeText={onChange}
-        style={{ minHeight: 48, paddingHorizontal: 48, borderRadius: 24, fontSize: 16, color: ink }}
+        style={{
+          minHeight: 48,
+          paddingLeft: 48,
+          paddingRight: value === '' ? 12 : 48,
+          borderRadius: 24,
+          fontSize: 16,
+          color: ink,
+        }}
       />
       {value !== '' && (
         <IconButton

@@ -53,6 +53,8 @@ export function Sheet({ title, children, dismissLabel, onDismiss }: SheetProps):
             accessibilityRole={null}
             accessibilityLabel={null}
             enablePanDownToClose
+            // A browser would scroll the slack below the sheet into view as it moves the focus.
+            overDragResistanceFactor={0}
             enableContentPanningGesture={Platform.OS !== 'web'}
             keyboardBlurBehavior="restore"
             animationConfigs={{ duration: 200 }}

@@ -48,7 +48,11 @@ export function Tickable({
           'relative flex cursor-pointer select-none flex-row items-center active:opacity-60',
           className
         )}>
-        <Checkbox {...box} onValueChange={onChange} />
+        {/* Unticked, the library's box is solid white even in the dark, so an outline stands in. */}
+        <View>
+          <View className="absolute inset-0 rounded border-2 border-outline" />
+          <Checkbox {...box} style={[BOX, !checked && { opacity: 0 }]} onValueChange={onChange} />
+        </View>
         <span className="sr-only">{label}</span>
         {children ? (
           <View aria-hidden className="flex-1">

@@ -7,7 +7,8 @@ html {
   background: var(--page);
 }
 
-:focus-visible {
+:focus-visible,
+label:has(:focus-visible) {
   outline: 2px solid var(--ink);
   outline-offset: -2px;
 }
