@@ -69,11 +69,19 @@ export const newSeriesSchema = record({
 export type NewSeries = InferType<typeof newSeriesSchema>;
 
 /** Where `meetingId` is to go; the dates that follow it in its series move alike. */
-export const seriesMoveSchema = record({ meetingId: id(), commissionIds, ...slot });
+export const seriesMoveSchema = record({
+  meetingId: id(),
+  commissionIds: commissionIds.optional(),
+  ...slot,
+});
 export type SeriesMove = InferType<typeof seriesMoveSchema>;
 
+/** Whatever detail is left out, each date keeps its own. */
 export const seriesEditSchema = record({
   ...details,
+  title: details.title.optional(),
+  commissionIds: commissionIds.optional(),
+  timezone: details.timezone.optional(),
   occurrences: list(occurrence.shape({ version: wholeNumber() }), 1, LIMITS.seriesDates).test(
     distinctIds
   ),

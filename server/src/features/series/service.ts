@@ -72,18 +72,18 @@ export async function previewMove(
   const data = store.of(caller.projectId);
   const roster = await rosterOf(caller, data);
   const [edited, ...following] = await thisAndFollowing(data, seriesId, meetingId);
-  requireCommissions(roster, commissionIds, requireScheduled(edited).commissionIds);
+  requireCommissions(roster, commissionIds ?? [], requireScheduled(edited).commissionIds);
   const move = moveAlike(edited, target);
   const moved = [
-    { id: edited.id, version: edited.version, ...toSlot(toSpan(target)) },
-    ...following.map((date) => ({ id: date.id, version: date.version, ...move(date) })),
+    { ...edited, ...toSlot(toSpan(target)) },
+    ...following.map((date) => ({ ...date, ...move(date) })),
   ];
   const replaces = moved.map(({ id }) => id);
   const schedule = await scheduleAround(data, roster.seating, moved);
-  return moved.map((date) => ({
-    ...date,
-    ...checkConflicts(schedule, { ...date, commissionIds, replaces }),
-  }));
+  return moved.map(({ id, version, start, end, commissionIds: own }) => {
+    const candidate = { start, end, commissionIds: commissionIds ?? own, replaces };
+    return { id, version, start, end, ...checkConflicts(schedule, candidate) };
+  });
 }
 
 async function saveDates(change: Change, drafts: Draft[]): Promise<Series> {
@@ -114,10 +114,11 @@ export async function editSeries(
   { occurrences, ...details }: SeriesEdit
 ): Promise<Series> {
   const stored = byId(await change.data.meetings.inSeries(seriesId));
-  return saveDates(
-    change,
-    occurrences.map((date) => draftEdit(change, stored.get(date.id), { ...details, ...date }))
-  );
+  const drafts = occurrences.map((date) => {
+    const own = found(stored.get(date.id));
+    return draftEdit(change, own, { ...own, ...details, ...date });
+  });
+  return saveDates(change, drafts);
 }
 
 export async function cancelSeries(
