@@ -27,6 +27,7 @@ export async function describeApi(api: FastifyInstance): Promise<void> {
       const { access = DEFAULT_ACCESS } = route.config ?? {};
       const security = access === 'anyone' ? [] : [{ deviceToken: [] }];
       const response = { ...schema.response, default: FAILURE };
+      for (const status of [204, 304]) if (response[status]) response[status] = { type: 'null' };
       return { url, schema: { ...schema, security, response, 'x-access': access } };
     },
   });

@@ -26,7 +26,7 @@ async function listen(url: string, listener: SignalListener): Promise<() => Prom
   }
 
   function createClient(): pg.Client {
-    const client = new pg.Client(connectionTo(url));
+    const client = new pg.Client({ ...connectionTo(url), application_name: 'quorate listener' });
     client.on('error', () => replace(client));
     client.on('notification', ({ payload }) => {
       if (payload) listener.hear(JSON.parse(payload) as Signal);

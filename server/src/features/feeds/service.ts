@@ -1,4 +1,4 @@
-import type { Meeting } from '@quorate/core';
+import { type Meeting, onAgendaOf } from '@quorate/core';
 import ical, { escape, type ICalEventData, ICalEventStatus } from 'ical-generator';
 
 import type { Change } from '../../changes';
@@ -6,7 +6,7 @@ import type { Context } from '../../context';
 import { found } from '../../errors';
 import type { Written } from '../../http/documents';
 import { digest, newSecret } from '../../secrets';
-import type { SeatedRoster } from '../roster/cache';
+import { listsOf, type SeatedRoster } from '../roster/cache';
 
 const REFRESH_SECONDS = 3600;
 
@@ -21,9 +21,13 @@ export function endFeed({ data, caller }: Change): Promise<void> {
   return data.devices.update(caller.deviceId, { feedHash: null });
 }
 
-function commissionsOf({ seating, formerCommissions }: SeatedRoster, memberId: string): string[] {
-  const former = [...formerCommissions.values()].filter((one) => one.memberIds.includes(memberId));
-  return [...(seating.commissionsOf.get(memberId) ?? []), ...former.map(({ id }) => id)];
+function commissionsOf(roster: SeatedRoster, memberId: string): string[] {
+  const formerCommissions = [...roster.formerCommissions.values()];
+  const { commissions, memberships } = listsOf(roster);
+  const isTheirs = onAgendaOf({ memberships, formerCommissions }, memberId);
+  return [...commissions, ...formerCommissions]
+    .map(({ id }) => id)
+    .filter((id) => isTheirs({ commissionIds: [id] }));
 }
 
 /** The id stays and the sequence rises, so a move or a cancellation updates the same event. */

@@ -2,12 +2,13 @@ import {
   attendeesOf,
   type Commission,
   type CommissionInput,
+  isCancelledWith,
+  isToCome,
   type NewCommission,
   sameName,
   tidyLine,
   toInstant,
 } from '@quorate/core';
-import { isCancelledWith, isToCome } from '@quorate/core/src/cancellations';
 
 import { type Change, type Creation, repeated } from '../../changes';
 import { found, Refusal, requireWithin } from '../../errors';
