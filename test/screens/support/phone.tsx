@@ -1,3 +1,6 @@
+// Loaded now, so that no test's patience is spent on compiling it.
+import '@/app/laterScreens';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
