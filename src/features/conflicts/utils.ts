@@ -1,4 +1,4 @@
-import type { Candidate, MeetingSummary, Slot, Suggestion } from '@quorate/core';
+import type { Candidate, ConflictGroup, MeetingSummary, Slot, Suggestion } from '@quorate/core';
 import dayjs from 'dayjs';
 
 import { formatAs, formatShortDay, formatSlot, formatTimes } from '@/i18n/format';
@@ -27,4 +27,17 @@ export function describeMissing({ booked, unavailable }: Suggestion): string {
 /** A stored meeting as the rules judge it: against every meeting but itself. */
 export function asCandidate({ id, commissionIds, start, end }: MeetingSummary): Candidate {
   return { commissionIds, start, end, replaces: [id] };
+}
+
+/** Whether a list that shows at most so many of each would leave anything out. */
+export function isCut(
+  groups: readonly ConflictGroup[],
+  { meetings = Infinity, names = Infinity, chips = Infinity }
+): boolean {
+  return (
+    groups.length > meetings ||
+    groups.some(
+      ({ meeting, people }) => people.size > names || meeting.commissionIds.length > chips
+    )
+  );
 }

@@ -15,6 +15,8 @@ export const absences = {
   fromUntil: 'From {{start}} on the first day until {{end}} on the last',
   missed_one: 'Overlaps {{count}} of your meetings',
   missed_other: 'Overlaps {{count}} of your meetings',
+  more_one: 'and {{count}} more',
+  more_other: 'and {{count}} more',
   form: {
     extent: 'Whole days or hours',
     days: 'Whole days',

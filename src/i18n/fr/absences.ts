@@ -18,6 +18,8 @@ export const absences: typeof english = {
   fromUntil: 'De {{start}} le premier jour à {{end}} le dernier',
   missed_one: 'Chevauche {{count}} de vos réunions',
   missed_other: 'Chevauche {{count}} de vos réunions',
+  more_one: 'et {{count}} autre',
+  more_other: 'et {{count}} autres',
   form: {
     extent: 'Jours entiers ou heures',
     days: 'Jours entiers',

@@ -84,7 +84,7 @@ export function AbsenceForm({ stored }: { stored?: Absence }): ReactNode {
           ))}
           {missed.length > MOST_MISSED && (
             <Text variant="small">
-              {t('conflicts.moreMeetings', { count: missed.length - MOST_MISSED })}
+              {t('absences.more', { count: missed.length - MOST_MISSED })}
             </Text>
           )}
         </Banner>

@@ -1,16 +1,16 @@
-import { type Conflict, groupByMeeting } from '@quorate/core';
+import { type Conflict, groupByMeeting, sortByName } from '@quorate/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { habits } from '@/i18n/habits';
 
 import { timesBeside } from '../utils';
 import { MeetingChips } from './MeetingChips';
 
 interface BookedSheetProps {
-  /** In the order in which their names are to stand. */
   conflicts: readonly Conflict[];
   day: string;
   onDismiss: () => void;
@@ -19,9 +19,10 @@ interface BookedSheetProps {
 /** Everybody who is already booked, under the meeting that holds them. */
 export function BookedSheet({ conflicts, day, onDismiss }: BookedSheetProps): ReactNode {
   const { t } = useTranslation();
+  const sorted = sortByName(conflicts, ({ firstName }) => firstName, habits.language);
   return (
     <Sheet title={t('conflicts.panel.booked', { count: conflicts.length })} onDismiss={onDismiss}>
-      {groupByMeeting(conflicts).map(({ meeting, people }) => (
+      {groupByMeeting(sorted).map(({ meeting, people }) => (
         <View key={meeting.id} className="gap-2 border-t border-line pt-3">
           <View>
             <Text role="heading" aria-level={3} variant="strong">

@@ -16,13 +16,14 @@ import { Dialog } from '@/components/Dialog';
 import { PillButton } from '@/components/PillButton';
 import { Text } from '@/components/Text';
 import { WriteNotice } from '@/components/WriteNotice';
-import { formatNames, formatSlot } from '@/i18n/format';
+import { capitalised, formatNames, formatSlot } from '@/i18n/format';
 import { failedWith } from '@/services/api/ApiError';
 import { useOffline } from '@/stores/connection';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { isCut } from '../utils';
 
-const BRIEF = { meetings: 4, names: 8 };
+const BRIEF = { meetings: 3, names: 5 };
 const IN_FULL = { meetings: Infinity, names: Infinity };
 
 /** A device that cannot vibrate loses nothing. */
@@ -36,15 +37,18 @@ interface CaughtProps extends ConflictGroup {
 function Caught({ meeting, people, isNew, mostNames }: CaughtProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View accessible role="listitem" className="gap-0.5 rounded-xl bg-page px-3 py-2.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="strong" className="max-w-full">
+    <View accessible role="listitem" className="rounded-xl bg-page px-3 py-2.5">
+      <View className="flex-row items-start gap-2">
+        <Text variant="strong" className="flex-1">
           {formatNames([...people.values()], mostNames)}
         </Text>
         {isNew && <Badge kind="conflict" label={t('conflicts.confirm.new')} />}
       </View>
+      <Text variant="small" tone="muted" numberOfLines={2}>
+        {meeting.title}
+      </Text>
       <Text variant="small" tone="muted">
-        {meeting.title} · {formatSlot(meeting)}
+        {capitalised(formatSlot(meeting))}
       </Text>
     </View>
   );
@@ -77,7 +81,6 @@ export function ConfirmAnywayDialog({
     ...groupByMeeting(fresh).map((group) => ({ ...group, isNew: true })),
     ...groupByMeeting(known).map((group) => ({ ...group, isNew: false })),
   ];
-  const cut = rows.length > most.meetings || rows.some(({ people }) => people.size > most.names);
   const count = new Set(conflicts.map(({ memberId }) => memberId)).size;
   const clear = count === 0;
   const title = clear ? t('conflicts.confirm.clearTitle') : t('conflicts.confirm.title', { count });
@@ -112,7 +115,7 @@ export function ConfirmAnywayDialog({
           ))}
         </View>
       )}
-      {cut && (
+      {isCut(rows, most) && (
         <PillButton
           label={t('conflicts.confirm.showAll')}
           icon="chevron-down"

@@ -50,7 +50,10 @@ export const DayDrawing = memo(function DayDrawing({
         {bars.map(({ item: { meeting }, lane, bar, name }, position) => {
           const commissions = commissionsIn(meeting.commissionIds);
           const tint = tints[commissions[0]?.colour ?? 'slate'];
-          const top = MARGIN + lane * LANE;
+          const top = MARGIN + (lanes === 1 ? 0.5 : lane) * LANE;
+          // A name stands at the end of its bar that is clear of the frame.
+          const atEnd =
+            name.from < bar.from || (own.from <= bar.from && bar.from < own.to && own.to < bar.to);
           return [
             <View
               key={`bar${position}`}
@@ -61,10 +64,7 @@ export const DayDrawing = memo(function DayDrawing({
               key={`name${position}`}
               allowFontScaling={false}
               numberOfLines={1}
-              className={clsx(
-                'absolute px-1.5 font-semibold',
-                name.from < bar.from && 'text-right'
-              )}
+              className={clsx('absolute px-1.5 font-semibold', atEnd && 'text-right')}
               style={{ ...across(name), ...LETTERING, top, color: tint.text }}>
               {commissions.map((commission) => commission.name).join(', ')}
             </NativeText>,

@@ -24,10 +24,13 @@ import { useNow } from '@/hooks/useNow';
 import { formatNames } from '@/i18n/format';
 import { useOffline } from '@/stores/connection';
 
-import { asCandidate, timesBeside } from '../utils';
+import { asCandidate, isCut, timesBeside } from '../utils';
 import { AbsenceNotice } from './AbsenceNotice';
 import { MeetingChips } from './MeetingChips';
 import { MoveSheet } from './MoveSheet';
+import { SeeEverybody } from './SeeEverybody';
+
+const MOST = { names: 8 };
 
 function OtherMeeting({ meeting, people, day }: ConflictGroup & { day: string }): ReactNode {
   const navigation = useNavigation();
@@ -46,7 +49,7 @@ function OtherMeeting({ meeting, people, day }: ConflictGroup & { day: string })
           <MeetingChips commissionIds={meeting.commissionIds} most={3} />
         </View>
         <Text variant="small" tone="danger">
-          {formatNames([...people.values()])}
+          {formatNames([...people.values()], MOST.names)}
         </Text>
       </View>
       <Icon name="chevron-right" />
@@ -64,6 +67,7 @@ export function MeetingConflicts({ meeting }: { meeting: Meeting }): ReactNode {
   if (meeting.status === 'cancelled') return null;
 
   const conflicts = findConflicts(schedule, asCandidate(meeting));
+  const groups = groupByMeeting(conflicts);
   const invited = attendeesOf(schedule.seating, meeting.commissionIds);
 
   return (
@@ -74,9 +78,10 @@ export function MeetingConflicts({ meeting }: { meeting: Meeting }): ReactNode {
             <Badge kind="conflict" label={t('conflicts.caught', { count: conflicts.length })} />
           </SectionTitle>
           <RowCard>
-            {groupByMeeting(conflicts).map((group) => (
+            {groups.map((group) => (
               <OtherMeeting key={group.meeting.id} {...group} day={meeting.start} />
             ))}
+            {isCut(groups, MOST) && <SeeEverybody conflicts={conflicts} day={meeting.start} />}
             {upcoming && (
               <Row
                 title={t('conflicts.move.find')}

@@ -29,7 +29,7 @@ function SeatClash({ clash: { first, second, memberIds } }: { clash: Clash }): R
       </Text>
       {[first, second].map((meeting) => (
         <Text key={meeting.id} variant="small" tone="muted">
-          {meeting.title} · {timesBeside(meeting, second.start)}
+          {timesBeside(meeting, second.start)} · {meeting.title}
         </Text>
       ))}
     </View>
