@@ -16,3 +16,8 @@ label:has(:focus-visible) {
 .masthead :focus-visible {
   outline-color: var(--on-brand);
 }
+
+input::placeholder,
+textarea::placeholder {
+  color: var(--placeholderTextColor, var(--muted));
+}
