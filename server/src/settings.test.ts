@@ -20,6 +20,7 @@ test('the public address loses its final slash', () => {
 
 test.each([
   ['PORT', '70000'],
+  ['TRUST_PROXY', 'true'],
   ['PUBLIC_URL', 'plan.example'],
   ['PUBLIC_URL', 'https://town.example/plan'],
   ['PROJECTS_PER_HOUR', 'many'],

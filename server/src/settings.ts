@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+
 type Environment = Record<string, string | undefined>;
 
 export interface Settings {
@@ -41,6 +43,14 @@ function words(env: Environment, name: string): string[] {
   return env[name]?.match(/[^\s,]+/g) ?? [];
 }
 
+function trustedProxies(env: Environment): string[] {
+  const proxies = words(env, 'TRUST_PROXY');
+  const named = ['loopback', 'linklocal', 'uniquelocal'];
+  if (!proxies.every((proxy) => named.includes(proxy) || isIP(proxy.replace(/\/\d+$/, ''))))
+    throw new Error("TRUST_PROXY must list the proxy's addresses or ranges, such as 127.0.0.1.");
+  return proxies;
+}
+
 function androidApp(env: Environment): Settings['android'] {
   const packageName = env.ANDROID_PACKAGE;
   const fingerprints = words(env, 'ANDROID_CERT_SHA256').map((text) => text.toUpperCase());
@@ -60,7 +70,7 @@ export function readSettings(env: Environment): Settings {
     port,
     publicUrl,
     appUrl: publicUrl,
-    trustedProxies: words(env, 'TRUST_PROXY'),
+    trustedProxies: trustedProxies(env),
     projectsPerHour: wholeNumber(env, 'PROJECTS_PER_HOUR', 60),
     requestsPerMinute: wholeNumber(env, 'REQUESTS_PER_MINUTE', 3000),
     logLevel: env.LOG_LEVEL || 'info',

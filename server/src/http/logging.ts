@@ -9,11 +9,15 @@ export function discreetLogger(level: string): FastifyServerOptions['logger'] {
     level,
     serializers: {
       req: (request) => ({ method: request.method, route: request.routeOptions?.url }),
-      err: (error) => ({
-        type: error?.constructor?.name,
-        message: error?.code ?? '',
-        stack: (error?.stack?.replace(error.message, '').match(/^ {4}at .*/gm) ?? []).join('\n'),
-      }),
+      err(thrown) {
+        const error: NodeJS.ErrnoException = thrown?.cause instanceof Error ? thrown.cause : thrown;
+        const frames = error?.stack?.replace(error.message, '').match(/^ {4}at .*/gm) ?? [];
+        return {
+          type: error?.constructor?.name,
+          message: error?.code ?? '',
+          stack: frames.join('\n'),
+        };
+      },
     },
   };
 }
