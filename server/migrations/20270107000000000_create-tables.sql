@@ -1,7 +1,10 @@
 -- Up Migration
 
--- Every key holds project_id, so no id can point into another project. Secondary indexes lead with
--- the column that they are for, so the planner never mistakes one for a way to scan a project.
+-- Every key holds project_id, so no id can point into another project.
+--
+-- Without fresh statistics the planner takes any index on project_id as good enough to find one
+-- row, and reads the whole project each time. So a secondary index either leads with another
+-- column, or has an IS NOT NULL condition that only the queries it is meant for imply.
 
 CREATE TABLE projects (
   id uuid PRIMARY KEY,
@@ -63,9 +66,9 @@ CREATE TABLE devices (
   feed_hash text UNIQUE,
   last_seen timestamptz NOT NULL,
   PRIMARY KEY (project_id, id),
-  UNIQUE (project_id, member_id),
   FOREIGN KEY (project_id, member_id) REFERENCES members ON DELETE CASCADE
 );
+CREATE UNIQUE INDEX ON devices (project_id, member_id) WHERE member_id IS NOT NULL;
 
 CREATE TABLE meetings (
   project_id uuid NOT NULL,
@@ -84,7 +87,7 @@ CREATE TABLE meetings (
   PRIMARY KEY (id, project_id),
   FOREIGN KEY (project_id, created_by_member_id) REFERENCES members ON DELETE CASCADE
 );
-CREATE INDEX ON meetings (project_id, starts_at, ends_at);
+CREATE INDEX ON meetings (project_id, starts_at, ends_at) WHERE starts_at IS NOT NULL;
 CREATE INDEX ON meetings (series_id) WHERE series_id IS NOT NULL;
 CREATE INDEX ON meetings (created_by_member_id);
 
@@ -108,7 +111,8 @@ CREATE TABLE absences (
   PRIMARY KEY (id, project_id),
   FOREIGN KEY (project_id, member_id) REFERENCES members ON DELETE CASCADE
 );
-CREATE INDEX ON absences (project_id, ends_at);
+CREATE INDEX ON absences (project_id, ends_at) WHERE ends_at IS NOT NULL;
+CREATE INDEX ON absences (member_id, ends_at);
 
 CREATE TABLE polls (
   project_id uuid NOT NULL,

@@ -24,6 +24,8 @@ export interface Change {
   reach: Reach;
   /** The devices whose event streams end with this change. */
   endedStreams: string[] | 'all';
+  /** The project's, as this change leaves it. */
+  meetingRoom: number;
   /** Already in the log, and handed to the gateway once the change is kept. */
   readonly outgoing: SentNotification[];
 }
@@ -43,12 +45,13 @@ export function repeated<T>(change: Change, thing: T): Creation<T> {
 export function raiseRevision(
   data: Repositories,
   project: ProjectRecord,
-  { reach = 'plans', endedStreams = [] }: Partial<Pick<Change, 'reach' | 'endedStreams'>> = {}
+  { reach = 'plans', endedStreams = [], meetingRoom = project.meetingRoom }: Partial<Change> = {}
 ): Promise<void> {
   const revision = project.revision + 1;
   const stamp = randomUUID();
+  const rosterStamp = reach === 'roster' ? stamp : project.rosterStamp;
   return data.project.announce(
-    { revision, stamp, rosterStamp: reach === 'roster' ? stamp : project.rosterStamp },
+    { revision, stamp, rosterStamp, meetingRoom },
     { kind: 'revision', projectId: project.id, revision, endedStreams }
   );
 }
@@ -66,7 +69,7 @@ export async function applyChange<T>(
     if (!project) throw new Refusal('unknown_token');
     // Whatever takes a right from a token changes the stamp, so the same stamp vouches for it.
     const caller = project.stamp === admitted.stamp ? admitted : await readmit(data, admitted);
-    const roster = await context.rosterOf(caller, data);
+    const roster = await context.rosterOf({ ...project, projectId: project.id }, data);
     const now = context.clock.now();
     const change: Change = {
       data,
@@ -76,6 +79,7 @@ export async function applyChange<T>(
       now,
       reach,
       endedStreams: [],
+      meetingRoom: project.meetingRoom,
       outgoing,
     };
     const outcome = await work(change);

@@ -5,10 +5,13 @@ import { Refusal } from '../errors';
 import type { DatabaseSettings } from '../settings';
 
 /**
- * SQLSTATEs that blame the moment and not the query: connection, login, rollback, resources,
- * shutdown and timeouts, locks, a read-only standby, and a database or table gone during a restore.
+ * SQLSTATEs that blame the moment and not the query: rollback, resources, locks, timeouts, a
+ * read-only standby, and a table gone during a restore.
  */
-const PASSING_TROUBLE = /^(08|28|40|53|55|57|58|25006|25P03|3D000|42P01)/;
+const PASSING_TROUBLE = /^(40|53|55|57|58|25006|42P01)/;
+
+/** The session has ended, or a newer release's migration has outdated its prepared statements. */
+const CONNECTION_SPENT = /^(08|57P|25P03|0A000)/;
 
 export function connectionTo(url: string): pg.ClientConfig {
   return {
@@ -36,14 +39,26 @@ function unavailable(cause: unknown): never {
   throw new Refusal('unavailable', {}, { cause });
 }
 
+/** Only statements of many rows have more, and their texts are too varied to be worth keeping. */
+const MOST_PREPARED_VALUES = 12;
+const statementNames = new Map<string, string>();
+
+/** A named statement is planned once a connection, and planning is most of a short query's cost. */
+function nameOf(text: string, values: unknown[]): string | undefined {
+  if (values.length === 0 || values.length > MOST_PREPARED_VALUES) return undefined;
+  if (!statementNames.has(text)) statementNames.set(text, `statement ${statementNames.size}`);
+  return statementNames.get(text);
+}
+
 function guarded(client: pg.PoolClient): PostgresPoolClient {
   let lost: unknown;
   async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
     if (lost) unavailable(lost);
     try {
-      return await client.query(text, values);
+      return await client.query({ name: nameOf(text, values), text, values });
     } catch (error) {
-      if (!(error instanceof pg.DatabaseError) || error.severity === 'FATAL') lost = error;
+      if (!(error instanceof pg.DatabaseError) || CONNECTION_SPENT.test(error.code ?? ''))
+        lost = error;
       else if (!PASSING_TROUBLE.test(error.code ?? '')) throw error;
       return unavailable(error);
     }

@@ -53,8 +53,6 @@ export function devicesIn(rows: Rows): DeviceRepository {
   return {
     session: async (deviceId) => sessionIn(rows, ({ id }) => id === deviceId),
     holderOf: async (memberId) => rows.devices.find((device) => device.memberId === memberId)?.id,
-    reachableMembers: async () =>
-      rows.devices.flatMap(({ memberId, notificationsOn }) => (notificationsOn && memberId) || []),
     async add(device) {
       rows.devices = [...rows.devices, device];
     },
@@ -79,6 +77,7 @@ export function rosterIn(rows: Rows): RosterRepository {
         members: rows.members
           .filter(({ deleted }) => !deleted)
           .map(({ id, firstName }) => ({ id, firstName, claimed: isClaimed(id) })),
+        reachableIds: rows.devices.flatMap((one) => (one.notificationsOn && one.memberId) || []),
         commissions: rows.commissions,
         memberships: rows.memberships,
       },

@@ -1,5 +1,3 @@
-import type { NotNull } from 'kysely';
-
 import type { Database } from '../../store/tables';
 import type { DeviceDirectory, DeviceRepository } from './repository';
 
@@ -22,15 +20,6 @@ export function deviceQueries(db: Database, projectId: string): DeviceRepository
         .executeTakeFirst(),
     async holderOf(memberId) {
       return (await devices().select('id').where('memberId', '=', memberId).executeTakeFirst())?.id;
-    },
-    async reachableMembers() {
-      const rows = await devices()
-        .select('memberId')
-        .where('memberId', 'is not', null)
-        .where('notificationsOn', '=', true)
-        .$narrowType<{ memberId: NotNull }>()
-        .execute();
-      return rows.map(({ memberId }) => memberId);
     },
     async add(device) {
       await db

@@ -33,8 +33,6 @@ export interface DeviceRepository {
   session(deviceId: string): Promise<Session | undefined>;
   /** The id of the device that holds a name. */
   holderOf(memberId: string): Promise<string | undefined>;
-  /** The members whose name is held by a device with notifications on. */
-  reachableMembers(): Promise<string[]>;
   add(device: Device): Promise<void>;
   update(deviceId: string, patch: Partial<DeviceStatus>): Promise<void>;
   endNameless(reason: TokenEndReason): Promise<void>;

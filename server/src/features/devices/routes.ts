@@ -3,7 +3,7 @@ import { claimSchema, deviceSettingsSchema, idSchema } from '@quorate/core';
 import { found } from '../../errors';
 import * as answers from '../../http/answers';
 import { type Routes, sendNothing } from '../../http/routes';
-import { claimName, giveUpName } from './service';
+import { claimName, giveUpName, setNotifications } from './service';
 
 export const deviceRoutes: Routes = (api) => {
   api.get(
@@ -34,9 +34,7 @@ export const deviceRoutes: Routes = (api) => {
     (request, reply) =>
       sendNothing(
         reply,
-        request.change('nobody', ({ data, caller }) =>
-          data.devices.update(caller.deviceId, { notificationsOn: request.body.notificationsOn })
-        )
+        request.change('nobody', (change) => setNotifications(change, request.body.notificationsOn))
       )
   );
 

@@ -58,3 +58,9 @@ export async function giveUpName(change: Change, memberId: string, why?: Parting
     throw new Refusal('forbidden', { message: 'This device does not hold that name.' });
   await unname(change, change.caller.deviceId, why);
 }
+
+export async function setNotifications({ data, caller }: Change, on: boolean): Promise<void> {
+  await data.devices.update(caller.deviceId, { notificationsOn: on });
+  // No other device sees this, but every process's cached roster says who can be reached.
+  await data.project.update({ rosterStamp: randomUUID() });
+}

@@ -5,6 +5,7 @@ import {
   type Conflict,
   type ErrorDetails,
   findConflicts,
+  LIMITS,
   type Meeting,
   NO_CONFLICTS,
   type Schedule,
@@ -33,15 +34,16 @@ export async function scheduleAround(
   return { seating, timeline: buildTimeline(await data.meetings.during(slots.map(toSpan))) };
 }
 
-async function requireRoom({ data, now }: Change, drafts: readonly Draft[]): Promise<void> {
-  const since = snapshotStart(now);
+async function requireRoom(change: Change, drafts: readonly Draft[]): Promise<void> {
+  const since = snapshotStart(change.now);
   const counts = (slot?: Slot): boolean => slot !== undefined && toMillis(slot.end) > since;
   const entering = drafts.filter(({ meeting, before }) => counts(meeting) && !counts(before));
-  if (entering.length === 0) return;
-  requireWithin(
-    'snapshotMeetings',
-    entering.length + (await data.meetings.countEndingAfter(since))
-  );
+  if (entering.length > change.meetingRoom) {
+    const present = await change.data.meetings.countEndingAfter(since);
+    requireWithin('snapshotMeetings', present + entering.length);
+    change.meetingRoom = LIMITS.snapshotMeetings - present;
+  }
+  change.meetingRoom -= entering.length;
 }
 
 /** The time and the commissions: all that attendees are told about when it changes. */

@@ -1,19 +1,29 @@
-import { type NotNull, sql } from 'kysely';
+import { type NotNull, type RawBuilder, sql } from 'kysely';
 
-import { anyOf, type Database } from '../../store/tables';
+import { anyOf, type Database, type Tables, uuids } from '../../store/tables';
 import type { NotificationDirectory, NotificationRepository } from './repository';
 
+type Rows = RawBuilder<Tables['notifications']>;
+
+const EVERY_ROW: Rows = sql`notifications`;
+
+/** One index probe for each meeting or poll. `offset 0` holds the planner to that. */
+function rowsAbout(refIds: readonly string[]): Rows {
+  return sql`(
+    select hit.* from unnest(${uuids(refIds)}) as wanted (id),
+    lateral (select * from notifications where ref_id = wanted.id offset 0) hit)`;
+}
+
 export function notificationQueries(db: Database, projectId: string): NotificationRepository {
-  const log = () =>
+  const log = (rows = EVERY_ROW) =>
     db
-      .selectFrom('notifications')
+      .selectFrom(rows.as('log'))
       .select(['id', 'memberId', 'type', 'refId', 'title', 'at', 'count', 'dueAt', 'sentAt'])
       .where('projectId', '=', projectId);
 
   return {
     recent: (refIds, since) =>
-      log()
-        .where('refId', '=', anyOf(refIds))
+      log(rowsAbout(refIds))
         .where((eb) => eb('sentAt', 'is', null).or('sentAt', '>', since))
         .execute(),
     due: (now) => log().where('sentAt', 'is', null).where('dueAt', '<=', now).execute(),

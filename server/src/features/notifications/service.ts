@@ -16,15 +16,15 @@ function logEntry(news: News, latest: Notification | undefined, now: string): No
   return { ...news, id: randomUUID(), dueAt, sentAt: null };
 }
 
+/** The actor is never told, and neither is anyone without a device that wants notifications. */
+export function wouldHear({ caller, roster }: Change, memberId: string): boolean {
+  return memberId !== caller.memberId && roster.reachable.has(memberId);
+}
+
 /** Logs, with the change itself, all that it has to tell. Call it once a change. */
 export async function notify(change: Change, news: readonly News[]): Promise<void> {
-  const { data, roster, caller, now } = change;
-  const forOthers = news.filter(
-    ({ memberId }) => memberId !== caller.memberId && roster.members.get(memberId)?.claimed
-  );
-  if (forOthers.length === 0) return;
-  const reachable = new Set(await data.devices.reachableMembers());
-  const owed = onePerPerson(forOthers).filter(({ memberId }) => reachable.has(memberId));
+  const { data, now } = change;
+  const owed = onePerPerson(news.filter(({ memberId }) => wouldHear(change, memberId)));
   if (owed.length === 0) return;
 
   const refIds = [...new Set(owed.map(({ refId }) => refId))];

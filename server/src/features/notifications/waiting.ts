@@ -29,13 +29,14 @@ export async function sendWaiting(context: Context, projectId: string): Promise<
     const due = await data.notifications.due(sentAt);
     if (!project || due.length === 0) return [];
 
-    const reachable = new Set(project.deletedAt ? [] : await data.devices.reachableMembers());
-    const { seating } = await context.rosterOf({ ...project, projectId }, data);
+    const { seating, reachable } = await context.rosterOf({ ...project, projectId }, data);
+    const isWanted = ({ memberId }: Notification): boolean =>
+      !project.deletedAt && reachable.has(memberId);
     const meetings = byId(await data.meetings.withIds(due.map(({ refId }) => refId)));
     const schedule = await scheduleAround(data, seating, [...meetings.values()]);
-    const unwanted = due.filter(({ memberId }) => !reachable.has(memberId));
+    const unwanted = due.filter((entry) => !isWanted(entry));
     const outgoing = due
-      .filter(({ memberId }) => reachable.has(memberId))
+      .filter(isWanted)
       .map((entry) => ({ ...upToDate(entry, schedule, meetings.get(entry.refId)), sentAt }));
     await data.notifications.remove(unwanted.map(({ id }) => id));
     await data.notifications.save(outgoing);

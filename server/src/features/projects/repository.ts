@@ -10,12 +10,14 @@ export interface Progress {
   revision: number;
   /** Drawn anew by every change. */
   stamp: string;
-  /** Drawn anew by every change to members, commissions, seats or claims. */
+  /** Drawn anew by every change to members, commissions, seats, claims or notification settings. */
   rosterStamp: string;
 }
 
 export interface ProjectRecord extends Omit<Project, 'joinUrl'>, Progress {
   deletedAt: string | null;
+  /** At least this many more meetings fit in the snapshot, so they need no counting. */
+  meetingRoom: number;
 }
 
 export interface ProjectRepository {
@@ -23,9 +25,9 @@ export interface ProjectRepository {
   /** As `get`, and keeps every other writer out until the transaction ends. */
   lock(): Promise<ProjectRecord | undefined>;
   add(project: Omit<ProjectRecord, 'id'>): Promise<void>;
-  update(patch: Partial<Pick<ProjectRecord, 'code' | 'deletedAt'>>): Promise<void>;
+  update(patch: Partial<Pick<ProjectRecord, 'code' | 'deletedAt' | 'rosterStamp'>>): Promise<void>;
   /** The signal goes out if and when the transaction commits. */
-  announce(progress: Progress, signal: Signal): Promise<void>;
+  announce(progress: Progress & Pick<ProjectRecord, 'meetingRoom'>, signal: Signal): Promise<void>;
   /** Removes the project and all that is in it, for good. */
   erase(): Promise<void>;
 }

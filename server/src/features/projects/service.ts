@@ -36,6 +36,7 @@ export async function createProject(
       rosterStamp: stamp,
       createdAt: toInstant(now),
       deletedAt: null,
+      meetingRoom: 0,
     });
     await data.roster.saveMembers([{ id: memberId, firstName: tidyLine(input.firstName) }]);
     return { projectId, memberId, deviceToken: await issueToken(data, input, memberId, now), code };

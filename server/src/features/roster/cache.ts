@@ -22,6 +22,8 @@ const CACHED_ROWS = 150_000;
 export interface SeatedRoster {
   stamp: string;
   members: ReadonlyMap<string, Member>;
+  /** The members whom a notification can reach. */
+  reachable: ReadonlySet<string>;
   commissions: ReadonlyMap<string, Commission>;
   formerCommissions: ReadonlyMap<string, FormerCommission>;
   memberships: readonly Membership[];
@@ -47,6 +49,7 @@ function seated(stored: StoredRoster): SeatedRoster {
   return {
     stamp: stored.stamp,
     members: byId(stored.members),
+    reachable: new Set(stored.reachableIds),
     commissions,
     formerCommissions,
     memberships,

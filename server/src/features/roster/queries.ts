@@ -39,6 +39,7 @@ function readRoster(db: Database, projectId: string): Promise<StoredRoster | und
     .select([
       'rosterStamp as stamp',
       jsonArrayFrom(members).as('members'),
+      sql<string[]>`to_json(array${held.where('notificationsOn', '=', true)})`.as('reachableIds'),
       jsonArrayFrom(commissions).as('commissions'),
       jsonArrayFrom(memberships).as('memberships'),
     ])

@@ -5,6 +5,8 @@ export interface StoredRoster {
   stamp: string;
   /** Those not deleted, in the order in which they were added. */
   members: Member[];
+  /** The members whose name is held by a device with notifications on. */
+  reachableIds: string[];
   commissions: (Commission & { deleted: boolean })[];
   /** Those of deleted commissions too. */
   memberships: Membership[];

@@ -10,7 +10,7 @@ import {
 import type { Change } from '../../changes';
 import { found, invalid } from '../../errors';
 import { meetingNews, type News } from '../notifications/news';
-import { notify } from '../notifications/service';
+import { notify, wouldHear } from '../notifications/service';
 
 const keyOf = ({ memberId, commissionId }: Membership): string => memberId + commissionId;
 
@@ -23,14 +23,13 @@ export function without(seats: readonly Membership[], others: readonly Membershi
 
 /** A conflict is new to someone who, before the new seats, did not attend one of its meetings. */
 async function gainedConflicts(
-  { data, roster, caller, now }: Change,
+  change: Change,
   added: readonly Membership[],
   kept: readonly Membership[]
 ): Promise<News[]> {
+  const { data, roster, now } = change;
   const listeners = new Set(
-    added
-      .map(({ memberId }) => memberId)
-      .filter((id) => id !== caller.memberId && roster.members.get(id)?.claimed)
+    added.map(({ memberId }) => memberId).filter((id) => wouldHear(change, id))
   );
   if (listeners.size === 0) return [];
   const memberships = [...kept, ...added].filter(({ memberId }) => listeners.has(memberId));
