@@ -3,8 +3,6 @@ export const settings = {
   name: 'My name',
   commissions: 'My commissions',
   noCommission: 'None yet',
-  absences: "I'm unavailable",
-  feed: 'Add to my calendar',
   notifications: {
     detail: 'Your meetings, conflicts and polls',
     notAsked: 'This device needs your permission to show them.',

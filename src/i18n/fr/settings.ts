@@ -5,8 +5,6 @@ export const settings: typeof english = {
   name: 'Mon prénom',
   commissions: 'Mes commissions',
   noCommission: 'Aucune pour le moment',
-  absences: 'Je suis indisponible',
-  feed: 'Ajouter à mon calendrier',
   notifications: {
     detail: 'Vos réunions, conflits et sondages',
     notAsked: 'Cet appareil a besoin de votre accord pour les afficher.',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +14,14 @@ export function AudienceFields(): ReactNode {
   const { commissions, schedule } = useProject();
   const { field: all } = useController<PollDraft, 'targetAll'>({ name: 'targetAll' });
   const chosen = useController<PollDraft, 'commissionIds'>({ name: 'commissionIds' });
+  const { value: chosenIds, onChange: choose } = chosen.field;
+
+  // A deleted commission has no chip left by which to remove it.
+  useEffect(() => {
+    const existing = chosenIds.filter((chosenId) => commissions.some(({ id }) => id === chosenId));
+    if (existing.length < chosenIds.length) choose(existing);
+  }, [commissions, chosenIds, choose]);
+
   if (all.value && commissions.length === 0) return null;
 
   return (
@@ -32,9 +40,9 @@ export function AudienceFields(): ReactNode {
         <CommissionsField
           commissions={commissions}
           seating={schedule.seating}
-          chosenIds={chosen.field.value}
+          chosenIds={chosenIds}
           error={chosen.fieldState.error && t('polls.editor.noCommission')}
-          onChange={chosen.field.onChange}
+          onChange={choose}
         />
       )}
     </>

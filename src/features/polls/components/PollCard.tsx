@@ -23,9 +23,9 @@ function Standing({ poll, closed }: PollCardProps): ReactNode {
   const { t } = useTranslation();
   const { me, schedule } = useProject();
   if (closed) return <Badge label={t('polls.closed')} />;
-  if (voterIds(poll).has(me.id)) return <Badge kind="primary" label={t('polls.voted')} />;
-  const asked = pollAudience(schedule.seating, poll).has(me.id);
-  return <Badge kind="primary" label={t(asked ? 'polls.toVote' : 'polls.open')} />;
+  if (voterIds(poll).has(me.id)) return <Badge label={t('polls.voted')} />;
+  if (!pollAudience(schedule.seating, poll).has(me.id)) return <Badge label={t('polls.open')} />;
+  return <Badge kind="primary" label={t('polls.toVote')} />;
 }
 
 export function PollCard({ poll, closed }: PollCardProps): ReactNode {

@@ -32,13 +32,13 @@ export function PersonalSettings(): ReactNode {
           onPress={() => navigation.navigate('PickCommissions')}
         />
         <Row
-          title={t('settings.absences')}
-          leading={<Icon name="calendar-remove-outline" tone="primary" />}
+          title={t('agenda.unavailable')}
+          leading={<Icon name="account-clock-outline" tone="primary" />}
           onPress={() => navigation.navigate('Absences')}
         />
         <Row
-          title={t('settings.feed')}
-          leading={<Icon name="calendar-export-outline" tone="primary" />}
+          title={t('agenda.feed.title')}
+          leading={<Icon name="calendar-export" tone="primary" />}
           onPress={() => navigation.navigate('CalendarFeed')}
         />
       </RowCard>
