@@ -1,0 +1,26 @@
+import type { Locator, Page } from '@playwright/test';
+
+export class SettingsPage {
+  constructor(readonly page: Page) {}
+
+  get notifications(): Locator {
+    return this.page.getByRole('switch', { name: 'Notifications' });
+  }
+
+  get systemNotice(): Locator {
+    return this.page.getByText('Notifications are off in system settings', { exact: true });
+  }
+
+  get dialog(): Locator {
+    return this.page.getByRole('dialog');
+  }
+
+  row(name: string): Locator {
+    return this.page.getByRole('main').getByRole('button', { name });
+  }
+
+  async confirm(name: 'Leave project' | 'Regenerate code' | 'Delete project'): Promise<void> {
+    await this.row(name).click();
+    await this.dialog.getByRole('button', { name }).click();
+  }
+}
