@@ -1,7 +1,7 @@
-import { type ReactNode, useId, useRef } from 'react';
+import { type ReactNode, useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { formatTime } from '@/i18n/format';
 import { habits } from '@/i18n/habits';
@@ -21,30 +21,51 @@ import { Text } from './Text';
 import { Tickable } from './Tickable';
 import { TimeField } from './TimeField';
 
-/** On the way to "20" the end reads "2", which is not worth an error. */
-const TYPING_PAUSE_MS = 500;
+/** How long a half-typed time is given before it is judged. */
+const TYPING_PAUSE_MS = 700;
 const TIME_WIDTH = habits.twelveHour ? 122 : 96;
 
 interface SlotFieldsProps {
   value: SlotDraft;
   onChange: (draft: SlotDraft) => void;
+  /** Tells when a time is half typed, so that what depends on it can hold still. */
+  onTyping?: (typing: boolean) => void;
 }
 
 /** Date, start and end, with their error. `slotOfDraft` gives the slot once they are right. */
-export function SlotFields({ value, onChange }: SlotFieldsProps): ReactNode {
+export function SlotFields({ value, onChange, onTyping }: SlotFieldsProps): ReactNode {
   const { t } = useTranslation();
   const errorId = useId();
   const timeSize = { flexGrow: 1, width: TIME_WIDTH * useWindowDimensions().fontScale };
   const beforeTyping = useRef<SlotDraft | null>(null);
+  const [typing, setTyping] = useState(false);
+  const afterPause = useDebouncedCallback(() => markTyping(false), TYPING_PAUSE_MS);
 
   const problem =
     value.start && value.end
       ? problemOfDraft(value)
       : t('meetings.fields.notATime', { example: formatTime(onPlainDay('18:30')) });
-  const [lasting] = useDebounce(problem !== null, TYPING_PAUSE_MS);
-  const error = lasting ? problem : null;
+  const error = typing ? null : problem;
 
-  function moveStart(start: Clock): void {
+  function markTyping(unfinished = false): void {
+    setTyping(unfinished);
+    onTyping?.(unfinished);
+    if (unfinished) afterPause();
+  }
+
+  function settle(): void {
+    beforeTyping.current = null;
+    markTyping(false);
+  }
+
+  function moveEnd(end: Clock, unfinished?: boolean): void {
+    beforeTyping.current = null;
+    markTyping(unfinished);
+    onChange(withEnd(value, end));
+  }
+
+  function moveStart(start: Clock, unfinished?: boolean): void {
+    markTyping(unfinished);
     beforeTyping.current ??= value;
     onChange(withStart(value, start, lengthOfDraft(beforeTyping.current)));
   }
@@ -65,7 +86,7 @@ export function SlotFields({ value, onChange }: SlotFieldsProps): ReactNode {
               value={value.start}
               errorId={error && !value.start ? errorId : undefined}
               onChange={moveStart}
-              onSettle={() => (beforeTyping.current = null)}
+              onSettle={settle}
             />
           </View>
           <View style={timeSize}>
@@ -74,7 +95,8 @@ export function SlotFields({ value, onChange }: SlotFieldsProps): ReactNode {
               value={value.end}
               after={value.start}
               errorId={error && (value.start || !value.end) ? errorId : undefined}
-              onChange={(end) => onChange(withEnd(value, end))}
+              onChange={moveEnd}
+              onSettle={settle}
             />
           </View>
         </View>

@@ -7,7 +7,14 @@ import { formatTime } from '@/i18n/format';
 import { habits } from '@/i18n/habits';
 import { usePalette } from '@/theme/usePalette';
 
-import { type Clock, firstAfter, onPlainDay, parseClock, sameHalfAs } from './clock';
+import {
+  type Clock,
+  firstAfter,
+  mayBeUnfinished,
+  onPlainDay,
+  parseClock,
+  sameHalfAs,
+} from './clock';
 import { FieldError } from './FieldError';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
@@ -26,7 +33,7 @@ interface TimeFieldProps {
   label: string;
   value: Clock;
   /** Called at every key, with the empty string while the text is no time. */
-  onChange: (clock: Clock) => void;
+  onChange: (clock: Clock, unfinished?: boolean) => void;
   /** Called when the user has finished with the field. */
   onSettle?: () => void;
   /** For an end, its start: on a 12-hour clock that tells whether "8" is morning or evening. */
@@ -61,7 +68,7 @@ export function TimeField({
     const halfOfDay = after ? firstAfter(after) : sameHalfAs(before);
     const clock = parseClock(text, habits.twelveHour ? halfOfDay : undefined);
     setTyping({ text, clock, before });
-    onChange(clock);
+    onChange(clock, mayBeUnfinished(text));
   }
 
   function settle(): void {

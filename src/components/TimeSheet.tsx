@@ -50,7 +50,7 @@ function Choices({
                 value === chosen ? 'bg-primary' : 'bg-page'
               )}>
               <Text
-                variant="label"
+                variant={habits.twelveHour ? 'tag' : 'label'}
                 tone={value === chosen ? 'onPrimary' : 'ink'}
                 className="text-center">
                 {nameOf(value)}
@@ -82,7 +82,7 @@ export function TimeSheet({ title, value, onChange, onDismiss }: TimeSheetProps)
         values={HOURS}
         chosen={value ? hour : null}
         cellClassName="w-[16.66%]"
-        nameOf={(one) => formatAs(onPlainDay(clockAt(one * 60)), habits.twelveHour ? 'h A' : 'HH')}
+        nameOf={(one) => formatAs(onPlainDay(clockAt(one * 60)), habits.twelveHour ? 'ha' : 'HH')}
         onPick={(one) => onChange(clockAt(one * 60 + minute))}
       />
       <Choices

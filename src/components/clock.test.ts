@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { clockAt, DAY_MINUTES, firstAfter, parseClock, sameHalfAs } from './clock';
+import { clockAt, DAY_MINUTES, firstAfter, mayBeUnfinished, parseClock, sameHalfAs } from './clock';
 
 describe('a typed time', () => {
   test.each([
@@ -45,6 +45,11 @@ describe('a typed time', () => {
     '18-19',
   ])('%j is no time', (text) => {
     expect(parseClock(text)).toBe('');
+  });
+
+  test('may be unfinished until it has its minutes or its half of the day', () => {
+    const texts = ['2', '20', '203', '20:3', '2030', '8:30', '8pm'];
+    expect(texts.filter(mayBeUnfinished)).toEqual(['2', '20', '203', '20:3']);
   });
 
   test('reads back every minute of the day', () => {

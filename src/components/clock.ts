@@ -51,6 +51,11 @@ export function parseClock(text: string, halfOfDay?: HalfOfDay): Clock {
   return time <= DAY_MINUTES ? clockAt(time) : '';
 }
 
+/** On the way to "2030" a field reads "2", "20" and "203". */
+export function mayBeUnfinished(text: string): boolean {
+  return text.replace(/\D/g, '').length < 4 && !/\D\d\d|[ap]/i.test(text);
+}
+
 /** The time on a day when no clocks change, for formatting. */
 export function onPlainDay(clock: Clock): string {
   return `2001-01-10T${clock}`;

@@ -2,7 +2,7 @@ import { checkConflicts, type Meeting, type Schedule, type Slot } from '@quorate
 
 import type { Recurrence } from './rhythms';
 import type { CheckedDate, DateChoices, Details, ReviewedDate, SeriesRequest } from './types';
-import { sameSlot } from './utils';
+import { changedDetails, sameSlot } from './utils';
 
 /** Null when the form is about one meeting only. */
 export function seriesRequestOf(
@@ -12,7 +12,7 @@ export function seriesRequestOf(
   [edited, ...following]: readonly Meeting[]
 ): SeriesRequest | null {
   if (edited?.seriesId && following.length > 0) {
-    const { commissionIds } = details;
+    const { commissionIds } = changedDetails(edited, details);
     return { seriesId: edited.seriesId, move: { meetingId: edited.id, commissionIds, ...slot } };
   }
   const { commissionIds, timezone } = details;

@@ -3,6 +3,7 @@ import type { Conflict, ErrorDetails, Meeting } from '@quorate/core';
 import type { ProjectApi } from '@/services/api/types';
 
 import type { CheckedDate, Submission } from './types';
+import { changedDetails } from './utils';
 
 export function conflictsOf({ dates }: Submission): Conflict[] {
   return dates.flatMap(({ conflicts }) => conflicts);
@@ -45,7 +46,7 @@ export async function send(
   // A date that the user never saw has no version to quote, so the server refuses it as stale.
   const versionOf = (id: string): number => before.find((one) => one.id === id)?.version ?? 0;
   const { meetings } = await api.editSeries(seriesId, {
-    ...details,
+    ...changedDetails(edited, details),
     occurrences: occurrences.map((date) => ({ ...date, version: versionOf(date.id) })),
   });
   return meetings;

@@ -34,10 +34,10 @@ export function followingDates(meetings: readonly Meeting[], meeting: Meeting): 
     .filter(({ seriesId, status }) => seriesId === meeting.seriesId && status === 'scheduled');
 }
 
-/** A call's answer, or null when the meeting that it names does not exist. */
+/** A call's answer, or null when the id that it was given names no meeting. */
 export function unlessGone<T>(call: Promise<T>): Promise<T | null> {
   return call.catch((error: unknown) => {
-    if (failedWith(error, 'not_found')) return null;
+    if (failedWith(error, 'not_found', 'invalid')) return null;
     throw error;
   });
 }

@@ -7,7 +7,7 @@ import { Dialog } from '@/components/Dialog';
 import { RadioRow } from '@/components/RadioRow';
 import { Text } from '@/components/Text';
 import { WriteNotice } from '@/components/WriteNotice';
-import { formatDayOfMonth, formatSlot } from '@/i18n/format';
+import { capitalised, formatDayOfMonth, formatSlot } from '@/i18n/format';
 import { failedWith } from '@/services/api/ApiError';
 import { useOffline } from '@/stores/connection';
 import { say } from '@/stores/snackbar';
@@ -60,9 +60,12 @@ export function CancelDialog({
       }}
       dismissLabel={t('meetings.keep')}
       onDismiss={onDismiss}>
-      <Text variant="strong">
-        {meeting.title} · {formatSlot(meeting)}
-      </Text>
+      <View className="rounded-xl bg-page px-3 py-2.5">
+        <Text variant="strong">{meeting.title}</Text>
+        <Text variant="small" tone="muted">
+          {capitalised(formatSlot(meeting))}
+        </Text>
+      </View>
       <Text tone="muted">{t('meetings.cancel.message')}</Text>
       {last && (
         <View role="radiogroup" aria-label={t('meetings.series.which')} className="-mx-4">

@@ -45,6 +45,7 @@ export function MeetingDetailScreen({
   const { meeting } = lookup;
   if (!meeting) return <MissingMeeting {...lookup} />;
   const scheduled = meeting.status === 'scheduled';
+  const mine = meeting.createdByMemberId === me.id;
   const toCome = scheduled && toMillis(meeting.end) > now;
   const following = followingDates(snapshot.meetings, meeting);
 
@@ -79,28 +80,30 @@ export function MeetingDetailScreen({
       <MeetingConflicts meeting={meeting} />
       {toCome && <OtherProjectsNotice slots={[meeting]} commissionIds={meeting.commissionIds} />}
       <InvitedPeople meeting={meeting} />
-      <RowCard className="mt-2">
-        {scheduled && (
-          <Row
-            title={t('meetings.cancel.action')}
-            tone="danger"
-            leading={<Icon name="calendar-remove-outline" tone="danger" />}
-            trailing={null}
-            disabled={offline}
-            onPress={() => setAsking('cancel')}
-          />
-        )}
-        {meeting.createdByMemberId === me.id && (
-          <Row
-            title={t('common.delete')}
-            tone="danger"
-            leading={<Icon name="trash-can-outline" tone="danger" />}
-            trailing={null}
-            disabled={offline}
-            onPress={() => setAsking('delete')}
-          />
-        )}
-      </RowCard>
+      {(scheduled || mine) && (
+        <RowCard className="mt-2">
+          {scheduled && (
+            <Row
+              title={t('meetings.cancel.action')}
+              tone="danger"
+              leading={<Icon name="calendar-remove-outline" tone="danger" />}
+              trailing={null}
+              disabled={offline}
+              onPress={() => setAsking('cancel')}
+            />
+          )}
+          {mine && (
+            <Row
+              title={t('common.delete')}
+              tone="danger"
+              leading={<Icon name="trash-can-outline" tone="danger" />}
+              trailing={null}
+              disabled={offline}
+              onPress={() => setAsking('delete')}
+            />
+          )}
+        </RowCard>
+      )}
 
       {asking === 'edit' && (
         <Dialog title={t('meetings.series.editWhich')} onDismiss={dismiss}>

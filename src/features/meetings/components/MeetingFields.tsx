@@ -1,5 +1,5 @@
 import { toMillis } from '@quorate/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,7 +27,10 @@ export function MeetingFields({ form, check }: { form: MeetingForm; check: LiveC
   const commissions = useController({ control, name: 'commissionIds' });
   const time = useController({ control, name: 'slot' }).field;
   const repeat = useController({ control, name: 'repeat' }).field;
-  const slot = slotOfDraft(values.slot);
+  const live = { slot: slotOfDraft(values.slot), check };
+  // A half-typed time would make the panel jump at every key.
+  const [held, setHeld] = useState<typeof live | null>(null);
+  const shown = held ?? live;
 
   return (
     <>
@@ -46,13 +49,19 @@ export function MeetingFields({ form, check }: { form: MeetingForm; check: LiveC
           error={commissions.fieldState.error && t('meetings.editor.needsCommission')}
           onChange={commissions.field.onChange}
         />
-        <SlotFields value={values.slot} onChange={time.onChange} />
+        <SlotFields
+          value={values.slot}
+          onChange={time.onChange}
+          onTyping={(typing) => setHeld(typing ? shown : null)}
+        />
       </View>
-      {slot && toMillis(slot.start) < now && (
+      {shown.slot && toMillis(shown.slot.start) < now && (
         <Banner icon="history" text={t('meetings.editor.past')} />
       )}
-      <ConflictPanel check={check} onPick={(free) => time.onChange(draftOfSlot(free))}>
-        {slot && <OtherProjectsNotice slots={[slot]} commissionIds={values.commissionIds} />}
+      <ConflictPanel check={shown.check} onPick={(free) => time.onChange(draftOfSlot(free))}>
+        {shown.slot && (
+          <OtherProjectsNotice slots={[shown.slot]} commissionIds={values.commissionIds} />
+        )}
       </ConflictPanel>
       {form.before.length === 0 && (
         <RepeatField firstDay={values.slot.date} value={values.repeat} onChange={repeat.onChange} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { dayOf } from '@/components/calendarDays';
 import { Icon } from '@/components/Icon';
 import { PillButton } from '@/components/PillButton';
 import { Text } from '@/components/Text';
@@ -10,7 +11,7 @@ import { Tickable } from '@/components/Tickable';
 import { MoveChoices } from '@/features/conflicts/components/MoveChoices';
 import { timesBeside } from '@/features/conflicts/utils';
 import { useProject } from '@/features/project/hooks/useProject';
-import { capitalised, formatNames, formatShortDay, formatSlot, formatTimes } from '@/i18n/format';
+import { capitalised, formatNames, formatShortDay, formatTime, formatTimes } from '@/i18n/format';
 
 import type { DateChoices, ReviewedDate } from '../types';
 
@@ -40,7 +41,7 @@ export function SeriesDateRow({
   const { start, end, commissionIds, planned, skipped, moved } = date;
   const shown = skipped ? (stored ?? date) : date;
   const day = capitalised(formatShortDay(shown.start));
-  const when = formatTimes(shown) === formatTimes(usual) ? day : capitalised(formatSlot(shown));
+  const times = formatTimes(shown) === formatTimes(usual) ? null : formatTimes(shown);
   const absent = membersIn(
     absentDuring(snapshot.absences, attendeesOf(schedule.seating, commissionIds), date)
   );
@@ -52,14 +53,21 @@ export function SeriesDateRow({
   return (
     <View role="group" aria-label={day}>
       <Tickable
-        label={status ? `${when}, ${status}` : when}
+        label={[day, times, status].filter(Boolean).join(', ')}
         checked={!skipped}
-        className="min-h-14 gap-4 px-4 py-2"
+        className="min-h-14 gap-4 p-4"
         onChange={(kept) => onChoose({ skipped: !kept })}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="strong" tone={skipped ? 'muted' : 'ink'} className="shrink">
-            {when}
-          </Text>
+          <View className="shrink">
+            <Text variant="strong" tone={skipped ? 'muted' : 'ink'}>
+              {day}
+            </Text>
+            {times ? (
+              <Text variant="label" tone={skipped ? 'muted' : 'primary'}>
+                {times}
+              </Text>
+            ) : null}
+          </View>
           {status ? (
             <View className="flex-row items-center gap-1">
               {!skipped && <Icon name="check" size={16} tone="free" />}
@@ -92,7 +100,9 @@ export function SeriesDateRow({
           {moved && (
             <View className="flex-row items-center gap-2">
               <Text variant="small" tone="muted" className="flex-1">
-                {t('meetings.series.movedFrom', { slot: formatSlot(planned) })}
+                {dayOf(planned.start) === dayOf(start)
+                  ? t('meetings.series.movedFromTime', { time: formatTime(planned.start) })
+                  : t('meetings.series.movedFromDay', { day: formatShortDay(planned.start) })}
               </Text>
               <PillButton label={t('conflicts.move.undo')} onPress={() => onChoose({})} />
             </View>

@@ -1,6 +1,6 @@
 import { type Meeting, toSpan } from '@quorate/core';
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -30,6 +30,9 @@ import type { DateChoices, Details, SeriesRequest } from '../types';
 import { ConfirmButton } from './ConfirmButton';
 import { SeriesDateRow } from './SeriesDateRow';
 
+/** Confirm appears where "Review dates" was, and a double tap must not save a year unseen. */
+const DOUBLE_TAP_MS = 400;
+
 interface SeriesReviewProps {
   request: SeriesRequest;
   details: Details;
@@ -58,6 +61,12 @@ export function SeriesReview({
   const preview = useSeriesPreview(request);
   const isNew = 'plan' in request;
   const asked = isNew ? request.plan : request.move;
+
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const planned = (preview.data?.occurrences ?? []).map((date) => {
     const id = date.id ?? ids.idFor(dayOf(date.start));
@@ -116,7 +125,7 @@ export function SeriesReview({
           <WriteNotice error={!save.question && save.error} />
           <ConfirmButton
             anyway={clashing > 0}
-            disabled={offline || !last}
+            disabled={offline || !last || !armed}
             busy={save.busy}
             onPress={confirm}
           />
