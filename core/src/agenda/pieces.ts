@@ -48,23 +48,24 @@ export function piecesOn<T extends Span>(day: Span, items: readonly T[]): Piece<
 }
 
 /**
- * The minute to scroll to, so that a window of `height` minutes shows most of the pieces. It stays
- * at `current` when no other place shows more.
+ * The minute to scroll to, so that a window of `height` minutes shows the essential piece and as
+ * many others as it can. It stays at `top` when no other place shows more.
  */
 export function bestScroll(
   pieces: readonly Piece<unknown>[],
-  height: number,
-  current: number
+  { top: current, height }: { top: number; height: number },
+  essential?: Band
 ): number {
   const begun = pieces.filter(({ continued }) => !continued);
   const bands = begun.length > 0 ? begun : pieces;
-  // Of a long meeting, the first part is enough.
-  const shownFrom = (minute: number): number =>
-    bands.filter(
-      ({ top, bottom }) => top >= minute && Math.min(bottom, top + height / 3) <= minute + height
-    ).length;
-  return bands
+  function worth(minute: number): number {
+    // Of a long meeting, the first part is enough.
+    const shows = ({ top, bottom }: Band): boolean =>
+      top >= minute && Math.min(bottom, top + height / 3) <= minute + height;
+    return bands.filter(shows).length + (essential && shows(essential) ? pieces.length : 0);
+  }
+  return pieces
     .map(({ top }) => Math.max(0, Math.min(top - SHORTEST_PIECE, MINUTES_IN_GRID - height)))
     .sort((a, b) => a - b)
-    .reduce((best, minute) => (shownFrom(minute) > shownFrom(best) ? minute : best), current);
+    .reduce((best, minute) => (worth(minute) > worth(best) ? minute : best), current);
 }

@@ -7,6 +7,8 @@ const NARROWEST_DAY = 28;
 const NARROWEST_LANE = 40;
 const EASY_LANE = { min: 48, max: 120 };
 
+const MOST_LANES_SERVED = 4;
+
 interface Placed extends Band {
   left: number;
   width: number;
@@ -55,9 +57,11 @@ function lanesOf<T>(pieces: readonly Piece<T>[]): Piece<T>[][] {
 function shareWidth(laneCounts: readonly number[], width: number): number[] {
   const even = width / laneCounts.length;
   const lane = Math.min(Math.max(even, EASY_LANE.min), EASY_LANE.max);
-  const lacks = laneCounts.map(
-    (count) => Math.max(Math.min(count, 4) * lane, NARROWEST_DAY) - even
-  );
+  // Where meetings overlap, the days on which none do ask for no more than their share.
+  const single = laneCounts.some((count) => count > 1) ? Math.min(even, lane) : lane;
+  const need = (count: number): number =>
+    count === 1 ? single : Math.min(count, MOST_LANES_SERVED) * lane;
+  const lacks = laneCounts.map((count) => Math.max(need(count), NARROWEST_DAY) - even);
   const wanted = sum(lacks.filter((lack) => lack > 0));
   const spare = -sum(lacks.filter((lack) => lack < 0));
   const moved = Math.min(wanted, spare);

@@ -109,7 +109,7 @@ export const agenda = {
   },
   feed: {
     title: 'Add to my calendar',
-    pitch: 'Your meetings, in the calendar you already use',
+    pitch: 'Your meetings, in your own calendar',
     pitchDetail: 'Get a private address that Google, Apple or Outlook calendars can follow.',
     mine: 'Your meetings only',
     mineDetail: 'A move or a cancellation updates the same event.',

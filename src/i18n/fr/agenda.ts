@@ -112,7 +112,7 @@ export const agenda: typeof english = {
   },
   feed: {
     title: 'Ajouter à mon calendrier',
-    pitch: 'Vos réunions, dans votre calendrier habituel',
+    pitch: 'Vos réunions, dans votre calendrier',
     pitchDetail:
       'Obtenez une adresse privée à laquelle abonner un calendrier Google, Apple ou Outlook.',
     mine: 'Vos réunions seulement',

@@ -1,9 +1,15 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { capitalised, formatAs, formatDayOfMonth, formatLongDay } from '@/i18n/format';
+import {
+  capitalised,
+  formatAs,
+  formatDayOfMonth,
+  formatLongDay,
+  formatShortDay,
+} from '@/i18n/format';
 
 import { nearDay } from '../wording';
 
@@ -20,19 +26,22 @@ export const DayHeading = memo(function DayHeading({
   children,
 }: DayHeadingProps): ReactNode {
   const { t } = useTranslation();
+  const withWeekday = useWindowDimensions().width < 380 ? formatShortDay : formatLongDay;
   const near = nearDay(day, now);
   return (
     <View className="min-h-9 flex-row flex-wrap-reverse items-center justify-end gap-x-2">
-      <Text
+      <View
+        accessible
         role="heading"
         aria-level={2}
-        variant="strong"
-        className="shrink grow basis-[9rem] py-1">
-        {near ? t(`agenda.${near}`) : capitalised(formatAs(day, 'dddd'))}
-        <Text tone="muted" className="font-normal">
-          {`  ${near ? formatLongDay(day) : formatDayOfMonth(day)}`}
+        className="shrink grow basis-[9rem] flex-row flex-wrap gap-x-1 py-1">
+        <Text variant="strong">
+          {near ? t(`agenda.${near}`) : capitalised(formatAs(day, 'dddd'))}{' '}
         </Text>
-      </Text>
+        <Text tone="muted" className="shrink">
+          {near ? withWeekday(day) : formatDayOfMonth(day)}
+        </Text>
+      </View>
       {children}
     </View>
   );

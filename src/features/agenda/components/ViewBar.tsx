@@ -43,7 +43,7 @@ function ActiveFilter({ agenda: { filter, setFilter }, onFilterPress }: ViewBarP
           </Touchable>
         ))
       )}
-      {filter.length > 1 && (
+      {filter.length > MOST_CHIPS && (
         <PillButton icon="close" label={t('agenda.filter.clear')} onPress={() => setFilter([])} />
       )}
     </View>

@@ -1,4 +1,4 @@
-import { bestScroll, type DayColumn, minuteOfDay, piecesIn } from '@quorate/core';
+import { bestScroll, type DayColumn, minuteOfDay, piecesIn, type Span } from '@quorate/core';
 import { type Ref, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 
@@ -11,7 +11,7 @@ function restingMinute(now: number): number {
 
 /** The props of a scroll view that moves to a week's meetings whenever it shows other ones. */
 export function useScrollToMeetings(
-  columns: readonly DayColumn<unknown>[],
+  columns: readonly DayColumn<Span>[],
   now: number
 ): ScrollViewProps & { ref: Ref<ScrollView> } {
   const ref = useRef<ScrollView>(null);
@@ -19,9 +19,10 @@ export function useScrollToMeetings(
   const pieces = columns.flatMap(piecesIn);
 
   function reveal(): void {
-    const { top, height } = visible.current;
-    if (height <= 0) return;
-    visible.current.top = bestScroll(pieces, height, top);
+    if (visible.current.height === 0) return;
+    const thisWeek = columns.some(({ day }) => day.from <= now && now < day.to);
+    const next = thisWeek ? pieces.find(({ item }) => item.to > now) : undefined;
+    visible.current.top = bestScroll(pieces, visible.current, next);
     ref.current?.scrollTo({ y: visible.current.top * POINTS_PER_MINUTE, animated: false });
   }
 

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -19,13 +19,23 @@ export function useWeekSwipe(week: number, width: number, onTurn: (week: number)
   // The weeks on either side are drawn only while this is true, so a button pays for one week.
   const [swiping, setSwiping] = useState(false);
 
+  const glideTo = useCallback(
+    (target: number) => {
+      'worklet';
+      position.set(
+        withTiming(target, GLIDE, (arrived) => arrived && scheduleOnRN(setSwiping, false))
+      );
+    },
+    [position]
+  );
+
   useLayoutEffect(() => {
     const step = Math.sign(week - shown.current);
     shown.current = week;
     if (step === 0) return;
     if (!swiping) position.set(week - step * NUDGE);
-    position.set(withTiming(week, GLIDE, (arrived) => arrived && scheduleOnRN(setSwiping, false)));
-  }, [week, swiping, position]);
+    glideTo(week);
+  }, [week, swiping, position, glideTo]);
 
   const gesture = useMemo(
     () =>
@@ -36,13 +46,11 @@ export function useWeekSwipe(week: number, width: number, onTurn: (week: number)
         .onUpdate(({ translationX }) => position.set(week - translationX / width))
         .onEnd(({ translationX, velocityX }, completed) => {
           const reach = (translationX + velocityX * COAST) / width;
-          if (completed && Math.abs(reach) > TURN_AT) scheduleOnRN(onTurn, week - Math.sign(reach));
-          else
-            position.set(
-              withTiming(week, GLIDE, (arrived) => arrived && scheduleOnRN(setSwiping, false))
-            );
+          const target = completed && Math.abs(reach) > TURN_AT ? week - Math.sign(reach) : week;
+          scheduleOnRN(onTurn, target);
+          glideTo(target);
         }),
-    [week, width, onTurn, position]
+    [week, width, onTurn, position, glideTo]
   );
 
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * width }] }));

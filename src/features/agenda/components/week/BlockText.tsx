@@ -24,9 +24,14 @@ interface BlockTextProps {
   height: number;
 }
 
-function Spine({ title, color, struck, clashing, width, height }: BlockTextProps): ReactNode {
+const lengthOfSpine = ({ height, clashing }: BlockTextProps): number =>
+  height - 6 - (clashing ? ICON + 2 : 0);
+
+function Spine(props: BlockTextProps): ReactNode {
+  const { title, color, struck, clashing, width } = props;
   const across = width - 5;
-  const along = height - 6 - (clashing ? ICON + 2 : 0);
+  const along = lengthOfSpine(props);
+  const lines = titleLines(title, lettersIn(along), across >= 2 * lineHeightOf() ? 2 : 1);
   return (
     <View className="flex-1 items-center gap-0.5">
       {clashing && <Icon name="alert" size={ICON} tone="danger" />}
@@ -37,13 +42,16 @@ function Spine({ title, color, struck, clashing, width, height }: BlockTextProps
           height: across,
           transform: [{ translateY: (along - across) / 2 + 1 }, { rotate: '90deg' }],
         }}>
-        <Text
-          variant="tag"
-          numberOfLines={across >= 2 * lineHeightOf() ? 2 : 1}
-          className={clsx(struck && 'line-through')}
-          {...gridText(color)}>
-          {title}
-        </Text>
+        {lines.map((line, position) => (
+          <Text
+            key={position}
+            variant="tag"
+            numberOfLines={1}
+            className={clsx(struck && 'line-through')}
+            {...gridText(color)}>
+            {line}
+          </Text>
+        ))}
       </View>
     </View>
   );
@@ -94,7 +102,7 @@ function Lines({
 
 /** As much about a meeting as can be read in a block of that size. */
 export function BlockText(props: BlockTextProps): ReactNode {
-  return props.width < SLIVER && props.height > props.width ? (
+  return props.width < SLIVER && lengthOfSpine(props) > props.width ? (
     <Spine {...props} />
   ) : (
     <Lines {...props} />

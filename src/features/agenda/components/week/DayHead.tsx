@@ -8,20 +8,22 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { capitalised, formatAs, formatLongDay } from '@/i18n/format';
 
-import type { Entry } from '../../types';
+import type { Agenda, Entry } from '../../types';
 import { gridText } from './measures';
 
 interface DayHeadProps {
   column: DayColumn<Entry>;
-  now: number;
+  agenda: Agenda;
   onPress: (day: Span) => void;
 }
 
-export function DayHead({ column, now, onPress }: DayHeadProps): ReactNode {
+export function DayHead({ column, agenda: { now, rivals }, onPress }: DayHeadProps): ReactNode {
   const { t } = useTranslation();
   const { day, width } = column;
   const today = day.from <= now && now < day.to;
-  const count = piecesIn(column).length;
+  const pieces = piecesIn(column);
+  const count = pieces.length;
+  const clashing = pieces.some(({ item }) => rivals.has(item));
   return (
     <Touchable
       aria-label={[
@@ -31,7 +33,7 @@ export function DayHead({ column, now, onPress }: DayHeadProps): ReactNode {
       ]
         .filter(Boolean)
         .join(', ')}
-      className="items-center gap-0.5 rounded-xl pt-2"
+      className="items-center rounded-xl pt-1.5"
       style={{ width }}
       onPress={() => onPress(day)}>
       <Text variant="tiny" tone={today ? 'primary' : 'muted'} numberOfLines={1} {...gridText()}>
@@ -46,6 +48,15 @@ export function DayHead({ column, now, onPress }: DayHeadProps): ReactNode {
           {formatAs(day.from, 'D')}
         </Text>
       </View>
+      {/* Tells of meetings that are scrolled out of view. */}
+      {count > 0 && (
+        <View
+          className={clsx(
+            'absolute bottom-0.5 size-1 rounded-full',
+            clashing ? 'bg-danger' : 'bg-primary'
+          )}
+        />
+      )}
     </Touchable>
   );
 }

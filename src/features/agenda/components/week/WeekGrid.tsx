@@ -22,7 +22,7 @@ import { DayBlocks } from './DayBlocks';
 import { DayHead } from './DayHead';
 import { FreeSlots } from './FreeSlots';
 import { HourLines } from './HourLines';
-import { BUTTON_ROOM, GUTTER, POINTS_PER_MINUTE } from './measures';
+import { BUTTON_ROOM, GUTTER, HEAD_HEIGHT, POINTS_PER_MINUTE } from './measures';
 
 interface WeekGridProps {
   agenda: Agenda;
@@ -78,9 +78,9 @@ export function WeekGrid({
   return (
     <GestureHandlerRootView>
       <View className="border-b border-line">
-        <View className="h-14 overflow-hidden" style={{ marginLeft: GUTTER }}>
+        <View className="overflow-hidden" style={{ height: HEAD_HEIGHT, marginLeft: GUTTER }}>
           {strip((column, position) => (
-            <DayHead key={position} column={column} now={now} onPress={onDayPress} />
+            <DayHead key={position} column={column} agenda={agenda} onPress={onDayPress} />
           ))}
         </View>
       </View>

@@ -8,6 +8,7 @@ const SCALE = Math.min(Math.max(PixelRatio.getFontScale(), 1), 1.3);
 
 export const POINTS_PER_MINUTE = (50 * SCALE) / 60;
 export const GUTTER = (habits.twelveHour ? 40 : 26) * SCALE;
+export const HEAD_HEIGHT = 44 + 14 * SCALE;
 /** From this width on, a block has room for times and names. */
 export const ROOMY = 84;
 /** What the floating button covers of the grid’s foot. */
