@@ -33,7 +33,7 @@ export type RosterLayout =
   /** The first line of each paragraph names a commission. */
   | 'headings';
 
-/** What the user has decided in the preview. Start afresh when the text changes. */
+/** What the user has decided in the preview. Line numbers hold only for the same text. */
 export interface RosterAnswers {
   /** People were taken for commissions, and commissions for people. */
   swapped?: boolean;

@@ -82,6 +82,9 @@ export function respell(
   return { renamed: Object.fromEntries(mentions.map(({ id }) => [id, spelling])) };
 }
 
+/** The share of a text that an edit leaves untouched, for it to be the same list still. */
+const SAME_LIST = 0.6;
+
 /**
  * The answers that outlive an edit of the text: none for another list, and for the same list all but
  * those about lines, whose numbers may have moved.
@@ -91,9 +94,10 @@ export function answersAfterEdit(
   before: string,
   after: string
 ): RosterAnswers {
-  const [shorter, longer] = before.length < after.length ? [before, after] : [after, before];
-  const lines = shorter.split('\n').filter((line) => line.trim() !== '');
-  const shared = lines.filter((line) => longer.includes(line));
+  const length = Math.min(before.length, after.length);
+  let [head, tail] = [0, 0];
+  while (head < length && before[head] === after[head]) head += 1;
+  while (head + tail < length && before.at(-1 - tail) === after.at(-1 - tail)) tail += 1;
   const { kept, leftOut, ...aboutNames } = answers;
-  return shared.length > 0 && shared.length >= lines.length - 1 ? aboutNames : {};
+  return head + tail > length * SAME_LIST ? aboutNames : {};
 }

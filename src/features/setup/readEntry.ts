@@ -13,3 +13,10 @@ export function readEntry(role: NameRole, text: string): 'empty' | 'name' | 'lis
   const { members, commissions } = parseRoster(text);
   return members.length + commissions.length > 1 || /[,;]\s*\S/.test(text) ? 'list' : 'name';
 }
+
+/** Whether an edit only put a line break at the caret, or in place of the selection. */
+export function isEnter(before: string, after: string): boolean {
+  const [head = '', tail, ...more] = after.split('\n');
+  if (tail === undefined || more.length > 0) return false;
+  return before.startsWith(head) && before.slice(head.length).endsWith(tail);
+}

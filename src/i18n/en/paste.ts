@@ -2,6 +2,7 @@ export const paste = {
   title: 'Paste a list',
   sources: 'From a spreadsheet, an email or the minutes',
   field: 'Your list',
+  placeholder: 'Paste your list here',
   fromClipboard: 'Paste what I copied',
   noClipboard: 'Nothing could be pasted. Copy your list, then paste it into the field.',
   examplesTitle: 'Any of these will do',

@@ -2,8 +2,9 @@ import type { paste as english } from '../en/paste';
 
 export const paste: typeof english = {
   title: 'Coller une liste',
-  sources: 'D’un tableur, d’un e-mail ou d’un compte rendu',
+  sources: 'Tableur, e-mail ou compte rendu',
   field: 'Votre liste',
+  placeholder: 'Collez votre liste ici',
   fromClipboard: 'Coller ce que j’ai copié',
   noClipboard: 'Rien n’a pu être collé. Copiez votre liste, puis collez-la dans le champ.',
   examplesTitle: 'Toutes ces formes conviennent',

@@ -2,17 +2,15 @@ import { LIMITS } from '@quorate/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { FloatingButton } from '@/components/FloatingButton';
-import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
 import { RowCard } from '@/components/RowCard';
 import { Screen } from '@/components/Screen';
 import { useProject } from '@/features/project/hooks/useProject';
 import { CommissionDialog } from '@/features/setup/components/CommissionDialog';
 import { FailedChanges } from '@/features/setup/components/FailedChanges';
+import { ShortcutCard } from '@/features/setup/components/ShortcutCard';
 import { useShownRoster } from '@/features/setup/hooks/useShownRoster';
 import { describeRoster } from '@/features/setup/utils';
 import { useOffline } from '@/stores/connection';
@@ -43,14 +41,12 @@ export function CommissionsScreen(): ReactNode {
         <FloatingButton label={t('commissions.new')} disabled={offline} onPress={create} />
       }>
       <FailedChanges />
-      <View className="overflow-hidden rounded-card bg-primary-soft">
-        <Row
-          title={t('commissions.grid')}
-          detail={t('commissions.gridHint')}
-          leading={<Icon name="table-account" size={24} tone="primary" />}
-          onPress={() => navigation.navigate('ProjectSetup')}
-        />
-      </View>
+      <ShortcutCard
+        icon="table-account"
+        title={t('commissions.grid')}
+        detail={t('commissions.gridHint')}
+        onPress={() => navigation.navigate('ProjectSetup')}
+      />
       {commissions.length === 0 ? (
         <EmptyState
           icon="account-group-outline"

@@ -41,7 +41,6 @@ export function AddField({
           aria-invalid={Boolean(error)}
           aria-describedby={error ? errorId : undefined}
           placeholder={t(`setup.add.${role}`)}
-          placeholderTextColor={palette.muted}
           autoFocus={autoFocus}
           autoCapitalize={role === 'member' ? 'words' : 'sentences'}
           autoComplete="off"
@@ -54,7 +53,7 @@ export function AddField({
           onSubmitEditing={entry.submit}
           onFocus={() => setFocused(!locked)}
           onBlur={() => setFocused(false)}
-          className="rounded-xl border py-3.5 pl-4 pr-12 text-base leading-[1.375rem] text-ink web:overflow-hidden web:whitespace-pre"
+          className="rounded-xl border py-3.5 pl-4 pr-12 text-base leading-[1.375rem] text-ink placeholder:text-muted web:overflow-hidden web:whitespace-pre"
           style={{
             borderColor: error ? palette.danger : palette.outline,
             backgroundColor: locked ? palette.page : palette.card,

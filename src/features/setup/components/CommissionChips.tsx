@@ -11,18 +11,19 @@ import { useShownRoster } from '../hooks/useShownRoster';
 import { chipsThatFit } from '../layout';
 
 interface CommissionChipsProps {
+  /** While commissions are being typed, so that each new one is seen. */
+  showAll: boolean;
   onOpen: (commissionId: string) => void;
-  /** Left out while the field is open. Then every chip shows, so that each new one is seen. */
   onAdd?: () => void;
 }
 
-export function CommissionChips({ onOpen, onAdd }: CommissionChipsProps): ReactNode {
+export function CommissionChips({ showAll, onOpen, onAdd }: CommissionChipsProps): ReactNode {
   const { t } = useTranslation();
   const { commissions, unsaved } = useShownRoster();
   const offline = useOffline();
   const { width } = useWindowDimensions();
   const [unfolded, setUnfolded] = useState(false);
-  const most = unfolded || !onAdd ? Infinity : chipsThatFit(commissions, width);
+  const most = unfolded || showAll ? Infinity : chipsThatFit(commissions, width);
   if (commissions.length === 0 && !onAdd) return null;
 
   return (

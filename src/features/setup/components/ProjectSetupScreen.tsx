@@ -1,24 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { goBack } from '@/app/navigation';
-import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { UnsavedGuard } from '@/components/UnsavedGuard';
 import { useProject } from '@/features/project/hooks/useProject';
-import { useOffline } from '@/stores/connection';
 import { amendSession } from '@/stores/sessions';
 
 import { useNameEntry } from '../hooks/useNameEntry';
 import { useShownRoster } from '../hooks/useShownRoster';
 import { useTicks } from '../hooks/useTicks';
 import { describeRoster } from '../utils';
-import { AddField } from './AddField';
+import { AddingArea } from './AddingArea';
 import { ClashTray } from './ClashTray';
-import { CommissionChips } from './CommissionChips';
 import { CommissionDialog } from './CommissionDialog';
 import { DoneFooter } from './DoneFooter';
 import { SeatGrid } from './grid/SeatGrid';
@@ -29,12 +24,9 @@ export function ProjectSetupScreen(): ReactNode {
   const navigation = useNavigation();
   const { id, session, snapshot } = useProject();
   const roster = useShownRoster();
-  const offline = useOffline();
   const { tick, ticked, forget } = useTicks();
   const newMember = useNameEntry('member');
   const newCommission = useNameEntry('commission');
-  const [beganEmpty] = useState(roster.commissions.length === 0);
-  const [adding, setAdding] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
   const member = roster.members.find((one) => one.id === openId);
   const commission = roster.commissions.find((one) => one.id === openId);
@@ -57,27 +49,11 @@ export function ProjectSetupScreen(): ReactNode {
       <ClashTray seats={ticked} onDismiss={forget}>
         {(clearance) => (
           <SeatGrid clearance={clearance} onTick={tick} onOpenMember={setOpenId}>
-            <View className="mb-2 mt-2 max-w-readable overflow-hidden rounded-card bg-primary-soft">
-              <Row
-                title={t('setup.paste.title')}
-                detail={t('setup.paste.sources')}
-                leading={<Icon name="content-paste" size={24} tone="primary" />}
-                disabled={offline}
-                onPress={() => navigation.navigate('PasteRoster')}
-              />
-            </View>
-            {(adding || beganEmpty) && (
-              <View className="mt-1 max-w-readable">
-                <AddField entry={newCommission} autoFocus={adding} />
-              </View>
-            )}
-            <CommissionChips
-              onOpen={setOpenId}
-              onAdd={adding || beganEmpty ? undefined : () => setAdding(true)}
+            <AddingArea
+              newMember={newMember}
+              newCommission={newCommission}
+              onOpenCommission={setOpenId}
             />
-            <View className="mb-1 max-w-readable">
-              <AddField entry={newMember} />
-            </View>
           </SeatGrid>
         )}
       </ClashTray>

@@ -6,12 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { newId } from '@/services/ids';
 
 import { judgeName, namesIn } from '../names';
-import { readEntry } from '../readEntry';
+import { isEnter, readEntry } from '../readEntry';
 import { handOverList } from './usePastedList';
 import { usePendingChanges } from './usePendingChanges';
 import { useShownRoster } from './useShownRoster';
 
-type Feedback = { kind: 'added' | 'error'; text: string } | { kind: 'oneOrSeveral' };
+type Feedback =
+  | { kind: 'added'; id: string; text: string }
+  | { kind: 'error'; text: string }
+  | { kind: 'oneOrSeveral' };
 
 export interface NameEntry {
   role: NameRole;
@@ -65,7 +68,7 @@ export function useNameEntry(role: NameRole): NameEntry {
         ? { kind: role, member: { id, firstName: name, claimed: false } }
         : { kind: role, commission: { id, name, colour } },
     ]);
-    show('', { kind: 'added', text: t('setup.added', { name }) });
+    show('', { kind: 'added', id, text: t('setup.added', { name }) });
     return true;
   }
 
@@ -79,10 +82,13 @@ export function useNameEntry(role: NameRole): NameEntry {
 
   function change(next: string): void {
     // In a browser Enter arrives as a line break, from every kind of keyboard.
-    if (next.replace('\n', '') === text) submit();
+    if (isEnter(text, next)) submit();
     else if (/[\t\r\n]/.test(next.trim())) readAsList(next);
     else show(next.replace(/[\t\r\n]/g, ''));
   }
 
-  return { role, text, feedback, change, submit, addAsOne, readAsList };
+  const stands = (id: string): boolean =>
+    roster.unsaved.get(id) !== 'failed' && roster[COUNTS[role]].some((one) => one.id === id);
+  const outdated = feedback?.kind === 'added' && !stands(feedback.id);
+  return { role, text, feedback: outdated ? null : feedback, change, submit, addAsOne, readAsList };
 }

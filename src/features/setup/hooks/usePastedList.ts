@@ -5,7 +5,8 @@ import {
   parseRoster,
   type RosterAnswers,
 } from '@quorate/core';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { newId } from '@/services/ids';
 
@@ -29,6 +30,7 @@ export interface PastedList extends Draft {
   forgetAnswers(): void;
 }
 
+const PAUSE_MS = 300;
 const EMPTY: Draft = { text: '', answers: {} };
 let handedOver = EMPTY;
 
@@ -43,7 +45,8 @@ export function usePastedList(): PastedList {
   const [draft, setDraft] = useState(handedOver);
   useEffect(() => void (handedOver = EMPTY), []);
 
-  const read = useDeferredValue(draft);
+  // A paste or a tap is read at once; typing in a long list waits for a pause.
+  const [read] = useDebounce(draft, PAUSE_MS, { leading: true });
   const understood = useMemo(() => {
     const parsed = parseRoster(read.text, namesIn(roster), read.answers);
     return { parsed, preview: previewImport(parsed, roster, newId) };

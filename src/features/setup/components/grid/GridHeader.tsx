@@ -69,10 +69,16 @@ export function GridHeader({ sizes, columns }: { sizes: GridSizes; columns: Colu
                   onPress={() =>
                     navigation.navigate('CommissionSeats', { commissionId: commission.id })
                   }>
+                  {turned && (
+                    <View
+                      className="absolute inset-x-0.5 inset-y-1 rounded-xl opacity-50"
+                      style={{ backgroundColor: tints[commission.colour].soft }}
+                    />
+                  )}
                   <View
                     style={
                       turned
-                        ? { width: height - 16, transform: [{ rotate: '-90deg' }] }
+                        ? { width: height - 20, transform: [{ rotate: '-90deg' }] }
                         : { width: width - 8 }
                     }>
                     <Text

@@ -1,13 +1,12 @@
 import { getStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/RowCard';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
 import { say } from '@/stores/snackbar';
 
 const EXAMPLES = ['byCommission', 'byPerson', 'sheet'] as const;
@@ -30,9 +29,12 @@ export function ListField({
 
   return (
     <>
-      <TextField
+      {/* Not Paper's field, whose label a scrolling text would run through. */}
+      <TextInput
         multiline
-        label={t('setup.paste.field')}
+        aria-label={t('setup.paste.field')}
+        placeholder={t('setup.paste.placeholder')}
+        textAlignVertical="top"
         // On a phone the keyboard would only hide the button and the preview.
         autoFocus={Platform.OS === 'web'}
         autoCapitalize="none"
@@ -40,7 +42,7 @@ export function ListField({
         autoCorrect={false}
         value={text}
         onChangeText={onChange}
-        style={{ height: 132 }}
+        className="h-32 rounded-xl border border-outline bg-card px-4 py-3 text-base text-ink placeholder:text-muted"
       />
       {text.trim() === '' && (
         <>

@@ -34,6 +34,9 @@ export function NameMender({ role, name, label, taken, onMend }: NameMenderProps
     <View>
       <TextField
         label={label ?? t(`setup.name.${role}`)}
+        // All of a long name must be in view, to choose what to cut.
+        {...(lengthOf(name) > LENGTHS[role] && { multiline: true, numberOfLines: 3 })}
+        blurOnSubmit
         autoComplete="off"
         autoCorrect={false}
         value={text}

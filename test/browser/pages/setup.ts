@@ -1,0 +1,108 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { Council } from '../../server/client';
+
+/** Each commission's members as the server has them, in alphabetical order. */
+export async function storedSeats(council: Council): Promise<Record<string, string[]>> {
+  const { members, commissions, memberships } = await council.creator.snapshot();
+  const names = new Map(members.map(({ id, firstName }) => [id, firstName]));
+  return Object.fromEntries(
+    commissions.map(({ id, name }) => [
+      name,
+      memberships
+        .flatMap((seat) => (seat.commissionId === id ? names.get(seat.memberId)! : []))
+        .sort(),
+    ])
+  );
+}
+
+export async function storedNames(council: Council): Promise<string[]> {
+  return (await council.creator.snapshot()).members.map(({ firstName }) => firstName).sort();
+}
+
+/** Keeps requests from leaving, as a slow line would, until the returned function is called. */
+export async function holdRequests(page: Page, url: string): Promise<() => void> {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(url, (route) => released.then(() => route.continue()));
+  return release;
+}
+
+export class RosterPage {
+  constructor(readonly page: Page) {}
+
+  button(name: string, scope: Page | Locator = this.page): Locator {
+    return scope.getByRole('button', { name, exact: true });
+  }
+
+  field(name: string): Locator {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  row(title: string): Locator {
+    return this.page
+      .getByRole('button')
+      .filter({ has: this.page.getByText(title, { exact: true }) });
+  }
+
+  get dialog(): Locator {
+    return this.page.getByRole('dialog');
+  }
+
+  async inDialog(name: string): Promise<void> {
+    await this.button(name, this.dialog).click();
+  }
+}
+
+export class SetupPage extends RosterPage {
+  readonly heading = this.page.getByRole('heading', { name: /^Set up /, level: 1 });
+  readonly pasteList = this.row('Paste a list');
+  readonly newMember = this.field('Add a member by first name');
+  readonly newCommission = this.field('Add a commission');
+  readonly failure = this.page.getByRole('alert').filter({ hasText: 'Not saved' });
+  readonly done = this.button('Done');
+
+  seat(firstName: string, commission: string): Locator {
+    return this.page.getByRole('checkbox', { name: `${firstName}, ${commission}`, exact: true });
+  }
+
+  /** A member's name in the grid, or a commission's chip. */
+  entry(name: string): Locator {
+    return this.button(`Edit ${name}`);
+  }
+
+  column(commission: string): Locator {
+    return this.button(`Members of ${commission}`);
+  }
+
+  /** Types into whatever has the focus. */
+  async enter(...names: string[]): Promise<void> {
+    for (const name of names) {
+      await this.page.keyboard.type(name);
+      await this.page.keyboard.press('Enter');
+    }
+  }
+}
+
+export class ChecklistPage extends RosterPage {
+  readonly selectAll = this.button('Select all');
+  readonly done = this.button('Done');
+
+  member(name: string): Locator {
+    return this.page.getByRole('checkbox', { name, exact: true });
+  }
+}
+
+export class PasteListPage extends RosterPage {
+  readonly list = this.field('Your list');
+  readonly import = this.button('Import');
+  readonly swap = this.button('Swap people and commissions');
+
+  problemOn(line: number): Locator {
+    return this.page.getByRole('group', { name: `Line ${line}`, exact: true });
+  }
+}
