@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
-import { type ReactNode, useContext, useState } from 'react';
+import { type MouseEvent, type ReactNode, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 
 import { formatTime } from '@/i18n/format';
 import { habits } from '@/i18n/habits';
@@ -60,6 +60,7 @@ export function TimeField({
   const [typing, setTyping] = useState<Typing | null>(null);
   const [focused, setFocused] = useState(false);
   const [picking, setPicking] = useState(false);
+  const justArrived = useRef(false);
   const typed = typing?.clock === value ? typing : null;
   const invalid = Boolean(error ?? errorId);
 
@@ -69,6 +70,12 @@ export function TimeField({
     const clock = parseClock(text, habits.twelveHour ? halfOfDay : undefined);
     setTyping({ text, clock, before });
     onChange(clock, mayBeUnfinished(text));
+  }
+
+  // In a browser `selectTextOnFocus` waits for a timer, and so can swallow a quick first digit.
+  function selectOnArrival(event: MouseEvent<HTMLInputElement>): void {
+    if (justArrived.current) event.currentTarget.select();
+    justArrived.current = false;
   }
 
   function settle(): void {
@@ -89,9 +96,12 @@ export function TimeField({
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
-          selectTextOnFocus
+          {...(Platform.OS === 'web' ? { onClick: selectOnArrival } : { selectTextOnFocus: true })}
           onChangeText={type}
-          onFocus={() => setFocused(true)}
+          onFocus={() => {
+            justArrived.current = true;
+            setFocused(true);
+          }}
           onBlur={() => {
             setFocused(false);
             settle();
