@@ -61,7 +61,7 @@ function shareWidth(laneCounts: readonly number[], width: number): number[] {
   const single = laneCounts.some((count) => count > 1) ? Math.min(even, lane) : lane;
   const need = (count: number): number =>
     count === 1 ? single : Math.min(count, MOST_LANES_SERVED) * lane;
-  const lacks = laneCounts.map((count) => Math.max(need(count), NARROWEST_DAY) - even);
+  const lacks = laneCounts.map((count) => Math.max(need(count), NARROWEST_DAY, even / 3) - even);
   const wanted = sum(lacks.filter((lack) => lack > 0));
   const spare = -sum(lacks.filter((lack) => lack < 0));
   const moved = Math.min(wanted, spare);

@@ -106,7 +106,8 @@ export function AgendaList({
       data={rows}
       keyExtractor={keyOfRow}
       renderItem={renderRow}
-      initialNumToRender={8}
+      initialNumToRender={7}
+      maxToRenderPerBatch={6}
       windowSize={5}
       onEndReached={past ? reachBack : undefined}
       contentContainerClassName={clsx(COLUMN, 'pt-2')}

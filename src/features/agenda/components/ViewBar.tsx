@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -51,7 +51,7 @@ function ActiveFilter({ agenda: { filter, setFilter }, onFilterPress }: ViewBarP
 }
 
 /** Whose meetings show, in which layout, and through which filter. */
-export function ViewBar({ agenda, onFilterPress }: ViewBarProps): ReactNode {
+export const ViewBar = memo(function ViewBar({ agenda, onFilterPress }: ViewBarProps): ReactNode {
   const { t } = useTranslation();
   const whose = useAgendaView((view) => view.whose);
   const layout = useAgendaView((view) => view.layout);
@@ -97,4 +97,4 @@ export function ViewBar({ agenda, onFilterPress }: ViewBarProps): ReactNode {
       {number > 0 && <ActiveFilter agenda={agenda} onFilterPress={onFilterPress} />}
     </View>
   );
-}
+});

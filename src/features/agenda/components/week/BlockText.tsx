@@ -1,16 +1,16 @@
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
 
 import { titleLines } from '../../titleLines';
-import { gridText, lettersIn, lineHeightOf, ROOMY } from './measures';
+import { GridText } from './GridText';
+import { lettersIn, lineHeightOf, ROOMY } from './measures';
 
 /** Below this width a line holds three letters, so the title runs down the block instead. */
 const SLIVER = 38;
 const ICON = 13;
+const BESIDE_ICON = { marginRight: ICON + 2 };
 const MOST_TITLE_LINES = 5;
 
 interface BlockTextProps {
@@ -27,33 +27,32 @@ interface BlockTextProps {
 const lengthOfSpine = ({ height, clashing }: BlockTextProps): number =>
   height - 6 - (clashing ? ICON + 2 : 0);
 
+function Warning({ className }: { className: string }): ReactNode {
+  return (
+    <View className={className}>
+      <Icon name="alert" size={ICON} tone="danger" />
+    </View>
+  );
+}
+
 function Spine(props: BlockTextProps): ReactNode {
   const { title, color, struck, clashing, width } = props;
-  const across = width - 5;
   const along = lengthOfSpine(props);
-  const lines = titleLines(title, lettersIn(along), across >= 2 * lineHeightOf() ? 2 : 1);
+  const lines = titleLines(title, lettersIn(along), width - 4 >= 2 * lineHeightOf() ? 2 : 1);
+  const translateY = (along - lines.length * lineHeightOf()) / 2 + 2;
   return (
-    <View className="flex-1 items-center gap-0.5">
-      {clashing && <Icon name="alert" size={ICON} tone="danger" />}
+    <>
+      {clashing && <Warning className="self-center" />}
       <View
-        className="justify-center"
-        style={{
-          width: along,
-          height: across,
-          transform: [{ translateY: (along - across) / 2 + 1 }, { rotate: '90deg' }],
-        }}>
+        className="self-center"
+        style={{ width: along, transform: [{ translateY }, { rotate: '90deg' }] }}>
         {lines.map((line, position) => (
-          <Text
-            key={position}
-            variant="tag"
-            numberOfLines={1}
-            className={clsx(struck && 'line-through')}
-            {...gridText(color)}>
+          <GridText key={position} bold color={color} struck={struck}>
             {line}
-          </Text>
+          </GridText>
         ))}
       </View>
-    </View>
+    </>
   );
 }
 
@@ -66,35 +65,26 @@ function Lines({
   width,
   height,
 }: BlockTextProps): ReactNode {
-  const size = width >= ROOMY ? 12 : 11;
+  const roomy = width >= ROOMY;
+  const size = roomy ? 12 : 11;
   const allLines = Math.max(1, Math.floor((height - 4) / lineHeightOf(size)));
-  const iconBeside = clashing && (width >= ROOMY || allLines === 1);
+  const iconBeside = clashing && (roomy || allLines === 1);
   const room = allLines - Number(clashing && !iconBeside);
-  const heading = titleLines(
-    title,
-    lettersIn(width - (iconBeside ? ICON + 2 : 0), size),
-    Math.min(room, MOST_TITLE_LINES)
-  );
+  const letters = lettersIn(width - (iconBeside ? BESIDE_ICON.marginRight : 0), size);
+  const heading = titleLines(title, letters, Math.min(room, MOST_TITLE_LINES));
   return (
     <>
-      {clashing && (
-        <View className={iconBeside ? 'absolute right-0.5 top-0.5' : 'pl-0.5'}>
-          <Icon name="alert" size={ICON} tone="danger" />
-        </View>
-      )}
+      {clashing && <Warning className={iconBeside ? 'absolute right-0.5 top-0.5' : 'self-start'} />}
       {[...heading, ...details].slice(0, room).map((line, position) => (
-        <Text
+        <GridText
           key={position}
-          variant={position < heading.length ? 'tag' : 'small'}
-          numberOfLines={1}
-          className={clsx(
-            width >= ROOMY ? 'pl-1' : 'pl-0.5',
-            struck && 'line-through',
-            iconBeside && position === 0 && 'mr-4'
-          )}
-          {...gridText(color, size)}>
+          size={size}
+          bold={position < heading.length}
+          color={color}
+          struck={struck}
+          style={iconBeside && position === 0 && BESIDE_ICON}>
           {line}
-        </Text>
+        </GridText>
       ))}
     </>
   );

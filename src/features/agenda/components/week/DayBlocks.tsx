@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
 import { formatLongDay, formatTime } from '@/i18n/format';
+import { usePalette } from '@/theme/usePalette';
 
-import { keyOf, myAbsences } from '../../entries';
+import { myAbsences } from '../../entries';
 import type { Agenda, Entry } from '../../types';
 import { describeAbsence } from '../../wording';
 import { FoldedBlock } from './FoldedBlock';
-import { frameOf, gridText, POINTS_PER_MINUTE } from './measures';
+import { GridText } from './GridText';
+import { frameOf, POINTS_PER_MINUTE } from './measures';
 import { MeetingBlock } from './MeetingBlock';
 
 /** A long absence repeats its label after this many minutes, so that one is always in view. */
@@ -32,6 +33,7 @@ export function DayBlocks({
   onMeetingPress,
   onDayPress,
 }: DayBlocksProps): ReactNode {
+  const palette = usePalette();
   const { t } = useTranslation();
   const { day, width, blocks } = column;
   const { now, projects } = agenda;
@@ -58,17 +60,18 @@ export function DayBlocks({
               width < WORD_FITS ? (
                 <Icon key={label} name="account-clock-outline" size={16} tone="notice" />
               ) : (
-                <Text key={label} variant="tiny" tone="notice" numberOfLines={1} {...gridText()}>
+                <GridText key={label} color={palette.notice}>
                   {t('agenda.week.away')}
-                </Text>
+                </GridText>
               )
           )}
         </View>
       ))}
-      {blocks.map((block) =>
+      {/* Keyed by position, so that the next week reuses this one's views. */}
+      {blocks.map((block, position) =>
         'piece' in block ? (
           <MeetingBlock
-            key={keyOf(block.piece.item)}
+            key={position}
             block={block}
             piece={block.piece}
             agenda={agenda}
@@ -76,7 +79,7 @@ export function DayBlocks({
           />
         ) : (
           <FoldedBlock
-            key={block.top}
+            key={position}
             block={block}
             pieces={block.folded}
             agenda={agenda}

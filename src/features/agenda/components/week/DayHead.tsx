@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { capitalised, formatAs, formatLongDay } from '@/i18n/format';
+import { usePalette } from '@/theme/usePalette';
 
 import type { Agenda, Entry } from '../../types';
-import { gridText } from './measures';
+import { GridText } from './GridText';
 
 interface DayHeadProps {
   column: DayColumn<Entry>;
@@ -18,6 +18,7 @@ interface DayHeadProps {
 }
 
 export function DayHead({ column, agenda: { now, rivals }, onPress }: DayHeadProps): ReactNode {
+  const palette = usePalette();
   const { t } = useTranslation();
   const { day, width } = column;
   const today = day.from <= now && now < day.to;
@@ -36,17 +37,17 @@ export function DayHead({ column, agenda: { now, rivals }, onPress }: DayHeadPro
       className="items-center rounded-xl pt-1.5"
       style={{ width }}
       onPress={() => onPress(day)}>
-      <Text variant="tiny" tone={today ? 'primary' : 'muted'} numberOfLines={1} {...gridText()}>
+      <GridText color={today ? palette.primary : palette.muted}>
         {capitalised(formatAs(day.from, 'ddd').slice(0, 3))}
-      </Text>
+      </GridText>
       <View
         className={clsx(
           'size-7 items-center justify-center rounded-full',
           today ? 'bg-primary' : 'bg-card'
         )}>
-        <Text variant="label" tone={today ? 'onPrimary' : 'ink'} {...gridText(undefined, 14)}>
+        <GridText bold size={14} color={today ? palette.onPrimary : palette.ink}>
           {formatAs(day.from, 'D')}
-        </Text>
+        </GridText>
       </View>
       {/* Tells of meetings that are scrolled out of view. */}
       {count > 0 && (

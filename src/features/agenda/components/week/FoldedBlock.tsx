@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { usePalette } from '@/theme/usePalette';
 
 import type { Agenda, Entry } from '../../types';
-import { frameOf, gridText, lineHeightOf } from './measures';
+import { GridText } from './GridText';
+import { frameOf, lineHeightOf } from './measures';
 
 interface FoldedBlockProps {
   block: Block<Entry>;
@@ -20,6 +21,7 @@ interface FoldedBlockProps {
 
 /** Stands for the meetings that would be slivers side by side. */
 export function FoldedBlock({ block, pieces, agenda, onPress }: FoldedBlockProps): ReactNode {
+  const palette = usePalette();
   const { t } = useTranslation();
   const { left, width } = block;
   const frame = frameOf(block);
@@ -40,25 +42,21 @@ export function FoldedBlock({ block, pieces, agenda, onPress }: FoldedBlockProps
       ].join(', ')}
       className={clsx(
         'absolute overflow-hidden rounded-md border bg-primary-soft py-0.5',
+        alone && 'pl-0.5',
         clashing ? 'border-danger' : 'border-primary-line'
       )}
       style={{ ...frame, left, width: width - 1 }}
       onPress={onPress}>
       <View className="flex-row flex-wrap items-center justify-center gap-x-0.5">
-        <Text variant="tag" tone="primary" {...gridText(undefined, alone ? 13 : 11)}>
+        <GridText bold size={alone ? 12 : 11} color={palette.primary}>
           {alone ? count : `+${count}`}
-        </Text>
+        </GridText>
         {clashing && <Icon name="alert" size={13} tone="danger" />}
       </View>
       {listed.map(({ title, status }, position) => (
-        <Text
-          key={position}
-          variant="tiny"
-          numberOfLines={1}
-          className={clsx('pl-0.5', status === 'cancelled' && 'line-through')}
-          {...gridText()}>
+        <GridText key={position} color={palette.ink} struck={status === 'cancelled'}>
           {title}
-        </Text>
+        </GridText>
       ))}
     </Touchable>
   );

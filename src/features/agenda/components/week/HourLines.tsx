@@ -1,17 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/Text';
 import { formatAs } from '@/i18n/format';
 import { habits } from '@/i18n/habits';
+import { usePalette } from '@/theme/usePalette';
 
-import { gridText, GUTTER, lineHeightOf, POINTS_PER_MINUTE } from './measures';
+import { GridText } from './GridText';
+import { GUTTER, lineHeightOf, POINTS_PER_MINUTE } from './measures';
 
 const HOURS = Array.from({ length: 23 }, (_, hour) => hour + 1);
 const HOUR_HEIGHT = 60 * POINTS_PER_MINUTE;
 
 /** The ruled ground of the grid, which stays in place while the weeks slide over it. */
 export const HourLines = memo(function HourLines(): ReactNode {
+  const palette = usePalette();
   return (
     <View aria-hidden className="absolute inset-0">
       {HOURS.map((hour) => (
@@ -22,21 +24,16 @@ export const HourLines = memo(function HourLines(): ReactNode {
         />
       ))}
       <View
+        className="items-end"
         style={{
           width: GUTTER - 4,
           paddingTop: HOUR_HEIGHT - lineHeightOf() / 2,
           gap: HOUR_HEIGHT - lineHeightOf(),
         }}>
         {HOURS.map((hour) => (
-          <Text
-            key={hour}
-            variant="small"
-            tone="muted"
-            numberOfLines={1}
-            className="text-right"
-            {...gridText()}>
+          <GridText key={hour} color={palette.muted}>
             {formatAs(new Date(2001, 0, 1, hour), habits.twelveHour ? 'h A' : 'H')}
-          </Text>
+          </GridText>
         ))}
       </View>
     </View>

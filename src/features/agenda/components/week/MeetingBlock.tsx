@@ -50,7 +50,11 @@ export function MeetingBlock({ block, piece, agenda, onPress }: MeetingBlockProp
         clashing && i18n.t('agenda.card.conflict'),
         continued && i18n.t('agenda.week.continued'),
       ])}
-      className={clsx('absolute overflow-hidden rounded-md py-0.5', continued && 'rounded-t-none')}
+      className={clsx(
+        'absolute overflow-hidden rounded-md py-0.5',
+        width >= ROOMY ? 'pl-1' : 'pl-0.5',
+        continued && 'rounded-t-none'
+      )}
       style={{
         ...frame,
         left,

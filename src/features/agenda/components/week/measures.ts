@@ -1,10 +1,10 @@
 import type { Band } from '@quorate/core';
-import { PixelRatio, type TextProps } from 'react-native';
+import { PixelRatio } from 'react-native';
 
 import { habits } from '@/i18n/habits';
 
 /** Seven days share the width, so the grid's text grows only so far. A day's sheet shows it all. */
-const SCALE = Math.min(Math.max(PixelRatio.getFontScale(), 1), 1.3);
+export const SCALE = Math.min(Math.max(PixelRatio.getFontScale(), 1), 1.3);
 
 export const POINTS_PER_MINUTE = (50 * SCALE) / 60;
 export const GUTTER = (habits.twelveHour ? 40 : 26) * SCALE;
@@ -23,14 +23,6 @@ export function lineHeightOf(size = SMALL): number {
 /** About how many letters fit on a line of a block. */
 export function lettersIn(width: number, size = SMALL): number {
   return (width - 8) / (size * SCALE * 0.55);
-}
-
-/** The props of a text on the grid. */
-export function gridText(color?: string, size = SMALL): TextProps {
-  return {
-    allowFontScaling: false,
-    style: { fontSize: size * SCALE, lineHeight: lineHeightOf(size), ...(color && { color }) },
-  };
 }
 
 /** Where a band lies in its column, less a hairline that parts it from the next. */
