@@ -1,18 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 
-import type { ScreenProps } from '@/app/routes';
+import { resume } from '@/app/navigation';
 import { useActiveSession } from '@/stores/sessions';
 
+import { isHalfJoined } from '../utils';
 import { NamePicker } from './NamePicker';
 
-export function PickNameScreen({ navigation }: ScreenProps<'PickName'>): ReactNode {
-  const session = useActiveSession();
+export function PickNameScreen(): ReactNode {
+  const active = useActiveSession();
+  const session = active && isHalfJoined(active) ? active : null;
   const stranded = useIsFocused() && !session;
 
   useEffect(() => {
-    if (stranded) navigation.reset({ routes: [{ name: 'Welcome' }] });
-  }, [navigation, stranded]);
+    if (!stranded) return;
+    // The project that is being entered may become the active one just after this screen shows.
+    const leaving = setTimeout(resume);
+    return () => clearTimeout(leaving);
+  }, [stranded]);
 
   return session && <NamePicker key={session.projectId} session={session} />;
 }

@@ -1,7 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { homeRoute } from '@/app/navigation';
 import { useOffline } from '@/stores/connection';
 import { type Session, sessionOf } from '@/stores/sessions';
 
@@ -22,7 +21,7 @@ export interface NameStep {
  * another tab. Coming back to it, by whichever Back, lets go of that name.
  */
 export function useNameStep(session: Session): NameStep {
-  const { projectId, memberId, resumeAt } = session;
+  const { projectId, memberId } = session;
   const navigation = useNavigation();
   const focused = useIsFocused();
   const offline = useOffline();
@@ -46,10 +45,9 @@ export function useNameStep(session: Session): NameStep {
 
   useEffect(() => {
     if (memberId === null) regretted.current = null;
-    if (memberId === null || !focused || take.isPending) return;
-    if (resumeAt !== 'PickCommissions') navigation.reset({ routes: [{ name: homeRoute() }] });
-    else if (memberId !== regretted.current) navigation.navigate('PickCommissions');
-  }, [navigation, focused, memberId, resumeAt, take.isPending]);
+    else if (focused && !take.isPending && memberId !== regretted.current)
+      navigation.navigate('PickCommissions');
+  }, [navigation, focused, memberId, take.isPending]);
 
   return {
     pending: take.isPending ? take.variables : null,
