@@ -17,8 +17,11 @@ interface CodeCardProps {
 export function CodeCard({ code, link, onCopy }: CodeCardProps): ReactNode {
   const { t } = useTranslation();
   const { qrInk, qrPaper } = usePalette();
+  const { width, height } = useWindowDimensions();
   // As large as lets eight of the widest letters keep to one line.
-  const fontSize = Math.min(48, Math.floor((useWindowDimensions().width - 48) / 9));
+  const fontSize = Math.min(48, Math.floor((width - 48) / 9));
+  // On a short screen the QR code gives way, so that the share button stays in view.
+  const size = height < 680 ? 172 : 220;
 
   return (
     <SoftCard className="items-center px-2 py-5">
@@ -45,7 +48,13 @@ export function CodeCard({ code, link, onCopy }: CodeCardProps): ReactNode {
         role="img"
         aria-label={t('join.share.qr')}
         className="mb-2 mt-1 overflow-hidden rounded-xl">
-        <QRCode value={link} size={220} quietZone={24} color={qrInk} backgroundColor={qrPaper} />
+        <QRCode
+          value={link}
+          size={size}
+          quietZone={size / 9}
+          color={qrInk}
+          backgroundColor={qrPaper}
+        />
       </View>
       <Text variant="small" tone="muted" className="text-center">
         {t('join.share.scanHint')}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, type TextStyle, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -17,6 +17,14 @@ import { useCodeEntry } from '../hooks/useCodeEntry';
 import { formatCountdown } from '../utils';
 import { OfflineNotice } from './OfflineNotice';
 import { Scanner } from './Scanner';
+
+const CODE_TYPE: TextStyle = {
+  fontSize: 24,
+  fontWeight: '700',
+  letterSpacing: 3,
+  // A phone's keyboard types the capitals itself.
+  textTransform: Platform.OS === 'web' ? 'uppercase' : 'none',
+};
 
 interface CodeFormProps {
   /** What a join link holds in place of the code; empty when there was no link. */
@@ -80,11 +88,11 @@ export function CodeForm({ linked, onJoined }: CodeFormProps): ReactNode {
           spellCheck={false}
           enterKeyHint="go"
           style={{ height: 68 }}
-          contentStyle={{ fontSize: 24, fontWeight: '700', letterSpacing: 3 }}
+          contentStyle={CODE_TYPE}
           onChangeText={entry.change}
           onSubmitEditing={entry.submit}
         />
-        {!error && (
+        {!error && !blocked && (
           <Text variant="small" tone="muted" className="px-1">
             {t('join.code.hint')}
           </Text>

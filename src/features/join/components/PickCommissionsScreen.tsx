@@ -26,10 +26,10 @@ import { useMySeats } from '../hooks/useMySeats';
 /** The last step of joining, and later Settings' "My commissions". */
 export function PickCommissionsScreen({ navigation }: ScreenProps<'PickCommissions'>): ReactNode {
   const { t } = useTranslation();
-  const { id, session, me, commissions, schedule } = useProject();
+  const { id, session, me, schedule } = useProject();
   const offline = useOffline();
   const askForNotifications = useAskForNotifications();
-  const { chosenIds, added, dropped, changed, choose, save } = useMySeats();
+  const { commissions, chosenIds, added, dropped, changed, choose, save } = useMySeats();
   const [joining] = useState(session.resumeAt === 'PickCommissions');
   const [done, setDone] = useState(false);
 

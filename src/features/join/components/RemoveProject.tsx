@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/Dialog';
 import { IconButton } from '@/components/IconButton';
 import { WriteNotice } from '@/components/WriteNotice';
+import { useLeaveProject } from '@/features/settings/hooks/useLeaveProject';
 import { useOffline } from '@/stores/connection';
 import { hasName, type Session } from '@/stores/sessions';
-
-import { useAbandonJoin } from '../hooks/useAbandonJoin';
 
 /** The cross beside a half-joined project, and its question. */
 export function RemoveProject({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
   const offline = useOffline();
-  const abandon = useAbandonJoin(session);
+  const leave = useLeaveProject(session);
   const [asking, setAsking] = useState(false);
   const project = session.projectName;
   const needsServer = hasName(session);
@@ -32,12 +31,12 @@ export function RemoveProject({ session }: { session: Session }): ReactNode {
           confirm={{
             kind: 'danger',
             label: t('join.welcome.remove'),
-            busy: abandon.isPending,
+            busy: leave.isPending,
             disabled: needsServer && offline,
-            onPress: abandon.mutate,
+            onPress: leave.mutate,
           }}
           onDismiss={() => setAsking(false)}>
-          {needsServer && <WriteNotice error={abandon.error} />}
+          {needsServer && <WriteNotice error={leave.error} />}
         </Dialog>
       )}
     </>

@@ -17,9 +17,12 @@ import { hasName, useActiveSession, useSessions } from '@/stores/sessions';
 
 import { DeviceProjects } from './DeviceProjects';
 
+/** On a first visit the header takes all but this, which puts the buttons under the thumb. */
+const BUTTONS_ROOM = 240;
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
-  const { bottom, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const firstVisit = useSessions(({ sessions }) => sessions.length === 0);
   const active = useActiveSession();
@@ -31,7 +34,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         <Wave>
           <View
             className={clsx(COLUMN, 'items-center justify-center gap-2 pb-6 pt-10')}
-            style={{ minHeight: height * (firstVisit ? 0.58 : 0.34) }}>
+            style={{ minHeight: firstVisit ? height - top - bottom - BUTTONS_ROOM : height / 3 }}>
             {fromProject && (
               <IconButton
                 icon="arrow-left"

@@ -1,4 +1,4 @@
-import type { Membership } from '@quorate/core';
+import type { Commission, Membership } from '@quorate/core';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -9,6 +9,8 @@ import type { Ticks } from '../types';
 import { missingFrom, withTicks } from '../utils';
 
 interface MySeats {
+  /** Those that were the member's on opening come first, and no row moves under a finger. */
+  commissions: Commission[];
   chosenIds: string[];
   added: Membership[];
   dropped: Membership[];
@@ -21,6 +23,8 @@ interface MySeats {
 export function useMySeats(): MySeats {
   const { me, commissions, myCommissionIds } = useProject();
   const [ticks, setTicks] = useState<Ticks>({});
+  const [firstIds] = useState(myCommissionIds);
+  const rank = ({ id }: Commission): number => (firstIds.includes(id) ? 0 : 1);
   const chosenIds = commissions
     .map(({ id }) => id)
     .filter((id) => ticks[id] ?? myCommissionIds.includes(id));
@@ -30,6 +34,7 @@ export function useMySeats(): MySeats {
   const remove = missingFrom(chosenIds, myCommissionIds).map(seatOn);
 
   return {
+    commissions: [...commissions].sort((a, b) => rank(a) - rank(b)),
     chosenIds,
     added: add,
     dropped: remove,
