@@ -100,3 +100,17 @@ export class ShareCodePage extends JoiningPage {
   readonly whoIsMissing = this.button('Who is missing?');
   readonly toAgenda = this.button('Go to my agenda');
 }
+
+/** The screens between a first visit and the agenda, on one device. */
+export function joiningOn(page: Page) {
+  return {
+    page,
+    welcome: new WelcomePage(page),
+    newProject: new CreateProjectPage(page),
+    join: new JoinPage(page),
+    names: new PickNamePage(page),
+    commissions: new PickCommissionsPage(page),
+    share: new ShareCodePage(page),
+    agendaOf: (firstName: string) => page.getByRole('heading', { name: `Hello, ${firstName}` }),
+  };
+}
