@@ -7,7 +7,7 @@ import { useServices } from '@/services/services';
 import { NAVIGATION_THEMES } from '@/theme/libraryThemes';
 import { SchemeContext } from '@/theme/usePalette';
 
-import { linkingFor } from './linking';
+import { createLinkingOptions } from './linking';
 import { navigationRef } from './navigation';
 import { loadLaterScreens } from './onDemand';
 import { RootStack } from './RootStack';
@@ -17,7 +17,7 @@ const PREFETCH_AFTER_MS = 1500;
 
 export function Navigation(): ReactNode {
   const { serverUrl } = useServices();
-  const linking = useMemo(() => linkingFor(serverUrl), [serverUrl]);
+  const linking = useMemo(() => createLinkingOptions(serverUrl), [serverUrl]);
   const [ready, setReady] = useState(false);
 
   return (
