@@ -2,17 +2,13 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 
+import * as Sentry from '@sentry/react-native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createCrashReporter } from '@/services/crashes/crashReporter';
 import { phoneVault } from '@/services/vault';
 
 import { launch, seedCouncil, server } from './support/phone';
-
-// As it loads, Sentry starts an interval that closing it does not stop, and Jest would never exit.
-jest.useFakeTimers();
-const Sentry = require('@sentry/react-native');
-jest.useRealTimers();
 
 /** Each request that the receiver got, whole: address, headers and body. */
 let requests = [];

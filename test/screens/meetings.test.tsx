@@ -2,11 +2,6 @@ import { screen, userEvent, waitFor, within } from '@testing-library/react-nativ
 
 import { launch, seedCouncil, server } from './support/phone';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
-
 const COMMISSIONS = { Finance: ['Lea', 'Marc'], Urbanism: ['Marc', 'Inès'] };
 
 /** On Tuesday 12 January 2055, in the phone's own time. */

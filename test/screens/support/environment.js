@@ -1,6 +1,6 @@
 const { TestEnvironment } = require('jest-environment-node');
 
-const NETWORK = [
+const NETWORK_GLOBALS = [
   'fetch',
   'Request',
   'Response',
@@ -13,12 +13,28 @@ const NETWORK = [
   'URLSearchParams',
 ];
 
-/** Keeps Node's network functions aside before jest-expo replaces them with ones that go nowhere. */
 module.exports = class PhoneEnvironment extends TestEnvironment {
   customExportConditions = ['require', 'react-native'];
+  timers = [];
 
   constructor(config, context) {
     super(config, context);
-    this.global.nodeNetwork = Object.fromEntries(NETWORK.map((name) => [name, globalThis[name]]));
+    // jest-expo replaces these globals with stubs; setup.ts restores them from this copy.
+    this.global.nodeNetwork = Object.fromEntries(
+      NETWORK_GLOBALS.map((name) => [name, globalThis[name]])
+    );
+    this.global.setTimeout = (...args) => this.trackTimer(setTimeout(...args));
+    this.global.setInterval = (...args) => this.trackTimer(setInterval(...args));
+  }
+
+  trackTimer(timer) {
+    this.timers.push(timer);
+    return timer;
+  }
+
+  /** The query cache and Sentry start timers that outlive an unmount and block the worker's exit. */
+  async teardown() {
+    for (const timer of this.timers) clearTimeout(timer);
+    await super.teardown();
   }
 };
