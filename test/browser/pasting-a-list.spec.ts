@@ -95,6 +95,13 @@ test('an ambiguous list asks how to read it', async ({ paste, council }) => {
   expect(await storedSeats(council)).toEqual({});
 });
 
+test('names written surname first import as one person each', async ({ paste, council }) => {
+  await paste.list.fill('Finance: Martin, Léa; Gil, Marc\nUrbanism: Gil, Marc; Roy, Inès');
+  await paste.button('One person', paste.problemOn(1)).click();
+  await importList(paste);
+  expect(await storedSeats(council)).toEqual(SEATS);
+});
+
 test('one tap swaps people and commissions', async ({ paste, council }) => {
   await paste.list.fill('Marc: Finance, Urbanism');
   await expect(paste.text(/a commission on each line/)).toBeVisible();

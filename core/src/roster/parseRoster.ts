@@ -2,6 +2,7 @@ import { LIMITS } from '../limits';
 import { lengthOf } from '../text';
 import { accountForLines } from './accountForLines';
 import { toTable } from './cells';
+import { resolveInvertedNames } from './invertedNames';
 import { type Line, readLines, splitLines } from './lines';
 import { findNoise } from './noise';
 import { type Clues, gatherClues, orient, swap } from './orientation';
@@ -13,16 +14,16 @@ import { readOutline } from './readOutline';
 import { assignSeats } from './seats';
 import type { KnownNames, ParsedRoster, RosterAnswers, RosterProblem, SkipReason } from './types';
 
-/** Tries the layouts from the one that shows most plainly to the one that shows least. */
+/** Tries the layout readers in order, from the most specific to the fallback. */
 function readLayout(lines: readonly Line[], clues: Clues, answers: RosterAnswers): Reading {
   const table = toTable(lines);
-  const found =
+  const detected =
     readGrid(table.rows, clues, answers) ??
     readHeadedTable(table.rows, clues, answers) ??
     readOutline(lines, clues, answers) ??
     readBareRows(table, clues, answers);
-  const reading = orient({ starts: table.rows.map(({ line }) => line), ...found }, clues);
-  return answers.swapped ? swap(reading) : reading;
+  const reading = orient({ starts: table.rows.map(({ line }) => line), ...detected }, clues);
+  return resolveInvertedNames(answers.swapped ? swap(reading) : reading, answers);
 }
 
 function refuse(problem: RosterProblem): ParsedRoster {

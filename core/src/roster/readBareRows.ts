@@ -12,9 +12,19 @@ const piecesOf = (texts: string[]): string[] =>
 const most = (texts: readonly string[], test: (text: string) => boolean): boolean =>
   texts.filter(test).length * 2 > texts.length;
 
-function asPeople(rows: readonly Row[]): Reading {
+/** Rebuilds the line of `row`. Only a comma that was an unquoted `delimiter` stays a comma. */
+function joinCells({ line, cells }: Row, delimiter: string): Cell {
+  const wasSplitAtCommas = delimiter === ',' && !cells.some((cell) => cell.includes(','));
+  return { line, text: cells.join(wasSplitAtCommas ? ', ' : '; '), holds: 'label' };
+}
+
+function readAsPeople(rows: readonly Row[], table: Table): Reading {
+  const unsplitByLine = new Map(
+    table.rows.map((row) => [row.line, joinCells(row, table.delimiter)])
+  );
   const entries = rows.map((row) => ({
     people: namesIn(row).map((text): Cell => ({ line: row.line, text, holds: 'label' })),
+    unsplitPeople: unsplitByLine.get(row.line),
     commissions: [],
   }));
   return { form: 'people', entries };
@@ -76,14 +86,23 @@ function hasColumnHeads([top, ...body]: readonly Row[], clues: Clues): boolean {
   );
 }
 
-function evidentLayout(rows: readonly Row[], clues: Clues): RosterLayout | undefined {
+function isMostlyDistinct(names: readonly string[]): boolean {
+  return new Set(names.map(nameKey)).size > names.length * 0.75;
+}
+
+/** Returns undefined when `rows` fit more than one layout. */
+function detectLayout(rows: readonly Row[], clues: Clues): RosterLayout | undefined {
   const later = piecesOf(rows.flatMap((row) => namesIn(row).slice(1)));
   const firsts = rows.flatMap((row) => namesIn(row).slice(0, 1));
   if (later.length === 0) return 'people';
   if (rows.length > 1 && hasColumnHeads(rows, clues)) return 'columns';
   if (rows.length === 1)
     return most(later, clues.isCommission) !== most(firsts, clues.isCommission) ? 'rows' : 'people';
-  if (hasRepeats(later) || hasRepeats(firsts)) return 'rows';
+  // Lines of "surname, first name" repeat a few names too, so their repeats show no commission.
+  const mayBeInvertedNames =
+    later.length === rows.length &&
+    [firsts, later].every((names) => isMostlyDistinct(names) && !names.some(clues.isCommission));
+  if (!mayBeInvertedNames && (hasRepeats(later) || hasRepeats(firsts))) return 'rows';
   if ([...firsts, ...later].some((text) => clues.knownAs(text) === 'commission')) return 'rows';
   const areMembers = (texts: string[]) => texts.some((text) => clues.knownAs(text) === 'member');
   return areMembers(firsts) && areMembers(later) ? 'people' : undefined;
@@ -108,7 +127,7 @@ export function readBareRows(table: Table, clues: Clues, answers: RosterAnswers)
     second.line - top.line > third.line - second.line;
   if (hasTitle) rows.shift();
 
-  const chosen = answers.layout ?? evidentLayout(rows, clues);
+  const chosen = answers.layout ?? detectLayout(rows, clues);
   const names = rows.flatMap(namesIn);
   const choices: RosterLayout[] = names.some(clues.isCommission)
     ? ['rows', 'people']
@@ -120,7 +139,7 @@ export function readBareRows(table: Table, clues: Clues, answers: RosterAnswers)
       ? asRows({ ...table, rows }, clues)
       : layout === 'columns'
         ? asColumns(rows)
-        : asPeople(rows);
+        : readAsPeople(rows, table);
   if (layout === 'people' && !answers.layout && most(names, clues.isCommission))
     reading.swappedBy = 'anyClue';
   return {

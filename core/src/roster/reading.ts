@@ -18,6 +18,8 @@ export interface Entry {
   commissions: Cell[];
   /** Names that stand apart from the rest, as in "Present: Léa", and that a swap leaves alone. */
   aside?: boolean;
+  /** The whole line as one cell, when `people` are the cells of a line without a header. */
+  unsplitPeople?: Cell;
 }
 
 /** What one of the readers made of the text's layout, before any name is looked at. */

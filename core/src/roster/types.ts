@@ -100,6 +100,8 @@ export type RosterProblem =
   | { kind: 'oneOrSeveral'; line: number; id: string; name: string; parts: string[] }
   /** Is "Léa Martin" the project's Léa? Answer with `confirmed[id]`. */
   | { kind: 'maybeKnown'; line: number; id: string; name: string; known: string }
+  /** Is `name`, such as "Dupont, Marc", one person? `confirmed[id]` applies to every such pair. */
+  | { kind: 'maybeInverted'; line: number; id: string; name: string }
   /** Does a `mark` such as "?" mean a seat, all over the grid? Answer with `confirmed[id]`. */
   | { kind: 'unclearMark'; line: number; id: string; mark: string }
   /** Do a table's empty first cells repeat the one `above`, as merged cells do? `confirmed[id]`. */

@@ -85,6 +85,10 @@ export const paste = {
   merge: 'Same person',
   someoneElse: 'Someone else',
   maybeKnown: 'Is {{name}} the {{known}} who is already in the project?',
+  maybeInverted:
+    'Is “{{name}}” one person, surname first, or two people? Your answer applies to the whole list.',
+  onePerson: 'One person',
+  twoPeople: 'Two people',
   oneOrSeveral: 'Is “{{name}}” one commission, or several ({{parts}})?',
   one: 'One commission',
   several: 'Several',

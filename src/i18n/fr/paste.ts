@@ -90,6 +90,10 @@ export const paste: typeof english = {
   merge: 'Même personne',
   someoneElse: 'Quelqu’un d’autre',
   maybeKnown: '{{name}} et {{known}}, déjà dans le projet\u00a0: est-ce la même personne\u00a0?',
+  maybeInverted:
+    '«\u00a0{{name}}\u00a0»\u00a0: une personne (nom, puis prénom), ou deux\u00a0? Votre réponse vaut pour toute la liste.',
+  onePerson: 'Une personne',
+  twoPeople: 'Deux personnes',
   oneOrSeveral:
     '«\u00a0{{name}}\u00a0»\u00a0: une seule commission, ou plusieurs ({{parts}})\u00a0?',
   one: 'Une seule',

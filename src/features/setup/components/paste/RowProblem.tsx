@@ -78,6 +78,8 @@ function Question({ problem, list: { parsed, answer } }: RowProblemProps): React
         t('merge'),
         t('someoneElse')
       );
+    case 'maybeInverted':
+      return ask(t('maybeInverted', { name: problem.name }), t('onePerson'), t('twoPeople'));
     case 'unclearMark':
       return ask(t('unclearMark', { mark: problem.mark }), t('yes'), t('no'));
     case 'sameAsAbove':
