@@ -14,10 +14,10 @@ function describe({ id, name, createdAt, deletedAt }: ProjectRecord): string {
   return `${id}  ${name}  (${state})`;
 }
 
-async function listDeleted(store: Store): Promise<string> {
+async function listDeletedProjects(store: Store): Promise<string> {
   const deleted = await store.directory.projects.deletedBy(toInstant(Date.now()));
   if (deleted.length === 0) return 'No deleted project is waiting to be erased.';
-  const hint = 'Restore one with: npm run restore --workspace server -- ID';
+  const hint = 'Restore one with: npm run restore-project -- ID';
   return [...deleted.map(describe), hint].join('\n');
 }
 
@@ -36,6 +36,6 @@ async function restore(store: Store, idOrName: string): Promise<string> {
 runProgram(async () => {
   const wanted = tidyLine(process.argv.slice(2).join(' '));
   const store = await openPostgresStore(readDatabaseSettings(process.env));
-  console.log(await (wanted ? restore(store, wanted) : listDeleted(store)));
+  console.log(await (wanted ? restore(store, wanted) : listDeletedProjects(store)));
   await store.close();
 });
