@@ -7,8 +7,11 @@ import { problem } from './problems';
 const REQUIRED = problem('required');
 const WRONG_TYPE = problem('wrongType');
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
-/** Control characters, and halves of a surrogate pair, which PostgreSQL cannot store. */
-const UNSTORABLE = /[\p{Control}\p{Surrogate}]/u;
+/**
+ * Control characters and lone surrogates, which PostgreSQL cannot store, and runs of more than 30
+ * combining marks, which no language uses and which take quadratic time to normalise.
+ */
+const UNSTORABLE = /[\p{Control}\p{Surrogate}]|\p{Mark}{31}/u;
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
 /** A string that `judge` finds no problem with. Nothing is coerced: 12 is not "12". */
@@ -103,6 +106,7 @@ export function distinct(keyOf: (item: Record<string, unknown>) => unknown) {
           item && typeof item === 'object' ? keyOf(item as Record<string, unknown>) : item
         )
         .filter((key): key is string => typeof key === 'string' && key !== '')
+        .filter((key) => !UNSTORABLE.test(key))
         .map((key) => tidyLine(key).toLowerCase());
       return new Set(keys).size === keys.length;
     },

@@ -34,6 +34,7 @@ it.each([
   [{ start: '2027-03-09T21:00:00' }, 'start notAnInstant'],
   [{ start: '1999-03-09T21:00:00Z' }, 'start outsideYears|2000–2100'],
   [{ timezone: 'Europe/Lutetia' }, 'timezone notAZone'],
+  [{ timezone: 'BST' }, 'timezone notAZone'],
   [{ title: ' \u200b' }, 'title required'],
   [{ title: 12 }, 'title wrongType'],
   [{ title: 'a'.repeat(81) }, 'title tooLong|80'],
