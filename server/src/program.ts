@@ -8,16 +8,24 @@ export function runProgram(main: () => Promise<void>): void {
   });
 }
 
-/** A database that has gone silent never acknowledges the closing of its connections. */
-const LONGEST_STOP = 15_000;
+/**
+ * An unresponsive database never acknowledges that its connections close. All requests have ended
+ * before this timeout, and it is below the 10 s after which some supervisors send SIGKILL.
+ */
+const SHUTDOWN_TIMEOUT_MS = 8000;
 
 export function stopOnSignal(server: Server): void {
-  async function stop(): Promise<void> {
-    setTimeout(() => process.exit(1), LONGEST_STOP);
+  let isStopping = false;
+  async function stopProcess(): Promise<void> {
+    // Both the terminal and npm forward Ctrl-C, so SIGINT can arrive twice.
+    if (isStopping) return;
+    isStopping = true;
+    setTimeout(() => {
+      console.error('Shutdown timed out while closing the database connections.');
+      process.exit(0);
+    }, SHUTDOWN_TIMEOUT_MS);
     await server.stop();
     process.exit(0);
   }
-  // A terminal and npm each pass Ctrl-C on, so the signal can come twice.
-  let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => (stopping ??= stop()));
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, stopProcess);
 }

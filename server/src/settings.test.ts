@@ -25,6 +25,7 @@ test.each([
   ['PUBLIC_URL', 'https://town.example/plan'],
   ['PROJECTS_PER_HOUR', 'many'],
   ['REQUESTS_PER_MINUTE', '0'],
+  ['LOG_LEVEL', 'verbose'],
   ['ANDROID_PACKAGE', 'example.quorate'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(name);

@@ -51,6 +51,13 @@ function trustedProxies(env: Environment): string[] {
   return proxies;
 }
 
+function readLogLevel(env: Environment): string {
+  const levels = ['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'];
+  const level = env.LOG_LEVEL?.toLowerCase() || 'info';
+  if (!levels.includes(level)) throw new Error(`LOG_LEVEL must be one of: ${levels.join(', ')}.`);
+  return level;
+}
+
 function androidApp(env: Environment): Settings['android'] {
   const packageName = env.ANDROID_PACKAGE;
   const fingerprints = words(env, 'ANDROID_CERT_SHA256').map((text) => text.toUpperCase());
@@ -73,7 +80,7 @@ export function readSettings(env: Environment): Settings {
     trustedProxies: trustedProxies(env),
     projectsPerHour: wholeNumber(env, 'PROJECTS_PER_HOUR', 60),
     requestsPerMinute: wholeNumber(env, 'REQUESTS_PER_MINUTE', 3000),
-    logLevel: env.LOG_LEVEL || 'info',
+    logLevel: readLogLevel(env),
     sentryOrigin: webAddress(env, 'EXPO_PUBLIC_SENTRY_DSN')?.origin ?? null,
     iosAppId: env.IOS_APP_ID || null,
     android: androidApp(env),

@@ -77,12 +77,13 @@ export function createPool({ url, poolSize }: DatabaseSettings): PostgresPool {
     max: poolSize,
     idleTimeoutMillis: 30_000,
     types: instantsAsText(),
-    // Compiling takes far longer than any query here, and stale statistics can set it off.
-    options: '-c jit=off',
+    // JIT compilation costs more than any query here, and stale statistics can trigger it.
+    // `pg` parses timestamps in the ISO date style only.
+    options: '-c jit=off -c datestyle=ISO',
   });
-  // An unheard error event ends the process. The next query on that connection reports it.
-  const leaveToNextQuery = (): void => undefined;
-  pool.on('error', leaveToNextQuery);
-  pool.on('connect', (client) => client.on('error', leaveToNextQuery));
+  // An `error` event with no listener ends the process. The connection's next query reports it.
+  const ignoreError = (): void => undefined;
+  pool.on('error', ignoreError);
+  pool.on('connect', (client) => client.on('error', ignoreError));
   return { connect: () => pool.connect().then(guarded, unavailable), end: () => pool.end() };
 }
