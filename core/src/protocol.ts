@@ -67,7 +67,16 @@ export type TokenEndReason = 'left' | 'member_deleted' | 'code_regenerated';
 
 /** The counts in `LIMITS` that `limit_reached` can name. */
 export type CountLimit =
-  'members' | 'commissions' | 'snapshotMeetings' | 'seriesDates' | 'polls' | 'upcomingAbsences';
+  | 'members'
+  | 'commissions'
+  | 'snapshotMeetings'
+  | 'seriesDates'
+  | 'polls'
+  | 'upcomingAbsences'
+  | 'snapshotAbsences'
+  | 'meetingsPerRequest'
+  | 'conflictMegabytes'
+  | 'storedCommissions';
 
 /** What an error holds besides its code and message. */
 export interface ErrorDetails extends Partial<ConflictReport> {

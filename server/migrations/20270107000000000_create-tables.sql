@@ -14,6 +14,8 @@ CREATE TABLE projects (
   revision integer NOT NULL,
   stamp uuid NOT NULL,
   roster_stamp uuid NOT NULL,
+  -- Lower bound on the meetings that still fit in the snapshot. At 0, the next save recounts them.
+  free_meeting_capacity integer NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL,
   deleted_at timestamptz
 );

@@ -16,6 +16,7 @@ import { snapshotRoutes } from './features/snapshots/routes';
 import { guardAccess } from './http/access';
 import { readInput } from './http/input';
 import { describeApi } from './http/openapi';
+import { registerProjectScope } from './http/projectScope';
 import type { Api } from './http/routes';
 import { recordRoutes, type RouteEntry } from './http/routeTable';
 
@@ -40,9 +41,10 @@ export async function serveApi(api: Api, context: Context, table: RouteEntry[]):
   api.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
-  api.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  api.setSerializerCompiler(() => (body) => JSON.stringify(body));
   readInput(api);
   await guardAccess(api, context);
+  registerProjectScope(api, context);
   await describeApi(api);
   recordRoutes(api, table);
   for (const addRoutes of FEATURES) await addRoutes(api, context);

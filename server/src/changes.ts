@@ -24,11 +24,14 @@ export interface Change {
   reach: Reach;
   /** The devices whose event streams end with this change. */
   endedStreams: string[] | 'all';
-  /** The project's, as this change leaves it. */
-  meetingRoom: number;
+  /** The value of `project.freeMeetingCapacity` to store with this change. */
+  freeMeetingCapacity: number;
   /** Already in the log, and handed to the gateway once the change is kept. */
   readonly outgoing: SentNotification[];
 }
+
+/** The part of a `Change` that read-only operations need. */
+export type ProjectView = Pick<Change, 'data' | 'roster'>;
 
 export interface Creation<T> {
   thing: T;
@@ -45,13 +48,17 @@ export function repeated<T>(change: Change, thing: T): Creation<T> {
 export function raiseRevision(
   data: Repositories,
   project: ProjectRecord,
-  { reach = 'plans', endedStreams = [], meetingRoom = project.meetingRoom }: Partial<Change> = {}
+  {
+    reach = 'plans',
+    endedStreams = [],
+    freeMeetingCapacity = project.freeMeetingCapacity,
+  }: Partial<Change> = {}
 ): Promise<void> {
   const revision = project.revision + 1;
   const stamp = randomUUID();
   const rosterStamp = reach === 'roster' ? stamp : project.rosterStamp;
   return data.project.announce(
-    { revision, stamp, rosterStamp, meetingRoom },
+    { revision, stamp, rosterStamp, freeMeetingCapacity },
     { kind: 'revision', projectId: project.id, revision, endedStreams }
   );
 }
@@ -79,7 +86,7 @@ export async function applyChange<T>(
       now,
       reach,
       endedStreams: [],
-      meetingRoom: project.meetingRoom,
+      freeMeetingCapacity: project.freeMeetingCapacity,
       outgoing,
     };
     const outcome = await work(change);

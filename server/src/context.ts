@@ -1,6 +1,7 @@
 import type { PushGateway } from '@quorate/core';
 import type { FastifyBaseLogger } from 'fastify';
 
+import type { StreamRegistry } from './features/events/streamRegistry';
 import type { RosterCache } from './features/roster/cache';
 import type { Settings } from './settings';
 import type { Store } from './store/store';
@@ -22,4 +23,5 @@ export interface Dependencies {
 export interface Context extends Dependencies {
   log: FastifyBaseLogger;
   rosterOf: RosterCache;
+  streams: StreamRegistry;
 }

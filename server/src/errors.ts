@@ -50,17 +50,25 @@ export function found<T>(thing: T | undefined): T {
   return thing;
 }
 
-const COUNTED: Record<CountLimit, string> = {
+/** What each limit counts, as the end of the sentence "The limit is N …". */
+export const LIMIT_UNITS: Record<CountLimit, string> = {
   members: 'members in a project',
   commissions: 'commissions in a project',
   snapshotMeetings: `meetings to come or in the last ${LIMITS.snapshotPastDays} days`,
   seriesDates: 'dates in a series',
   polls: 'polls in a project',
   upcomingAbsences: 'upcoming absences for a member',
+  snapshotAbsences: `absences to come or in the last ${LIMITS.snapshotPastDays} days for a member`,
+  storedCommissions: 'commissions in a project, deleted ones included',
+  meetingsPerRequest: 'meetings in the time that one request covers',
+  conflictMegabytes: 'MB of conflicts in one response',
 };
 
-export function requireWithin(limit: CountLimit, count: number): void {
-  if (count <= LIMITS[limit]) return;
-  const message = `The limit is ${LIMITS[limit]} ${COUNTED[limit]}.`;
-  throw new Refusal('limit_reached', { limit, message });
+export function createLimitError(limit: CountLimit): Refusal {
+  const message = `The limit is ${LIMITS[limit]} ${LIMIT_UNITS[limit]}.`;
+  return new Refusal('limit_reached', { limit, message });
+}
+
+export function requireWithinLimit(limit: CountLimit, count: number): void {
+  if (count > LIMITS[limit]) throw createLimitError(limit);
 }

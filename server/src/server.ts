@@ -1,17 +1,19 @@
 import { LIMITS } from '@quorate/core';
-import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 
 import { serveApi } from './api';
 import type { Context, Dependencies } from './context';
 import { Refusal } from './errors';
+import { createStreamRegistry } from './features/events/streamRegistry';
 import { createRosterCache } from './features/roster/cache';
 import { serveAppLinks } from './features/web/appLinks';
 import { serveBrowserApp } from './features/web/routes';
 import { sendFailure } from './http/failures';
 import { setHeaders } from './http/headers';
-import { discreetLogger } from './http/logging';
+import { createLoggerOptions, RedactingLogController } from './http/logging';
 import type { RouteEntry } from './http/routeTable';
-import { startUpkeep } from './upkeep';
+import { createJobs } from './jobs';
+import { startScheduler } from './scheduler';
 
 /** How long the requests under way get to finish when the server stops. */
 const GRACE = 5000;
@@ -20,8 +22,8 @@ export interface Server {
   /** Where this machine reaches it. */
   localUrl: string;
   routes: RouteEntry[];
-  /** Does all that the clock has made due, without waiting for the next round. */
-  runUpkeep(): Promise<void>;
+  /** Runs the scheduled jobs that are due, without waiting for the next tick. */
+  runDueJobs(): Promise<void>;
   /** Ends the streams, finishes the requests under way, and closes the store. */
   stop(): Promise<void>;
 }
@@ -35,19 +37,24 @@ async function drain(app: FastifyInstance): Promise<void> {
   clearTimeout(deadline);
 }
 
-/** Serves the API and, when `webRoot` is given, the browser app in that folder. */
+/** Serves the API and, when `webRoot` is given, the browser app in that directory. */
 export async function startServer(dependencies: Dependencies, webRoot?: string): Promise<Server> {
   const { settings, store } = dependencies;
   const app = Fastify({
-    logger: discreetLogger(settings.logLevel),
-    logController: new LogController({ disableRequestLogging: true }),
+    logger: createLoggerOptions(settings.logLevel),
+    logController: new RedactingLogController(),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 30_000,
     return503OnClosing: false,
     frameworkErrors: sendFailure,
   });
-  const context: Context = { ...dependencies, log: app.log, rosterOf: createRosterCache() };
+  const context: Context = {
+    ...dependencies,
+    log: app.log,
+    rosterOf: createRosterCache(),
+    streams: createStreamRegistry(store),
+  };
   const routes: RouteEntry[] = [];
 
   app.setErrorHandler(sendFailure);
@@ -57,14 +64,14 @@ export async function startServer(dependencies: Dependencies, webRoot?: string):
   serveAppLinks(app, settings);
   if (webRoot) await serveBrowserApp(app, webRoot);
   const localUrl = await app.listen({ host: settings.host, port: settings.port });
-  const upkeep = startUpkeep(context);
+  const scheduler = startScheduler(createJobs(context), context);
 
   return {
     localUrl,
     routes,
-    runUpkeep: upkeep.run,
+    runDueJobs: scheduler.runDueJobs,
     async stop() {
-      await Promise.all([drain(app), upkeep.stop()]);
+      await Promise.all([drain(app), scheduler.stop()]);
       await store.close();
     },
   };

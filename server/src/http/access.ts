@@ -2,7 +2,6 @@ import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { DAY, MINUTE, toInstant, toMillis } from '@quorate/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { applyChange, type Change, type Reach } from '../changes';
 import type { Context } from '../context';
 import { Refusal } from '../errors';
 import { type Access, admit, type Caller } from '../features/devices/access';
@@ -15,8 +14,6 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Set on every route that is not open to anyone. */
     caller: Caller;
-    /** Changes the caller's project, by the way that every write takes. */
-    change<T>(reach: Reach, work: (change: Change) => Promise<T>): Promise<T>;
   }
 }
 
@@ -46,9 +43,6 @@ export async function guardAccess(api: FastifyInstance, context: Context): Promi
   const countRequest = api.createRateLimit();
 
   api.decorateRequest('caller');
-  api.decorateRequest('change', function (reach, work) {
-    return applyChange(context, this.caller, reach, work);
-  });
 
   api.addHook('onRequest', async (request) => {
     const { access = DEFAULT_ACCESS } = request.routeOptions.config;
@@ -64,11 +58,5 @@ export async function guardAccess(api: FastifyInstance, context: Context): Promi
     const { projectId, deviceId, lastSeen } = request.caller;
     if (clock.now() - toMillis(lastSeen) > DAY)
       await store.of(projectId).devices.update(deviceId, { lastSeen: toInstant(clock.now()) });
-  });
-
-  api.addHook('preHandler', async ({ routeOptions, params, caller }) => {
-    const namesProject = routeOptions.url?.startsWith('/projects/:id');
-    if (namesProject && (params as { id: string }).id !== caller.projectId)
-      throw new Refusal('not_found');
   });
 }

@@ -5,86 +5,100 @@ import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
 import { digest } from '../secrets';
-import { createTurns } from '../store/turns';
+import { createKeyedLimiter } from '../store/keyedLimiter';
 
 const gzip = promisify(zlib.gzip);
 const gunzip = promisify(zlib.gunzip);
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
-/** A text, and the stamp that its project had when it was read. */
-export interface Written {
+export interface RenderedDocument {
+  /** The project's stamp in the transaction that read the content. */
   stamp: string;
   text: string;
 }
 
-interface Wanted {
-  key: string;
-  /** The project's stamp when the reader was admitted. */
+interface DocumentVersion {
   stamp: string;
-  /** Whatever else the text depends on. */
+  /** Every input of the document other than the project's data. */
   variant: string;
-  write(): Promise<Written>;
-  /** Rejects if the reader has been put out since, and so may not see a later state. */
-  readmit(): Promise<unknown>;
 }
 
-interface Packed extends Pick<Wanted, 'stamp' | 'variant'> {
+/** `stamp` is the project's stamp when the request was authenticated. */
+interface DocumentRequest extends DocumentVersion {
+  key: string;
+  renderDocument(): Promise<RenderedDocument>;
+  /** Rejects if the client has lost access since `stamp`. */
+  recheckAccess(): Promise<unknown>;
+}
+
+interface CacheEntry extends DocumentVersion {
   gzipped: Buffer;
-  /** When its reading began, by `performance.now()`. */
-  begun: number;
+  /** `performance.now()` at the start of the render. */
+  renderStartTime: number;
 }
 
-const etagOf = ({ stamp, variant }: Packed | Wanted): string =>
-  `"${digest(stamp + variant).slice(0, 22)}"`;
+function computeEtag({ stamp, variant }: DocumentVersion): string {
+  return `"${digest(stamp + variant).slice(0, 22)}"`;
+}
 
-/** Sends texts that are written and compressed once for each state of their project. */
+/** Sends documents that are rendered and compressed once per version of their project. */
 export function createDocumentSender(
   contentType: string,
   cacheMegabytes: number
-): (reply: FastifyReply, wanted: Wanted) => Promise<undefined> {
-  const inTurn = createTurns();
-  const cache = new LRUCache<string, Packed>({
+): (reply: FastifyReply, request: DocumentRequest) => Promise<undefined> {
+  const limitRenders = createKeyedLimiter(1);
+  const cache = new LRUCache<string, CacheEntry>({
     maxSize: cacheMegabytes * 2 ** 20,
     sizeCalculation: ({ gzipped }) => gzipped.buffer.byteLength,
   });
 
-  async function obtain({ key, stamp, variant, write }: Wanted): Promise<Packed> {
-    const asked = performance.now();
-    function usable(): Packed | undefined {
-      const packed = cache.get(key);
-      const recent = packed && (packed.stamp === stamp || packed.begun > asked);
-      return recent && packed.variant === variant ? packed : undefined;
-    }
-    async function pack(): Promise<Packed> {
-      const begun = performance.now();
-      const written = await write();
-      const gzipped = await gzip(written.text, { level: 4 });
-      const packed = { stamp: written.stamp, variant, begun, gzipped };
-      cache.set(key, packed);
-      return packed;
-    }
-    // One writing at a time: all who asked meanwhile share the next, however fast changes come.
-    return usable() ?? inTurn(key, async () => usable() ?? pack());
+  /** An entry is fresh if it has the requested stamp, or was rendered after `requestTime`. */
+  function findFreshEntry(request: DocumentRequest, requestTime: number): CacheEntry | undefined {
+    const entry = cache.get(request.key);
+    if (entry?.variant !== request.variant) return undefined;
+    return entry.stamp === request.stamp || entry.renderStartTime > requestTime ? entry : undefined;
   }
 
-  return async (reply, wanted) => {
+  async function renderEntry({
+    key,
+    variant,
+    renderDocument,
+  }: DocumentRequest): Promise<CacheEntry> {
+    const renderStartTime = performance.now();
+    const { stamp, text } = await renderDocument();
+    const entry = { stamp, variant, renderStartTime, gzipped: await gzip(text, { level: 4 }) };
+    cache.set(key, entry);
+    return entry;
+  }
+
+  async function getEntry(request: DocumentRequest): Promise<CacheEntry> {
+    const requestTime = performance.now();
+    // One render per key at a time: the requests that queue behind it all share the next render.
+    return (
+      findFreshEntry(request, requestTime) ??
+      limitRenders(
+        request.key,
+        async () => findFreshEntry(request, requestTime) ?? renderEntry(request)
+      )
+    );
+  }
+
+  return async (reply, request) => {
     const { headers } = reply.request;
     reply.header('vary', 'accept-encoding');
-    if (headers['if-none-match']?.includes(etagOf(wanted))) {
-      await reply
-        .code(304)
-        .header('etag', `W/${etagOf(wanted)}`)
-        .send();
+    const currentEtag = computeEtag(request);
+    if (headers['if-none-match']?.includes(currentEtag)) {
+      await reply.code(304).header('etag', `W/${currentEtag}`).send();
       return;
     }
-    const packed = await obtain(wanted);
-    if (packed.stamp !== wanted.stamp) await wanted.readmit();
-    const compressed = ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '');
-    const body = compressed ? packed.gzipped : await gunzip(packed.gzipped);
-    if (compressed) reply.header('content-encoding', 'gzip');
+    const entry = await getEntry(request);
+    if (entry.stamp !== request.stamp) await request.recheckAccess();
+    const acceptsGzip = ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '');
+    const body = acceptsGzip ? entry.gzipped : await gunzip(entry.gzipped);
+    if (acceptsGzip) reply.header('content-encoding', 'gzip');
     await reply
       .type(contentType)
-      .header('etag', `W/${etagOf(packed)}`)
+      .header('etag', `W/${computeEtag(entry)}`)
       .send(body);
   };
 }

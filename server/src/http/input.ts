@@ -1,11 +1,18 @@
-import { describeProblem } from '@quorate/core';
+import { type CountLimit, describeProblem } from '@quorate/core';
 import type { FastifyInstance } from 'fastify';
 import { type AnySchema, ArraySchema, ObjectSchema, ValidationError } from 'yup';
 
-import { Refusal } from '../errors';
+import { createLimitError, Refusal } from '../errors';
 
 const ID_FIELD = /^id$|Ids?$/;
-const MOST_PROBLEMS = 100;
+const MAX_FIELD_ERRORS = 100;
+/** Body arrays whose maximum length is a count limit, by field path. */
+const ARRAY_LIMITS = new Map<string | undefined, CountLimit>([
+  ['members', 'members'],
+  ['commissions', 'commissions'],
+  ['commissionIds', 'commissions'],
+  ['occurrences', 'seriesDates'],
+]);
 
 /** A valid value as services take it: only the keys that its schema knows, and ids in lower case. */
 function cleaned(schema: unknown, value: unknown, key = ''): unknown {
@@ -20,11 +27,16 @@ function cleaned(schema: unknown, value: unknown, key = ''): unknown {
   );
 }
 
-function fieldsOf(error: ValidationError, whole: string): Record<string, string> {
+/** An error with no field path is reported under `httpPart`, such as `body`. */
+function convertValidationError(error: ValidationError, httpPart: string): Refusal {
+  for (const { path, type } of error.inner) {
+    const limit = ARRAY_LIMITS.get(path);
+    if (limit && type === 'max') return createLimitError(limit);
+  }
   const fields: Record<string, string> = {};
-  for (const { path, message } of error.inner.slice(0, MOST_PROBLEMS))
-    fields[path || whole] ??= describeProblem(message);
-  return fields;
+  for (const { path, message } of error.inner.slice(0, MAX_FIELD_ERRORS))
+    fields[path || httpPart] ??= describeProblem(message);
+  return new Refusal('invalid', { fields });
 }
 
 export function readInput(api: FastifyInstance): void {
@@ -35,14 +47,14 @@ export function readInput(api: FastifyInstance): void {
     text === '' ? done(null, undefined) : parseJson(request, text, done)
   );
 
-  api.setValidatorCompiler<AnySchema>(({ schema, httpPart = 'body' }) => (given: unknown) => {
-    const value = given ?? {};
+  api.setValidatorCompiler<AnySchema>(({ schema, httpPart = 'body' }) => (input: unknown) => {
+    const value = input ?? {};
     try {
       schema.validateSync(value, { strict: true, abortEarly: false, disableStackTrace: true });
       return { value: cleaned(schema, value) };
     } catch (error) {
       if (!ValidationError.isError(error)) throw error;
-      return { error: new Refusal('invalid', { fields: fieldsOf(error, httpPart) }) };
+      return { error: convertValidationError(error, httpPart) };
     }
   });
 }

@@ -1,7 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import { runner } from 'node-pg-migrate';
 
-import { absenceQueries } from '../features/absences/queries';
+import { absenceQueries, createAbsenceDirectory } from '../features/absences/queries';
 import { deviceDirectory, deviceQueries } from '../features/devices/queries';
 import { postgresSignals } from '../features/events/queries';
 import { meetingQueries } from '../features/meetings/queries';
@@ -12,10 +12,10 @@ import { rosterQueries } from '../features/roster/queries';
 import { tallyQueries } from '../features/tallies/queries';
 import { MIGRATIONS } from '../paths';
 import type { DatabaseSettings } from '../settings';
+import { createKeyedLimiter } from './keyedLimiter';
 import { createPool } from './pool';
 import type { Directory, Repositories, Store } from './store';
 import type { Database } from './tables';
-import { createTurns } from './turns';
 
 function repositories(db: Database, projectId: string): Repositories {
   return {
@@ -29,10 +29,11 @@ function repositories(db: Database, projectId: string): Repositories {
   };
 }
 
-function directory(db: Database): Directory {
+function createDirectory(db: Database): Directory {
   return {
     projects: projectDirectory(db),
     devices: deviceDirectory(db),
+    absences: createAbsenceDirectory(db),
     polls: pollDirectory(db),
     notifications: notificationDirectory(db),
     tallies: tallyQueries(db),
@@ -55,30 +56,46 @@ async function migrate(url: string): Promise<void> {
   });
 }
 
+/** SQL_ASCII stores any bytes unchanged. Every other non-UTF8 encoding rejects some names. */
+async function requireUnicodeEncoding(db: Database): Promise<void> {
+  const { rows } = await sql<{ serverEncoding: string }>`show server_encoding`.execute(db);
+  const encoding = rows[0]?.serverEncoding;
+  if (encoding !== 'UTF8' && encoding !== 'SQL_ASCII')
+    throw new Error(
+      `The database encoding is ${encoding}. Create it with: createdb -E UTF8 -T template0`
+    );
+}
+
 export async function openPostgresStore(settings: DatabaseSettings): Promise<Store> {
   await migrate(settings.url);
   const db: Database = new Kysely({
     dialect: new PostgresDialect({ pool: createPool(settings) }),
     plugins: [new CamelCasePlugin()],
   });
-  const inTurn = createTurns();
+  await requireUnicodeEncoding(db);
+  const limitWrites = createKeyedLimiter(1);
   // Under a stricter level, a writer that had waited for a lock would fail instead of going on.
-  const writing = db.transaction().setIsolationLevel('read committed');
-  const reading = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
+  const writeTransaction = db.transaction().setIsolationLevel('read committed');
+  const readTransaction = db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only');
 
   return {
-    directory: directory(db),
+    directory: createDirectory(db),
     signals: postgresSignals(db, settings.url),
     of: (projectId) => repositories(db, projectId),
-    read: (projectId, work) => reading.execute((tx) => work(repositories(tx, projectId))),
+    read: (projectId, work) => readTransaction.execute((tx) => work(repositories(tx, projectId))),
     write: (projectId, work) =>
-      inTurn(projectId, () => writing.execute((tx) => work(repositories(tx, projectId)))),
+      limitWrites(projectId, () =>
+        writeTransaction.execute((tx) => work(repositories(tx, projectId)))
+      ),
     count: (keys, work) =>
-      inTurn(keys[0], () =>
-        writing.execute(async (tx) => {
+      limitWrites(keys[0], () =>
+        writeTransaction.execute(async (tx) => {
           for (const key of keys)
             await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(tx);
-          return work(directory(tx));
+          return work(createDirectory(tx));
         })
       ),
     async ping() {

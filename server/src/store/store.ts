@@ -1,4 +1,4 @@
-import type { AbsenceRepository } from '../features/absences/repository';
+import type { AbsenceDirectory, AbsenceRepository } from '../features/absences/repository';
 import type { DeviceDirectory, DeviceRepository } from '../features/devices/repository';
 import type { SignalBus } from '../features/events/repository';
 import type { MeetingRepository } from '../features/meetings/repository';
@@ -26,6 +26,7 @@ export interface Repositories {
 export interface Directory {
   projects: ProjectDirectory;
   devices: DeviceDirectory;
+  absences: AbsenceDirectory;
   polls: PollDirectory;
   notifications: NotificationDirectory;
   tallies: TallyRepository;
@@ -35,7 +36,7 @@ export interface Directory {
 export interface Store {
   directory: Directory;
   signals: SignalBus;
-  /** For single reads, outside any transaction. */
+  /** For single statements, outside any transaction. */
   of(projectId: string): Repositories;
   /** Reads that all see the same moment. */
   read<T>(projectId: string, work: (data: Repositories) => Promise<T>): Promise<T>;

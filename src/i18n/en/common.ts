@@ -50,6 +50,11 @@ export const common = {
     seriesDates: 'A series holds at most {{limit}} dates.',
     polls: 'A project holds at most {{limit}} polls.',
     upcomingAbsences: 'A member can record at most {{limit}} upcoming absences.',
+    snapshotAbsences: 'A member can have at most {{limit}} recent and upcoming absences.',
+    storedCommissions: 'A project holds at most {{limit}} commissions, counting deleted ones.',
+    meetingsPerRequest: 'This period has more than {{limit}} meetings, too many to check.',
+    conflictMegabytes:
+      'There are too many conflicts to list (over {{limit}} MB). Try another time.',
   },
   errors: {
     invalid: 'Something in this form is not valid.',

@@ -70,6 +70,13 @@ export const common: typeof english = {
     seriesDates: 'Une série compte au plus {{limit}} dates.',
     polls: 'Un projet compte au plus {{limit}} sondages.',
     upcomingAbsences: 'Un membre peut noter au plus {{limit}} indisponibilités à venir.',
+    snapshotAbsences:
+      'Un membre peut avoir au plus {{limit}} indisponibilités récentes et à venir.',
+    storedCommissions:
+      'Un projet compte au plus {{limit}} commissions, y compris celles supprimées.',
+    meetingsPerRequest: 'Cette période compte plus de {{limit}} réunions, trop pour être vérifiée.',
+    conflictMegabytes:
+      'Il y a trop de conflits à afficher (plus de {{limit}} Mo). Essayez un autre horaire.',
   },
   errors: {
     invalid: 'Un champ de ce formulaire n’est pas valide.',

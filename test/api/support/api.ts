@@ -37,7 +37,7 @@ export function useApi(options: Pick<ServerOptions, 'env' | 'webRoot'> = {}) {
     /** Moves the clock on, and lets the server do what has become due. */
     async pass(millis: number) {
       now += millis;
-      await api.server.runUpkeep();
+      await api.server.runDueJobs();
     },
   };
 

@@ -64,6 +64,13 @@ export function devicesIn(rows: Rows): DeviceRepository {
         device.memberId || device.endReason ? device : { ...device, endReason }
       );
     },
+    async trimNameless(keepCount) {
+      const excess = rows.devices
+        .filter(({ memberId }) => memberId === null)
+        .sort((a, b) => b.claimedAt.localeCompare(a.claimedAt))
+        .slice(keepCount);
+      rows.devices = rows.devices.filter((device) => !excess.includes(device));
+    },
   };
 }
 

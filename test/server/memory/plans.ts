@@ -10,11 +10,13 @@ export function meetingsIn(rows: Rows): MeetingRepository {
   return {
     withIds: async (ids) => rows.meetings.filter(({ id }) => ids.includes(id)),
     inSeries: async (id) => rows.meetings.filter(({ seriesId }) => seriesId === id),
-    during: async (spans) =>
-      rows.meetings.filter((meeting) => {
-        const own = toSpan(meeting);
-        return spans.some((span) => overlaps(span, own));
-      }),
+    listOverlapping: async (spans, maxCount) =>
+      rows.meetings
+        .filter((meeting) => {
+          const meetingSpan = toSpan(meeting);
+          return spans.some((span) => overlaps(span, meetingSpan));
+        })
+        .slice(0, maxCount),
     endingAfter: async (time, wanted) =>
       endingAfter(time).filter(
         ({ commissionIds }) => !wanted || commissionIds.some((id) => wanted.includes(id))

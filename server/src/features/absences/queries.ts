@@ -1,7 +1,7 @@
 import { toInstant } from '@quorate/core';
 
 import type { Database } from '../../store/tables';
-import type { AbsenceRepository } from './repository';
+import type { AbsenceDirectory, AbsenceRepository } from './repository';
 
 export function absenceQueries(db: Database, projectId: string): AbsenceRepository {
   const absences = () =>
@@ -34,6 +34,14 @@ export function absenceQueries(db: Database, projectId: string): AbsenceReposito
     },
     async removeAllOf(memberId) {
       await removing().where('memberId', '=', memberId).execute();
+    },
+  };
+}
+
+export function createAbsenceDirectory(db: Database): AbsenceDirectory {
+  return {
+    async deleteEndedBy(instant) {
+      await db.deleteFrom('absences').where('endsAt', '<=', instant).execute();
     },
   };
 }

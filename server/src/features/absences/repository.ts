@@ -9,3 +9,8 @@ export interface AbsenceRepository {
   remove(id: string): Promise<void>;
   removeAllOf(memberId: string): Promise<void>;
 }
+
+export interface AbsenceDirectory {
+  /** Deletes, in every project, the absences that end at or before `instant`. */
+  deleteEndedBy(instant: string): Promise<void>;
+}

@@ -1,8 +1,9 @@
-import { type Absence, type NewAbsence, type Slot, toSlot, toSpan } from '@quorate/core';
+import { type Absence, type NewAbsence, type Slot, toMillis, toSlot, toSpan } from '@quorate/core';
 
 import { type Change, type Creation, repeated } from '../../changes';
-import { found, Refusal, requireWithin } from '../../errors';
+import { found, Refusal, requireWithinLimit } from '../../errors';
 import { memberOf } from '../devices/access';
+import { snapshotStart } from '../snapshots/window';
 
 function requireOwn({ caller }: Change, stored: Absence | undefined): Absence {
   const absence = found(stored);
@@ -16,12 +17,14 @@ async function saveAbsence(
   id: string,
   slot: Slot
 ): Promise<Absence> {
-  const span = toSpan(slot);
-  const absence = { id, memberId: memberOf(caller), ...toSlot(span) };
-  if (span.to > now) {
-    const upcoming = await data.absences.endingAfter(now, absence.memberId);
-    requireWithin('upcomingAbsences', upcoming.filter((other) => other.id !== id).length + 1);
-  }
+  const absence = { id, memberId: memberOf(caller), ...toSlot(toSpan(slot)) };
+  const since = snapshotStart(now);
+  const stored = await data.absences.endingAfter(since, absence.memberId);
+  const afterSave = [...stored.filter((other) => other.id !== id), absence];
+  const countEndingAfter = (time: number): number =>
+    afterSave.filter(({ end }) => toMillis(end) > time).length;
+  requireWithinLimit('upcomingAbsences', countEndingAfter(now));
+  requireWithinLimit('snapshotAbsences', countEndingAfter(since));
   await data.absences.save(absence);
   return absence;
 }

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Database } from '../../store/tables';
 import type { DeviceDirectory, DeviceRepository } from './repository';
 
@@ -37,6 +39,19 @@ export function deviceQueries(db: Database, projectId: string): DeviceRepository
         .where('endReason', 'is', null)
         .execute();
     },
+    async trimNameless(keepCount) {
+      const excessIds = devices()
+        .select('id')
+        .where('memberId', 'is', null)
+        .orderBy('claimedAt', 'desc')
+        .offset(keepCount);
+      await db
+        .deleteFrom('devices')
+        .where('projectId', '=', projectId)
+        // `any(array(…))` evaluates the subquery once, whatever the planner's row estimates.
+        .where('id', '=', sql<string>`any(array${excessIds})`)
+        .execute();
+    },
   };
 }
 
@@ -45,5 +60,13 @@ export function deviceDirectory(db: Database): DeviceDirectory {
   return {
     withToken: (hash) => all.where('tokenHash', '=', hash).executeTakeFirst(),
     withFeed: (hash) => all.where('feedHash', '=', hash).executeTakeFirst(),
+    async deleteNamelessIdleSince(instant) {
+      await db
+        .deleteFrom('devices')
+        .where('memberId', 'is', null)
+        .where('claimedAt', '<', instant)
+        .where('lastSeen', '<', instant)
+        .execute();
+    },
   };
 }

@@ -10,7 +10,7 @@ export interface Device {
   installationId: string;
   platform: DevicePlatform;
   memberId: string | null;
-  /** When it took its present name, or joined. */
+  /** When it joined, or when `memberId` last changed. */
   claimedAt: string;
   /** Whether it holds no name because another device took it. */
   nameTaken: boolean;
@@ -36,9 +36,13 @@ export interface DeviceRepository {
   add(device: Device): Promise<void>;
   update(deviceId: string, patch: Partial<DeviceStatus>): Promise<void>;
   endNameless(reason: TokenEndReason): Promise<void>;
+  /** Deletes the devices with no `memberId`, except the `keepCount` with the latest `claimedAt`. */
+  trimNameless(keepCount: number): Promise<void>;
 }
 
 export interface DeviceDirectory {
   withToken(tokenHash: string): Promise<Session | undefined>;
   withFeed(feedHash: string): Promise<Session | undefined>;
+  /** Deletes the devices with no `memberId` whose `claimedAt` and `lastSeen` precede `instant`. */
+  deleteNamelessIdleSince(instant: string): Promise<void>;
 }

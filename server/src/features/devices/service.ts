@@ -8,7 +8,7 @@ import { digest, newSecret } from '../../secrets';
 import type { Repositories } from '../../store/store';
 import type { DeviceStatus } from './repository';
 
-type Parting = Partial<Pick<DeviceStatus, 'nameTaken' | 'endReason'>>;
+type RevocationReason = Partial<Pick<DeviceStatus, 'nameTaken' | 'endReason'>>;
 
 export async function issueToken(
   data: Repositories,
@@ -33,9 +33,19 @@ export async function issueToken(
   return token;
 }
 
-/** Takes a device's name from it, and with the name its calendar feed and its event stream. */
-export async function unname(change: Change, deviceId: string, why: Parting = {}): Promise<void> {
-  await change.data.devices.update(deviceId, { memberId: null, feedHash: null, ...why });
+/** Clears a device's `memberId`, revokes its calendar feed and closes its event stream. */
+export async function revokeName(
+  change: Change,
+  deviceId: string,
+  reason: RevocationReason = {}
+): Promise<void> {
+  const claimedAt = toInstant(change.now);
+  await change.data.devices.update(deviceId, {
+    memberId: null,
+    feedHash: null,
+    claimedAt,
+    ...reason,
+  });
   if (change.endedStreams !== 'all') change.endedStreams.push(deviceId);
 }
 
@@ -47,16 +57,20 @@ export async function claimName(change: Change, memberId: string, takeOver = fal
   }
   const holder = await data.devices.holderOf(memberId);
   if (holder && !takeOver) throw new Refusal('name_in_use');
-  if (holder) await unname(change, holder, { nameTaken: true });
-  if (caller.memberId) await unname(change, caller.deviceId);
+  if (holder) await revokeName(change, holder, { nameTaken: true });
+  if (caller.memberId) await revokeName(change, caller.deviceId);
   const claimedAt = toInstant(change.now);
   await data.devices.update(caller.deviceId, { memberId, claimedAt, nameTaken: false });
 }
 
-export async function giveUpName(change: Change, memberId: string, why?: Parting): Promise<void> {
+export async function giveUpName(
+  change: Change,
+  memberId: string,
+  why?: RevocationReason
+): Promise<void> {
   if (found(change.roster.members.get(memberId)).id !== change.caller.memberId)
     throw new Refusal('forbidden', { message: 'This device does not hold that name.' });
-  await unname(change, change.caller.deviceId, why);
+  await revokeName(change, change.caller.deviceId, why);
 }
 
 export async function setNotifications({ data, caller }: Change, on: boolean): Promise<void> {

@@ -21,7 +21,7 @@ async function listen(url: string, listener: SignalListener): Promise<() => Prom
     void client.end();
     timer = setTimeout(() => {
       const next = createClient();
-      subscribe(next).then(listener.catchUp, () => replace(next));
+      subscribe(next).then(listener.onReconnect, () => replace(next));
     }, RETRY_AFTER);
   }
 
@@ -29,7 +29,7 @@ async function listen(url: string, listener: SignalListener): Promise<() => Prom
     const client = new pg.Client({ ...connectionTo(url), application_name: 'quorate listener' });
     client.on('error', () => replace(client));
     client.on('notification', ({ payload }) => {
-      if (payload) listener.hear(JSON.parse(payload) as Signal);
+      if (payload) listener.onSignal(JSON.parse(payload) as Signal);
     });
     return (current = client);
   }

@@ -7,9 +7,9 @@ export type Signal = { projectId: string } & (
 );
 
 export interface SignalListener {
-  hear(signal: Signal): void;
-  /** Called when hearing resumes after a gap in which signals may have been lost. */
-  catchUp(): void;
+  onSignal(signal: Signal): void;
+  /** Called after the subscription reconnects. Signals published in between are lost. */
+  onReconnect(): void;
 }
 
 export interface SignalBus {

@@ -1,37 +1,39 @@
 import sse from '@fastify/sse';
-import { idSchema } from '@quorate/core';
+import { idSchema, toInstant } from '@quorate/core';
 import type { FastifyReply } from 'fastify';
 
 import { Refusal } from '../../errors';
 import * as answers from '../../http/answers';
 import type { Routes } from '../../http/routes';
-import type { Caller } from '../devices/access';
-import { createHub, type Stream } from './service';
+import { type Caller, memberOf } from '../devices/access';
+import type { Stream } from './streamRegistry';
 
-/** Well within the minute after which proxies close a silent connection. */
-const HEARTBEAT = 20_000;
-/** A reader that falls this far behind is cut off, and catches up when it reconnects. */
-const MOST_UNREAD_BYTES = 64 * 1024;
+/** Well below the 60 s after which proxies close an idle connection. */
+const HEARTBEAT_INTERVAL_MS = 20_000;
+/** A client with more unread output is disconnected, and resynchronises when it reconnects. */
+const MAX_BUFFERED_BYTES = 64 * 1024;
 
-function streamTo(reply: FastifyReply, { projectId, deviceId, memberId }: Caller): Stream {
-  const cutOff = (): void => void reply.raw.destroy();
+function createStream(reply: FastifyReply, caller: Caller, now: number): Stream {
+  const destroyConnection = (): void => void reply.raw.destroy();
   return {
-    projectId,
-    deviceId,
-    memberId,
-    send(event, data) {
-      if (reply.raw.writableLength > MOST_UNREAD_BYTES) cutOff();
-      else if (reply.sse.isConnected) reply.sse.send({ event, data }).catch(cutOff);
+    projectId: caller.projectId,
+    deviceId: caller.deviceId,
+    memberId: memberOf(caller),
+    noticeCursor: toInstant(now),
+    sendEvent(event, data) {
+      if (reply.raw.writableLength > MAX_BUFFERED_BYTES) destroyConnection();
+      else if (reply.sse.isConnected) reply.sse.send({ event, data }).catch(destroyConnection);
     },
-    end: () => reply.sse.close(),
+    close: () => reply.sse.close(),
   };
 }
 
-export const eventRoutes: Routes = async (api, { store }) => {
-  await api.register(sse, { heartbeatInterval: HEARTBEAT });
-  const hub = createHub(store);
-  api.addHook('onClose', await store.signals.listen(hub));
-  api.addHook('preClose', async () => hub.endAll());
+export const eventRoutes: Routes = async (api, { store, clock, streams }) => {
+  await api.register(sse, { heartbeatInterval: HEARTBEAT_INTERVAL_MS });
+  api.addHook('onClose', await store.signals.listen(streams));
+  api.addHook('preClose', async () => {
+    for (const stream of streams.listStreams()) stream.close();
+  });
 
   api.get(
     '/projects/:id/events',
@@ -41,7 +43,7 @@ export const eventRoutes: Routes = async (api, { store }) => {
       exposeHeadRoute: false,
       schema: {
         summary:
-          'Hear `revision` events, on connecting and at each change, and `notification` events',
+          'Receive `revision` events, on connecting and at each change, and `notification` events',
         params: idSchema,
         produces: ['text/event-stream'],
         response: { 200: answers.document },
@@ -49,9 +51,9 @@ export const eventRoutes: Routes = async (api, { store }) => {
     },
     async ({ caller, socket }, reply) => {
       if (socket.destroyed) return;
-      const stream = streamTo(reply, caller);
-      reply.sse.onClose(() => hub.remove(stream));
-      await hub.add(stream);
+      const stream = createStream(reply, caller, clock.now());
+      reply.sse.onClose(() => streams.removeStream(stream));
+      await streams.addStream(stream);
       if (!reply.raw.headersSent && !socket.destroyed) throw new Refusal('unavailable');
       reply.sse.keepAlive();
     }

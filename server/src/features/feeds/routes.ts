@@ -53,8 +53,8 @@ export const feedRoutes: Routes = (api, context) => {
         key: owner.projectId + memberOf(owner),
         stamp: owner.stamp,
         variant: String(since),
-        write: () => writeCalendar(context, owner.projectId, memberOf(owner), since),
-        readmit: () => ownerOf(secret),
+        renderDocument: () => writeCalendar(context, owner.projectId, memberOf(owner), since),
+        recheckAccess: () => ownerOf(secret),
       });
     }
   );

@@ -4,7 +4,7 @@ import ical, { escape, type ICalEventData, ICalEventStatus } from 'ical-generato
 import type { Change } from '../../changes';
 import type { Context } from '../../context';
 import { found } from '../../errors';
-import type { Written } from '../../http/documents';
+import type { RenderedDocument } from '../../http/documents';
 import { digest, newSecret } from '../../secrets';
 import { listsOf, type SeatedRoster } from '../roster/cache';
 
@@ -51,7 +51,7 @@ export function writeCalendar(
   projectId: string,
   memberId: string,
   since: number
-): Promise<Written> {
+): Promise<RenderedDocument> {
   return store.read(projectId, async (data) => {
     const project = found(await data.project.get());
     const roster = await rosterOf({ ...project, projectId }, data);

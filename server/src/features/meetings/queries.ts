@@ -75,14 +75,16 @@ export function meetingQueries(db: Database, projectId: string): MeetingReposito
   return {
     withIds: (ids) => meetings().where('id', '=', anyOf(ids)).execute(),
     inSeries: (seriesId) => meetings().where('seriesId', '=', seriesId).execute(),
-    during(spans) {
-      const [only] = spans;
-      return only && spans.length === 1
-        ? meetings()
-            .where(endsAfter(only.from))
-            .where('startsAt', '<', toInstant(only.to))
-            .execute()
-        : meetings().where(overlapsAny(projectId, spans)).execute();
+    listOverlapping(spans, maxCount) {
+      // With a parameter as the limit, PostgreSQL would not reuse the generic plan.
+      const query = meetings().limit(sql.lit(maxCount));
+      const [firstSpan] = spans;
+      if (!firstSpan || spans.length > 1)
+        return query.where(overlapsAny(projectId, spans)).execute();
+      return query
+        .where(endsAfter(firstSpan.from))
+        .where('startsAt', '<', toInstant(firstSpan.to))
+        .execute();
     },
     endingAfter(time, commissionIds) {
       const all = meetings().where(endsAfter(time));

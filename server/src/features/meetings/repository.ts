@@ -4,8 +4,8 @@ import type { Meeting, Span } from '@quorate/core';
 export interface MeetingRepository {
   withIds(ids: readonly string[]): Promise<Meeting[]>;
   inSeries(seriesId: string): Promise<Meeting[]>;
-  /** Those that overlap any of the spans. */
-  during(spans: readonly Span[]): Promise<Meeting[]>;
+  /** The first `maxCount` meetings that overlap any of `spans`. */
+  listOverlapping(spans: readonly Span[], maxCount: number): Promise<Meeting[]>;
   /** With `commissionIds`, only those of any of these commissions. */
   endingAfter(time: number, commissionIds?: readonly string[]): Promise<Meeting[]>;
   countEndingAfter(time: number): Promise<number>;

@@ -31,7 +31,7 @@ export const meetingRoutes: Routes = (api, context) => {
         response: { 200: answers.meetingRange },
       },
     },
-    ({ caller, query }) => readRange(context.store.of(caller.projectId), query)
+    (request) => request.readProject(({ data }) => readRange(data, request.query))
   );
 
   api.get(
@@ -56,7 +56,7 @@ export const meetingRoutes: Routes = (api, context) => {
         response: { 200: answers.conflictReport },
       },
     },
-    ({ caller, body }) => checkSlot(context, caller, body)
+    (request) => request.readProject((view) => checkSlot(view, request.body))
   );
 
   api.post(

@@ -1,7 +1,6 @@
 import {
   attendeesOf,
-  buildTimeline,
-  checkConflicts,
+  byId,
   type Conflict,
   type ErrorDetails,
   findConflicts,
@@ -9,41 +8,33 @@ import {
   type Meeting,
   NO_CONFLICTS,
   type Schedule,
-  type Seating,
   type Slot,
   toMillis,
-  toSpan,
 } from '@quorate/core';
 
 import type { Change } from '../../changes';
-import { Refusal, requireWithin } from '../../errors';
-import type { Repositories } from '../../store/store';
+import { Refusal, requireWithinLimit } from '../../errors';
 import { meetingNews, type News } from '../notifications/news';
 import { notify } from '../notifications/service';
 import { snapshotStart } from '../snapshots/window';
 import { type Draft, revised } from './drafts';
+import { createConflictChecker, loadSchedule } from './schedule';
 
 type Checked = NonNullable<ErrorDetails['occurrences']>;
 
-/** As much of the project's schedule as it takes to judge these slots. */
-export async function scheduleAround(
-  data: Repositories,
-  seating: Seating,
-  slots: readonly Slot[]
-): Promise<Schedule> {
-  return { seating, timeline: buildTimeline(await data.meetings.during(slots.map(toSpan))) };
-}
-
-async function requireRoom(change: Change, drafts: readonly Draft[]): Promise<void> {
+/** Throws `limit_reached` if `drafts` would put more meetings in the snapshot than it may hold. */
+async function reserveSnapshotCapacity(change: Change, drafts: readonly Draft[]): Promise<void> {
   const since = snapshotStart(change.now);
-  const counts = (slot?: Slot): boolean => slot !== undefined && toMillis(slot.end) > since;
-  const entering = drafts.filter(({ meeting, before }) => counts(meeting) && !counts(before));
-  if (entering.length > change.meetingRoom) {
-    const present = await change.data.meetings.countEndingAfter(since);
-    requireWithin('snapshotMeetings', present + entering.length);
-    change.meetingRoom = LIMITS.snapshotMeetings - present;
+  const isInSnapshot = (slot?: Slot): boolean => slot !== undefined && toMillis(slot.end) > since;
+  const addedCount = drafts.filter(
+    ({ meeting, before }) => isInSnapshot(meeting) && !isInSnapshot(before)
+  ).length;
+  if (addedCount > change.freeMeetingCapacity) {
+    const storedCount = await change.data.meetings.countEndingAfter(since);
+    requireWithinLimit('snapshotMeetings', storedCount + addedCount);
+    change.freeMeetingCapacity = LIMITS.snapshotMeetings - storedCount;
   }
-  change.meetingRoom -= entering.length;
+  change.freeMeetingCapacity -= addedCount;
 }
 
 /** The time and the commissions: all that attendees are told about when it changes. */
@@ -51,47 +42,57 @@ function arrangementOf({ start, end, commissionIds }: Meeting): string {
   return [start, end, ...[...commissionIds].sort()].join();
 }
 
-function newsOf(schedule: Schedule, { meeting, before }: Draft, conflicts: Conflict[]): News[] {
-  if (before && arrangementOf(before) === arrangementOf(meeting)) return [];
-  const earlier = before ? findConflicts(schedule, { ...before, replaces: [before.id] }) : [];
-  const known = new Set(
-    earlier.flatMap(({ memberId, meetings }) => meetings.map(({ id }) => memberId + id))
+/** The members with a meeting in `conflicts` that they do not have in `previousConflicts`. */
+function findNewlyConflicted(conflicts: Conflict[], previousConflicts: Conflict[]): string[] {
+  const previousByMember = new Map(
+    previousConflicts.map(({ memberId, meetings }) => [memberId, meetings])
   );
-  const caught = conflicts
-    .filter(({ memberId, meetings }) => meetings.some(({ id }) => !known.has(memberId + id)))
+  return conflicts
+    .filter(({ memberId, meetings }) => {
+      const previousMeetings = byId(previousByMember.get(memberId) ?? []);
+      return meetings.some(({ id }) => !previousMeetings.has(id));
+    })
     .map(({ memberId }) => memberId);
+}
+
+function buildNews(schedule: Schedule, { meeting, before }: Draft, conflicts: Conflict[]): News[] {
+  if (before && arrangementOf(before) === arrangementOf(meeting)) return [];
+  const previousConflicts = before
+    ? findConflicts(schedule, { ...before, replaces: [before.id] })
+    : [];
   const commissionIds = [...meeting.commissionIds, ...(before?.commissionIds ?? [])];
-  const concerned = attendeesOf(schedule.seating, commissionIds);
+  const attendeeIds = attendeesOf(schedule.seating, commissionIds);
   return [
-    ...meetingNews(before ? 'meeting_changed' : 'meeting_new', meeting, concerned),
-    ...meetingNews('conflict', meeting, caught),
+    ...meetingNews(before ? 'meeting_changed' : 'meeting_new', meeting, attendeeIds),
+    ...meetingNews('conflict', meeting, findNewlyConflicted(conflicts, previousConflicts)),
   ];
 }
 
 /**
- * Saves all of the drafts, provided that each has exactly the conflicts that the user saw.
- * Otherwise it saves none, and `explain` words the present conflicts for the refusal.
+ * Saves all of `drafts` if each has exactly the conflicts that it acknowledges. Otherwise saves none
+ * and throws `conflicts_changed`, with the details that `toErrorDetails` makes of the current ones.
  */
 export async function saveDrafts(
   change: Change,
   drafts: readonly Draft[],
-  explain: (checked: Checked) => ErrorDetails
+  toErrorDetails: (checked: Checked) => ErrorDetails
 ): Promise<void> {
-  await requireRoom(change, drafts);
+  await reserveSnapshotCapacity(change, drafts);
   const meetings = drafts.map(({ meeting }) => meeting);
   const replaced = drafts.flatMap(({ before }) => before ?? []);
   const replaces = replaced.map(({ id }) => id);
   const { data, roster } = change;
-  const schedule = await scheduleAround(data, roster.seating, [...meetings, ...replaced]);
+  const schedule = await loadSchedule(data, roster.seating, [...meetings, ...replaced]);
+  const checkCandidate = createConflictChecker(schedule);
   const checks = drafts.map((draft) => ({
     ...draft,
-    report: checkConflicts(schedule, { ...draft.meeting, replaces }),
+    report: checkCandidate({ ...draft.meeting, replaces }),
   }));
 
   if (checks.some((check) => check.report.fingerprint !== (check.acknowledged || NO_CONFLICTS)))
     throw new Refusal(
       'conflicts_changed',
-      explain(
+      toErrorDetails(
         checks.map(({ meeting: { id, start, end }, report }) => ({ id, start, end, ...report }))
       )
     );
@@ -99,7 +100,7 @@ export async function saveDrafts(
   await data.meetings.save(meetings);
   await notify(
     change,
-    checks.flatMap((check) => newsOf(schedule, check, check.report.conflicts))
+    checks.flatMap((check) => buildNews(schedule, check, check.report.conflicts))
   );
 }
 

@@ -1,5 +1,4 @@
 import {
-  checkConflicts,
   type ConflictQuery,
   type ConflictReport,
   type Meeting,
@@ -10,14 +9,13 @@ import {
   toMillis,
 } from '@quorate/core';
 
-import { type Change, type Creation, repeated } from '../../changes';
-import type { Context } from '../../context';
+import { type Change, type Creation, type ProjectView, repeated } from '../../changes';
 import { found, Refusal } from '../../errors';
 import type { Repositories } from '../../store/store';
-import type { Caller } from '../devices/access';
 import { requireCommissions } from '../roster/cache';
 import { type Draft, draftEdit, draftNew, requireCurrent } from './drafts';
-import { cancelAll, saveDrafts, scheduleAround, tellCancelled } from './saving';
+import { cancelAll, saveDrafts, tellCancelled } from './saving';
+import { createConflictChecker, loadMeetings, loadSchedule } from './schedule';
 
 export async function findMeeting(data: Repositories, id: string): Promise<Meeting | undefined> {
   return (await data.meetings.withIds([id]))[0];
@@ -26,22 +24,21 @@ export async function findMeeting(data: Repositories, id: string): Promise<Meeti
 export async function readRange(data: Repositories, range: RangeQuery): Promise<MeetingRange> {
   const span = { from: toMillis(range.from), to: toMillis(range.to) };
   return {
-    meetings: await data.meetings.during([span]),
+    meetings: await loadMeetings(data, [span]),
     earlier: await data.meetings.latestStartEndedBy(span.from),
   };
 }
 
 export async function checkSlot(
-  { store, rosterOf }: Context,
-  caller: Caller,
+  { data, roster }: ProjectView,
   { meetingId, ...candidate }: ConflictQuery
 ): Promise<ConflictReport> {
-  const data = store.of(caller.projectId);
-  const roster = await rosterOf(caller, data);
-  const mayKeep = meetingId ? [...roster.formerCommissions.keys()] : [];
-  requireCommissions(roster, candidate.commissionIds, mayKeep);
-  const schedule = await scheduleAround(data, roster.seating, [candidate]);
-  return checkConflicts(schedule, { ...candidate, replaces: meetingId ? [meetingId] : [] });
+  const editedMeeting = meetingId ? found(await findMeeting(data, meetingId)) : undefined;
+  requireCommissions(roster, candidate.commissionIds, editedMeeting?.commissionIds);
+  const checkCandidate = createConflictChecker(
+    await loadSchedule(data, roster.seating, [candidate])
+  );
+  return checkCandidate({ ...candidate, replaces: meetingId ? [meetingId] : [] });
 }
 
 async function saveOne(change: Change, draft: Draft): Promise<Meeting> {

@@ -37,14 +37,15 @@ function leading(a: News, b: News): News {
   return (b.at ?? '') < (a.at ?? '') ? b : a;
 }
 
-/** All that one action tells a person, as one piece: their first conflict, else their first meeting. */
-export function onePerPerson(news: readonly News[]): News[] {
-  const byMember = new Map<string, News[]>();
-  for (const piece of news) addTo(byMember, piece.memberId, piece);
-  return [...byMember.values()].map((pieces) => ({
-    ...pieces.reduce(leading),
-    count: new Set(pieces.map(({ refId }) => refId)).size,
-  }));
+/** Reduces `news` to one item per member: their first conflict, otherwise their first meeting. */
+export function mergeNewsByMember(news: readonly News[]): News[] {
+  const itemsByMember = new Map<string, News[]>();
+  for (const item of news) addTo(itemsByMember, item.memberId, item);
+  return [...itemsByMember.values()].map((items) => {
+    const primaryItem = items.reduce(leading);
+    const otherMeetingCount = new Set(items.map(({ refId }) => refId)).size - 1;
+    return { ...primaryItem, count: primaryItem.count + otherMeetingCount };
+  });
 }
 
 /** Later news of one meeting, merged into what is waiting: the weightier type, the newer facts. */

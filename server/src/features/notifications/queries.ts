@@ -69,6 +69,14 @@ export function notificationDirectory(db: Database): NotificationDirectory {
         .execute();
       return rows.map(({ projectId }) => projectId);
     },
+    listRecipients: (from, to) =>
+      db
+        .selectFrom('notifications')
+        .select(['projectId', 'memberId', sql<string>`max(sent_at)`.as('lastSentAt')])
+        .where('sentAt', '>', from)
+        .where('sentAt', '<', to)
+        .groupBy(['projectId', 'memberId'])
+        .execute(),
     async forgetSentBefore(instant) {
       await db.deleteFrom('notifications').where('sentAt', '<', instant).execute();
     },

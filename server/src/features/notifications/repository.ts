@@ -22,8 +22,16 @@ export interface NotificationRepository {
   remove(ids: readonly string[]): Promise<void>;
 }
 
+export interface Recipient {
+  projectId: string;
+  memberId: string;
+  lastSentAt: string;
+}
+
 export interface NotificationDirectory {
   /** The projects with a notification whose wait is over. */
   projectsDue(now: string): Promise<string[]>;
+  /** The members who were sent a notification between `from` and `to`, both excluded. */
+  listRecipients(from: string, to: string): Promise<Recipient[]>;
   forgetSentBefore(instant: string): Promise<void>;
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE, toInstant, toMillis } from '@quorate/core';
 
 import type { Change } from '../../changes';
-import { merged, type News, onePerPerson } from './news';
+import { merged, mergeNewsByMember, type News } from './news';
 import type { Notification, SentNotification } from './repository';
 
 const keyOf = ({ memberId, refId }: News): string => memberId + refId;
@@ -24,7 +24,7 @@ export function wouldHear({ caller, roster }: Change, memberId: string): boolean
 /** Logs, with the change itself, all that it has to tell. Call it once a change. */
 export async function notify(change: Change, news: readonly News[]): Promise<void> {
   const { data, now } = change;
-  const owed = onePerPerson(news.filter(({ memberId }) => wouldHear(change, memberId)));
+  const owed = mergeNewsByMember(news.filter(({ memberId }) => wouldHear(change, memberId)));
   if (owed.length === 0) return;
 
   const refIds = [...new Set(owed.map(({ refId }) => refId))];

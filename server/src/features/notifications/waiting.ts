@@ -1,7 +1,7 @@
 import { byId, findConflicts, type Meeting, type Schedule, toInstant } from '@quorate/core';
 
 import type { Context } from '../../context';
-import { scheduleAround } from '../meetings/saving';
+import { loadSchedule } from '../meetings/schedule';
 import { deliver } from './delivery';
 import type { Notification } from './repository';
 
@@ -33,7 +33,7 @@ export async function sendWaiting(context: Context, projectId: string): Promise<
     const isWanted = ({ memberId }: Notification): boolean =>
       !project.deletedAt && reachable.has(memberId);
     const meetings = byId(await data.meetings.withIds(due.map(({ refId }) => refId)));
-    const schedule = await scheduleAround(data, seating, [...meetings.values()]);
+    const schedule = await loadSchedule(data, seating, [...meetings.values()]);
     const unwanted = due.filter((entry) => !isWanted(entry));
     const outgoing = due
       .filter(isWanted)

@@ -14,7 +14,7 @@ import {
 
 import { type Change, type Creation, raiseRevision, repeated } from '../../changes';
 import type { Context } from '../../context';
-import { found, invalid, Refusal, requireWithin } from '../../errors';
+import { found, invalid, Refusal, requireWithinLimit } from '../../errors';
 import { memberOf } from '../devices/access';
 import { pollNews } from '../notifications/news';
 import { notify } from '../notifications/service';
@@ -23,8 +23,11 @@ import { requireCommissions } from '../roster/cache';
 const inUtc = (instant?: string | null): string | null =>
   instant ? toInstant(toMillis(instant)) : null;
 
-function contentOf(input: PollInput): Pick<Poll, keyof PollInput> {
+function normaliseInput({ roster }: Change, input: PollInput): Pick<Poll, keyof PollInput> {
   const { kind, multiChoice, targetAll } = input;
+  // With `targetAll` the ids are discarded, but an id of another project is still `not_found`.
+  if (targetAll)
+    requireCommissions(roster, input.commissionIds, [...roster.formerCommissions.keys()]);
   return {
     question: tidyLine(input.question),
     kind,
@@ -69,11 +72,11 @@ async function savePoll(change: Change, poll: Poll, before?: Poll): Promise<Poll
 export async function createPoll(change: Change, input: NewPoll): Promise<Creation<Poll>> {
   const stored = await findPoll(change, input.id);
   if (stored) return repeated(change, stored);
-  requireWithin('polls', (await change.data.polls.count()) + 1);
+  requireWithinLimit('polls', (await change.data.polls.count()) + 1);
   const poll: Poll = {
     id: input.id,
     authorMemberId: memberOf(change.caller),
-    ...contentOf(input),
+    ...normaliseInput(change, input),
     status: 'open',
     createdAt: toInstant(change.now),
     votes: [],
@@ -83,7 +86,7 @@ export async function createPoll(change: Change, input: NewPoll): Promise<Creati
 
 export async function editPoll(change: Change, id: string, input: PollInput): Promise<Poll> {
   const before = await requireOpen(change, id);
-  const poll = { ...before, ...contentOf(input) };
+  const poll = { ...before, ...normaliseInput(change, input) };
   const voters = new Set(poll.votes.map(({ memberId }) => memberId));
   if (voters.size > 0 && !isDeepStrictEqual(poll.options, before.options))
     throw invalid('options', 'The options cannot change once someone has voted.');

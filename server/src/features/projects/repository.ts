@@ -16,8 +16,8 @@ export interface Progress {
 
 export interface ProjectRecord extends Omit<Project, 'joinUrl'>, Progress {
   deletedAt: string | null;
-  /** At least this many more meetings fit in the snapshot, so they need no counting. */
-  meetingRoom: number;
+  /** Lower bound on the meetings that still fit in the snapshot. Saves within it skip the count. */
+  freeMeetingCapacity: number;
 }
 
 export interface ProjectRepository {
@@ -27,7 +27,10 @@ export interface ProjectRepository {
   add(project: Omit<ProjectRecord, 'id'>): Promise<void>;
   update(patch: Partial<Pick<ProjectRecord, 'code' | 'deletedAt' | 'rosterStamp'>>): Promise<void>;
   /** The signal goes out if and when the transaction commits. */
-  announce(progress: Progress & Pick<ProjectRecord, 'meetingRoom'>, signal: Signal): Promise<void>;
+  announce(
+    progress: Progress & Pick<ProjectRecord, 'freeMeetingCapacity'>,
+    signal: Signal
+  ): Promise<void>;
   /** Removes the project and all that is in it, for good. */
   erase(): Promise<void>;
 }

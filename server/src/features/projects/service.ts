@@ -4,6 +4,7 @@ import {
   type CreatedProject,
   type JoinedProject,
   type JoinRequest,
+  LIMITS,
   type NewProject,
   parseJoinCode,
   tidyLine,
@@ -36,7 +37,7 @@ export async function createProject(
       rosterStamp: stamp,
       createdAt: toInstant(now),
       deletedAt: null,
-      meetingRoom: 0,
+      freeMeetingCapacity: 0,
     });
     await data.roster.saveMembers([{ id: memberId, firstName: tidyLine(input.firstName) }]);
     return { projectId, memberId, deviceToken: await issueToken(data, input, memberId, now), code };
@@ -58,6 +59,7 @@ export async function joinProject(
     // A token issued just after the code was regenerated would escape the ending of such tokens.
     const project = await data.project.lock();
     if (project?.code !== code || project.deletedAt) throw unknownCode();
+    await data.devices.trimNameless(LIMITS.namelessTokens.perProject - 1);
     const deviceToken = await issueToken(data, input, null, context.clock.now());
     return { projectId: project.id, memberId: null, deviceToken, name: project.name };
   });

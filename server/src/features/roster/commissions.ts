@@ -11,10 +11,18 @@ import {
 } from '@quorate/core';
 
 import { type Change, type Creation, repeated } from '../../changes';
-import { found, Refusal, requireWithin } from '../../errors';
+import { found, Refusal, requireWithinLimit } from '../../errors';
 import { revised } from '../meetings/drafts';
 import { meetingNews } from '../notifications/news';
 import { notify } from '../notifications/service';
+import type { SeatedRoster } from './cache';
+
+/** Throws `limit_reached` unless `addedCount` more commissions fit in the project. */
+export function requireCommissionCapacity(roster: SeatedRoster, addedCount: number): void {
+  const activeCount = roster.commissions.size + addedCount;
+  requireWithinLimit('commissions', activeCount);
+  requireWithinLimit('storedCommissions', activeCount + roster.formerCommissions.size);
+}
 
 async function saveCommission({ data, roster }: Change, draft: Commission): Promise<Commission> {
   const commission = { ...draft, name: tidyLine(draft.name) };
@@ -33,7 +41,7 @@ export async function addCommission(
   const stored = commissions.get(input.id);
   if (stored) return repeated(change, stored);
   if (formerCommissions.has(input.id)) throw new Refusal('not_found');
-  requireWithin('commissions', commissions.size + 1);
+  requireCommissionCapacity(change.roster, 1);
   return { thing: await saveCommission(change, input), isNew: true };
 }
 

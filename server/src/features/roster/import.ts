@@ -1,7 +1,8 @@
 import { type ImportOutcome, nameKey, type RosterImport, tidyLine } from '@quorate/core';
 
 import type { Change } from '../../changes';
-import { found, invalid, requireWithin } from '../../errors';
+import { found, invalid, requireWithinLimit } from '../../errors';
+import { requireCommissionCapacity } from './commissions';
 import { reseat, without } from './seats';
 
 /** The id that each incoming item has in the project, and the items that the project lacks. */
@@ -9,18 +10,18 @@ function mergeByName<T extends { id: string }>(
   present: Iterable<T>,
   incoming: readonly T[],
   nameOf: (item: T) => string
-): { ids: string[]; fresh: T[] } {
+): { ids: string[]; newItems: T[] } {
   const known = new Map([...present].map((item) => [nameKey(nameOf(item)), item.id]));
-  const fresh: T[] = [];
+  const newItems: T[] = [];
   const ids = incoming.map((item) => {
     const key = nameKey(nameOf(item));
     const id = known.get(key);
     if (id) return id;
     known.set(key, item.id);
-    fresh.push(item);
+    newItems.push(item);
     return item.id;
   });
-  return { ids, fresh };
+  return { ids, newItems };
 }
 
 const ID_IN_USE = 'A new name has an id that the project has already used.';
@@ -37,15 +38,15 @@ export async function importRoster(change: Change, input: RosterImport): Promise
     input.members.map(({ id, firstName }) => ({ id, firstName: tidyLine(firstName) })),
     ({ firstName }) => firstName
   );
-  requireWithin('commissions', roster.commissions.size + commissions.fresh.length);
-  requireWithin('members', roster.members.size + members.fresh.length);
+  requireCommissionCapacity(roster, commissions.newItems.length);
+  requireWithinLimit('members', roster.members.size + members.newItems.length);
   if (
-    commissions.fresh.some(
+    commissions.newItems.some(
       ({ id }) => roster.commissions.has(id) || roster.formerCommissions.has(id)
     )
   )
     throw invalid('commissions', ID_IN_USE);
-  if (await data.roster.everHadMember(members.fresh.map(({ id }) => id)))
+  if (await data.roster.everHadMember(members.newItems.map(({ id }) => id)))
     throw invalid('members', ID_IN_USE);
 
   const listed = input.members.flatMap((member, row) =>
@@ -55,13 +56,13 @@ export async function importRoster(change: Change, input: RosterImport): Promise
     }))
   );
   const seats = without(listed, roster.memberships);
-  await data.roster.saveCommissions(commissions.fresh);
-  await data.roster.saveMembers(members.fresh);
+  await data.roster.saveCommissions(commissions.newItems);
+  await data.roster.saveMembers(members.newItems);
   await reseat(change, seats);
 
   const added = {
-    members: members.fresh.length,
-    commissions: commissions.fresh.length,
+    members: members.newItems.length,
+    commissions: commissions.newItems.length,
     memberships: seats.length,
   };
   if (Object.values(added).every((count) => count === 0)) change.reach = 'nobody';

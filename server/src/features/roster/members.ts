@@ -1,8 +1,8 @@
 import { type Member, type MemberInput, type NewMember, sameName, tidyLine } from '@quorate/core';
 
 import { type Change, type Creation, repeated } from '../../changes';
-import { found, Refusal, requireWithin } from '../../errors';
-import { claimName, unname } from '../devices/service';
+import { found, Refusal, requireWithinLimit } from '../../errors';
+import { claimName, revokeName } from '../devices/service';
 
 async function saveMember({ data, roster }: Change, draft: Member): Promise<Member> {
   const member = { ...draft, firstName: tidyLine(draft.firstName) };
@@ -17,7 +17,7 @@ async function saveMember({ data, roster }: Change, draft: Member): Promise<Memb
 
 async function saveNewMember(change: Change, input: NewMember): Promise<Member> {
   if (await change.data.roster.everHadMember([input.id])) throw new Refusal('not_found');
-  requireWithin('members', change.roster.members.size + 1);
+  requireWithinLimit('members', change.roster.members.size + 1);
   return saveMember(change, { ...input, claimed: false });
 }
 
@@ -40,7 +40,7 @@ export async function deleteMember(change: Change, id: string): Promise<void> {
   if (found(roster.members.get(id)).id === project.creatorMemberId)
     throw new Refusal('forbidden', { message: 'The creator of the project cannot be deleted.' });
   const holder = await data.devices.holderOf(id);
-  if (holder) await unname(change, holder, { endReason: 'member_deleted' });
+  if (holder) await revokeName(change, holder, { endReason: 'member_deleted' });
   await data.roster.deleteMember(id);
   await data.polls.removeVotesOf(id);
   await data.absences.removeAllOf(id);

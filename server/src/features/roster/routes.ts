@@ -17,7 +17,7 @@ import { importRoster } from './import';
 import { addMember, deleteMember, renameMember } from './members';
 import { changeSeats } from './seats';
 
-export const rosterRoutes: Routes = (api, { store, rosterOf }) => {
+export const rosterRoutes: Routes = (api) => {
   api.get(
     '/projects/:id/roster',
     {
@@ -28,11 +28,11 @@ export const rosterRoutes: Routes = (api, { store, rosterOf }) => {
         response: { 200: answers.roster },
       },
     },
-    async ({ caller }) => {
-      const data = store.of(caller.projectId);
-      const { name } = found(await data.project.get());
-      return { name, ...listsOf(await rosterOf(caller, data)) };
-    }
+    (request) =>
+      request.readProject(async ({ data, roster }) => {
+        const { name } = found(await data.project.get());
+        return { name, ...listsOf(roster) };
+      })
   );
 
   api.post(

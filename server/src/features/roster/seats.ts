@@ -1,16 +1,9 @@
-import {
-  attendeesOf,
-  buildSeating,
-  buildTimeline,
-  type Membership,
-  type SeatChanges,
-  upcomingClashes,
-} from '@quorate/core';
+import type { Membership, SeatChanges } from '@quorate/core';
 
 import type { Change } from '../../changes';
 import { found, invalid } from '../../errors';
-import { meetingNews, type News } from '../notifications/news';
-import { notify, wouldHear } from '../notifications/service';
+import { notify } from '../notifications/service';
+import { findGainedConflicts } from './seatConflicts';
 
 const keyOf = ({ memberId, commissionId }: Membership): string => memberId + commissionId;
 
@@ -19,30 +12,6 @@ export function without(seats: readonly Membership[], others: readonly Membershi
   const left = new Map(seats.map((seat) => [keyOf(seat), seat]));
   for (const seat of others) left.delete(keyOf(seat));
   return [...left.values()];
-}
-
-/** A conflict is new to someone who, before the new seats, did not attend one of its meetings. */
-async function gainedConflicts(
-  change: Change,
-  added: readonly Membership[],
-  kept: readonly Membership[]
-): Promise<News[]> {
-  const { data, roster, now } = change;
-  const listeners = new Set(
-    added.map(({ memberId }) => memberId).filter((id) => wouldHear(change, id))
-  );
-  if (listeners.size === 0) return [];
-  const memberships = [...kept, ...added].filter(({ memberId }) => listeners.has(memberId));
-  const seating = buildSeating({ members: [], memberships });
-  const meetings = await data.meetings.endingAfter(now, [...seating.membersOf.keys()]);
-
-  return upcomingClashes({ seating, timeline: buildTimeline(meetings) }, now).flatMap((clash) =>
-    [clash.first, clash.second].flatMap((meeting) => {
-      const attended = attendeesOf(roster.seating, meeting.commissionIds);
-      const newcomers = clash.memberIds.filter((id) => !attended.has(id));
-      return meetingNews('conflict', meeting, newcomers);
-    })
-  );
 }
 
 /** `added` holds only seats that the roster lacks. */
@@ -54,7 +23,7 @@ export async function reseat(
   await change.data.roster.removeSeats(removed);
   await change.data.roster.addSeats(added);
   const kept = without(change.roster.memberships, removed);
-  await notify(change, await gainedConflicts(change, added, kept));
+  await notify(change, await findGainedConflicts(change, added, kept));
 }
 
 export async function changeSeats(

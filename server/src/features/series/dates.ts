@@ -9,7 +9,7 @@ import {
 } from '@quorate/core';
 import { Temporal } from 'temporal-polyfill';
 
-import { invalid, requireWithin } from '../../errors';
+import { invalid, requireWithinLimit } from '../../errors';
 
 type WallTime = Temporal.PlainDateTime;
 
@@ -53,7 +53,7 @@ export function expandSeries(plan: Omit<SeriesPlan, 'commissionIds'>): Slot[] {
     const next = dateNumber(slots.length, first, every);
     if (isTooLate(next)) return slots;
     const from = millisAt(next, timezone);
-    requireWithin('seriesDates', slots.push(toSlot({ from, to: from + duration })));
+    requireWithinLimit('seriesDates', slots.push(toSlot({ from, to: from + duration })));
   }
 }
 

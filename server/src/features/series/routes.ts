@@ -11,7 +11,7 @@ import * as answers from '../../http/answers';
 import { type Routes, sendCreation } from '../../http/routes';
 import { cancelSeries, createSeries, editSeries, previewMove, previewSeries } from './service';
 
-export const seriesRoutes: Routes = (api, context) => {
+export const seriesRoutes: Routes = (api) => {
   api.post(
     '/series/preview',
     {
@@ -21,7 +21,9 @@ export const seriesRoutes: Routes = (api, context) => {
         response: { 200: answers.occurrences },
       },
     },
-    async ({ caller, body }) => ({ occurrences: await previewSeries(context, caller, body) })
+    async (request) => ({
+      occurrences: await request.readProject((view) => previewSeries(view, request.body)),
+    })
   );
 
   api.post(
@@ -50,8 +52,10 @@ export const seriesRoutes: Routes = (api, context) => {
         response: { 200: answers.movedOccurrences },
       },
     },
-    async ({ caller, params, body }) => ({
-      occurrences: await previewMove(context, caller, params.id, body),
+    async (request) => ({
+      occurrences: await request.readProject((view) =>
+        previewMove(view, request.params.id, request.body)
+      ),
     })
   );
 

@@ -1,6 +1,5 @@
 import {
   byId,
-  checkConflicts,
   type Meeting,
   type MovedOccurrence,
   type NewSeries,
@@ -15,11 +14,9 @@ import {
   toSpan,
 } from '@quorate/core';
 
-import { type Change, type Creation, repeated } from '../../changes';
-import type { Context } from '../../context';
+import { type Change, type Creation, type ProjectView, repeated } from '../../changes';
 import { found, invalid } from '../../errors';
 import type { Repositories } from '../../store/store';
-import type { Caller } from '../devices/access';
 import {
   type Draft,
   draftEdit,
@@ -27,7 +24,8 @@ import {
   requireCurrent,
   requireScheduled,
 } from '../meetings/drafts';
-import { cancelAll, saveDrafts, scheduleAround } from '../meetings/saving';
+import { cancelAll, saveDrafts } from '../meetings/saving';
+import { createConflictChecker, loadSchedule } from '../meetings/schedule';
 import { requireCommissions } from '../roster/cache';
 import { expandSeries, moveAlike } from './dates';
 
@@ -48,29 +46,20 @@ async function thisAndFollowing(
 }
 
 export async function previewSeries(
-  { store, rosterOf }: Context,
-  caller: Caller,
+  { data, roster }: ProjectView,
   { commissionIds, ...plan }: SeriesPlan
 ): Promise<Occurrence[]> {
-  const data = store.of(caller.projectId);
-  const roster = await rosterOf(caller, data);
   requireCommissions(roster, commissionIds);
   const slots = expandSeries(plan);
-  const schedule = await scheduleAround(data, roster.seating, slots);
-  return slots.map((slot) => ({
-    ...slot,
-    ...checkConflicts(schedule, { ...slot, commissionIds }),
-  }));
+  const checkCandidate = createConflictChecker(await loadSchedule(data, roster.seating, slots));
+  return slots.map((slot) => ({ ...slot, ...checkCandidate({ ...slot, commissionIds }) }));
 }
 
 export async function previewMove(
-  { store, rosterOf }: Context,
-  caller: Caller,
+  { data, roster }: ProjectView,
   seriesId: string,
   { meetingId, commissionIds, ...target }: SeriesMove
 ): Promise<MovedOccurrence[]> {
-  const data = store.of(caller.projectId);
-  const roster = await rosterOf(caller, data);
   const [edited, ...following] = await thisAndFollowing(data, seriesId, meetingId);
   requireCommissions(roster, commissionIds ?? [], requireScheduled(edited).commissionIds);
   const move = moveAlike(edited, target);
@@ -79,10 +68,10 @@ export async function previewMove(
     ...following.map((date) => ({ ...date, ...move(date) })),
   ];
   const replaces = moved.map(({ id }) => id);
-  const schedule = await scheduleAround(data, roster.seating, moved);
-  return moved.map(({ id, version, start, end, commissionIds: own }) => {
-    const candidate = { start, end, commissionIds: commissionIds ?? own, replaces };
-    return { id, version, start, end, ...checkConflicts(schedule, candidate) };
+  const checkCandidate = createConflictChecker(await loadSchedule(data, roster.seating, moved));
+  return moved.map(({ id, version, start, end, commissionIds: storedIds }) => {
+    const candidate = { start, end, commissionIds: commissionIds ?? storedIds, replaces };
+    return { id, version, start, end, ...checkCandidate(candidate) };
   });
 }
 

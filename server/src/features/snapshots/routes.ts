@@ -26,8 +26,8 @@ export const snapshotRoutes: Routes = (api, context) => {
         key: caller.projectId,
         stamp: caller.stamp,
         variant: `${since} ${context.settings.appUrl}`,
-        write: () => writeSnapshot(context, caller.projectId, since),
-        readmit: () => readmit(context.store.of(caller.projectId), caller),
+        renderDocument: () => writeSnapshot(context, caller.projectId, since),
+        recheckAccess: () => readmit(context.store.of(caller.projectId), caller),
       });
     }
   );

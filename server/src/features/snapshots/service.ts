@@ -2,7 +2,7 @@ import { type Snapshot, toInstant } from '@quorate/core';
 
 import type { Context } from '../../context';
 import { found } from '../../errors';
-import type { Written } from '../../http/documents';
+import type { RenderedDocument } from '../../http/documents';
 import { listsOf } from '../roster/cache';
 
 /** The same for every member, and read at one moment. */
@@ -10,7 +10,7 @@ export function writeSnapshot(
   { store, settings, rosterOf }: Context,
   projectId: string,
   since: number
-): Promise<Written> {
+): Promise<RenderedDocument> {
   return store.read(projectId, async (data) => {
     const project = found(await data.project.get());
     const { id, name, code, createdAt, creatorMemberId } = project;
