@@ -8,6 +8,7 @@ import { ProjectSync } from '@/features/project/components/ProjectSync';
 import { createCache } from '@/services/cache/client';
 import { type Services, ServicesContext } from '@/services/services';
 
+import { configureListRendering } from './listRendering';
 import { Look } from './Look';
 import { Navigation } from './Navigation';
 import { useStartup } from './useStartup';
@@ -23,8 +24,9 @@ function Started(): ReactNode {
   );
 }
 
-/** The whole app over the services that an entry point hands in. */
+/** Creates the root component, with the `services` that the entry point provides. */
 export function createApp(services: Services): ComponentType {
+  configureListRendering();
   return function App(): ReactNode {
     const [cache] = useState(createCache);
     return (

@@ -85,37 +85,47 @@ test('a remembered view that cannot be read gives way to the default', async ({ 
   await expect(new AgendaPage(page).option('List')).toBeChecked();
 });
 
-test('earlier meetings are one tap away, however old, even of a deleted commission', async ({
-  page,
-  server,
-}) => {
-  const { council, marc, add } = await seedTown(server.url);
-  const on = (day: string) => ({ start: `${day}T17:00:00Z`, end: `${day}T18:00:00Z` });
-  await add('Founding', 'Finance', on('2003-05-06'));
-  await add('Not mine', 'Culture', on('2012-02-01'));
-  await add('Ring road', 'Urbanism', on('2020-11-03'));
-  await add('New year', 'Finance', { start: '2020-12-31T22:00:00Z', end: '2021-01-01T02:00:00Z' });
-  await add('Audit', 'Finance', on('2021-02-02'));
-  await marc.call('DELETE', `/commissions/${council.commissionId('Urbanism')}`);
-  const agenda = new AgendaPage(page);
-  await signIn(page, marc);
+test.describe('meetings older than the snapshot', () => {
+  test.beforeEach(async ({ page, server }) => {
+    const { council, marc, add } = await seedTown(server.url);
+    const createSlot = (day: string) => ({ start: `${day}T17:00:00Z`, end: `${day}T18:00:00Z` });
+    await add('Founding', 'Finance', createSlot('2003-05-06'));
+    await add('Not mine', 'Culture', createSlot('2012-02-01'));
+    await add('Ring road', 'Urbanism', createSlot('2020-11-03'));
+    await add('New year', 'Finance', {
+      start: '2020-12-31T22:00:00Z',
+      end: '2021-01-01T02:00:00Z',
+    });
+    await add('Audit', 'Finance', createSlot('2021-02-02'));
+    await marc.call('DELETE', `/commissions/${council.commissionId('Urbanism')}`);
+    await signIn(page, marc);
+  });
 
-  await agenda.earlier.click();
-  await expect(agenda.meetings).toHaveText([
-    /Audit/,
-    /New year/,
-    /Ring road.*Urbanism/,
-    /Founding/,
-  ]);
-  await expect(agenda.days.last()).toHaveText('Tuesday 6 May 2003');
-  await expect(page.getByText('There is nothing earlier.')).toBeVisible();
+  test('are one tap away, even those of a deleted commission', async ({ page }) => {
+    const agenda = new AgendaPage(page);
+    await agenda.earlier.click();
+    await expect(agenda.meetings).toHaveText([
+      /Audit/,
+      /New year/,
+      /Ring road.*Urbanism/,
+      /Founding/,
+    ]);
+    await expect(agenda.days.last()).toHaveText('Tuesday 6 May 2003');
+    await expect(page.getByText('There is nothing earlier.')).toBeVisible();
+  });
 
-  await agenda.button('Upcoming').click();
-  await expect(page.getByText('No upcoming meetings.')).toBeVisible();
-  await page.context().setOffline(true);
-  await expect(agenda.newMeeting).toBeDisabled();
-  await agenda.earlier.click();
-  await expect(agenda.meetings).toHaveCount(4);
+  test('stay readable offline once fetched', async ({ page }) => {
+    const agenda = new AgendaPage(page);
+    await agenda.earlier.click();
+    await expect(page.getByText('There is nothing earlier.')).toBeVisible();
+    await agenda.button('Upcoming').click();
+    await expect(page.getByText('No upcoming meetings.')).toBeVisible();
+
+    await page.context().setOffline(true);
+    await expect(agenda.newMeeting).toBeDisabled();
+    await agenda.earlier.click();
+    await expect(agenda.meetings).toHaveCount(4);
+  });
 });
 
 test('a title that looks like markup or a template is shown as typed', async ({ page, server }) => {

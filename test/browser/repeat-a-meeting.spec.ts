@@ -106,7 +106,7 @@ test('a date booked at the last moment saves none until it is confirmed', async 
   await editor.confirm.click();
 
   await expect(editor.dialog.getByRole('listitem')).toHaveText([
-    /Marc.*New.*School meals · Tue 19 Jan/,
+    /Marc.*New.*School meals.*Tue 19 Jan, 18:00–19:00/,
   ]);
   expect(await storedMeetings(council)).toHaveLength(1);
   await editor.answer('Confirm anyway');
