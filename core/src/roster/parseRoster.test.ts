@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { factsOf, ROSTER_FORMS } from '../../../bench/rosterForms';
+import { normalizeRoster, ROSTER_FORMATTERS } from '../../../bench/rosterFormats';
 import { parseRoster } from './parseRoster';
 
 const COUNCIL = {
@@ -184,7 +184,7 @@ describe('any roster', () => {
       })
     );
 
-  it.each(Object.entries(ROSTER_FORMS))('reads back from %s', (form, write) => {
+  it.each(Object.entries(ROSTER_FORMATTERS))('reads back from %s', (form, write) => {
     fc.assert(
       fc.property(rosters, (roster) => {
         // Between bare commas, two commissions with the same members look like one name.
@@ -194,7 +194,7 @@ describe('any roster', () => {
         );
         const parsed = parseRoster(write(roster), {}, { confirmed });
         expect(parsed.problems, write(roster)).toEqual([]);
-        expect(factsOf(parsed), write(roster)).toEqual(factsOf(roster));
+        expect(normalizeRoster(parsed), write(roster)).toEqual(normalizeRoster(roster));
       }),
       { seed: 4, numRuns: 150 }
     );
