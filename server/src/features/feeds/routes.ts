@@ -7,7 +7,7 @@ import { type Routes, sendNothing } from '../../http/routes';
 import { digest } from '../../secrets';
 import { admit, type Caller, memberOf } from '../devices/access';
 import { snapshotStart } from '../snapshots/window';
-import { endFeed, openFeed, writeCalendar } from './service';
+import { endFeed, openFeed, renderFeed } from './service';
 
 export const feedRoutes: Routes = (api, context) => {
   const send = createDocumentSender('text/calendar; charset=utf-8', 8);
@@ -53,7 +53,7 @@ export const feedRoutes: Routes = (api, context) => {
         key: owner.projectId + memberOf(owner),
         stamp: owner.stamp,
         variant: String(since),
-        renderDocument: () => writeCalendar(context, owner.projectId, memberOf(owner), since),
+        renderDocument: () => renderFeed(context, owner.projectId, memberOf(owner), since),
         recheckAccess: () => ownerOf(secret),
       });
     }

@@ -1,5 +1,4 @@
-import { type Meeting, onAgendaOf } from '@quorate/core';
-import ical, { escape, type ICalEventData, ICalEventStatus } from 'ical-generator';
+import { onAgendaOf } from '@quorate/core';
 
 import type { Change } from '../../changes';
 import type { Context } from '../../context';
@@ -7,8 +6,7 @@ import { found } from '../../errors';
 import type { RenderedDocument } from '../../http/documents';
 import { digest, newSecret } from '../../secrets';
 import { listsOf, type SeatedRoster } from '../roster/cache';
-
-const REFRESH_SECONDS = 3600;
+import { serialiseCalendar } from './calendar';
 
 /** Returns the secret of the caller's new feed, which ends any earlier one. */
 export async function openFeed({ data, caller }: Change): Promise<string> {
@@ -30,23 +28,7 @@ function commissionsOf(roster: SeatedRoster, memberId: string): string[] {
     .filter((id) => isTheirs({ commissionIds: [id] }));
 }
 
-/** The id stays and the sequence rises, so a move or a cancellation updates the same event. */
-function toEvent(projectId: string, meeting: Meeting): ICalEventData {
-  return {
-    id: `${meeting.id}@${projectId}`,
-    sequence: meeting.version - 1,
-    stamp: meeting.updatedAt,
-    lastModified: meeting.updatedAt,
-    start: meeting.start,
-    end: meeting.end,
-    summary: meeting.title,
-    location: meeting.location,
-    description: meeting.notes,
-    status: meeting.status === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-  };
-}
-
-export function writeCalendar(
+export function renderFeed(
   { store, rosterOf }: Context,
   projectId: string,
   memberId: string,
@@ -56,13 +38,6 @@ export function writeCalendar(
     const project = found(await data.project.get());
     const roster = await rosterOf({ ...project, projectId }, data);
     const meetings = await data.meetings.endingAfter(since, commissionsOf(roster, memberId));
-    const calendar = ical({
-      prodId: '//Quorate//Agenda//EN',
-      // The library escapes the text of events, but not the name of the calendar.
-      name: escape(project.name, false),
-      ttl: REFRESH_SECONDS,
-      events: meetings.map((meeting) => toEvent(projectId, meeting)),
-    });
-    return { stamp: project.stamp, text: `${calendar.toString()}\r\n` };
+    return { stamp: project.stamp, text: serialiseCalendar(project, meetings) };
   });
 }
