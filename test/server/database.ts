@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
+import pg from 'pg';
+
 import { dropDatabase, ensureDatabase } from '../../dev/database';
 
 export interface TestDatabase {
@@ -11,4 +13,15 @@ export interface TestDatabase {
 export async function createTestDatabase(): Promise<TestDatabase> {
   const name = `quorate_test_${randomBytes(6).toString('hex')}`;
   return { url: await ensureDatabase(name), drop: () => dropDatabase(name) };
+}
+
+/** Runs `text` on a new connection. Returns the rows if `text` is a single statement. */
+export async function executeSql(databaseUrl: string, text: string, values?: unknown[]) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    return (await client.query(text, values)).rows;
+  } finally {
+    await client.end();
+  }
 }

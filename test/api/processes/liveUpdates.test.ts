@@ -1,18 +1,12 @@
-import pg from 'pg';
 import { expect, test } from 'vitest';
 
 import { seedCouncil, send } from '../../server/client';
+import { executeSql } from '../../server/database';
 import { listen } from '../../server/events';
 import { useTwoProcesses } from '../support/processes';
 import { finance, outcome, times, TOWN, urbanism } from '../support/town';
 
 const { either, databaseUrl } = useTwoProcesses();
-
-async function execute(statement: string): Promise<void> {
-  const client = new pg.Client(databaseUrl());
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
 
 test("a change through one process reaches the other's streams, snapshot and conflict check", async () => {
   const { creator, join, seat } = await seedCouncil(either(0), TOWN);
@@ -64,9 +58,12 @@ test('each notification is sent once, at once or after its wait, by whichever pr
   }
   await everyoneHas(4);
   // The minute ends while the project is locked, so that both processes find the same work due.
-  await execute(`
+  await executeSql(
+    databaseUrl(),
+    `
     begin; update notifications set due_at = due_at - interval '1 minute' where sent_at is null; commit;
-    begin; select from projects for no key update; select pg_sleep(1.5); commit`);
+    begin; select from projects for no key update; select pg_sleep(1.5); commit`
+  );
   await everyoneHas(8);
   for (const turn of [0, 1]) await creator.via(either(turn)).openPoll({ options: ['Yes', 'No'] });
   await everyoneHas(10);
@@ -80,9 +77,12 @@ test('streams catch up with what happened while their process was not listening'
   const [marc, zoe] = [await join('Marc'), await join('Zoé')];
   const [his, hers] = [await listen(marc.via(either(1))), await listen(zoe.via(either(1)))];
 
-  await execute(`
+  await executeSql(
+    databaseUrl(),
+    `
     select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and application_name = 'quorate listener'`);
+    where datname = current_database() and application_name = 'quorate listener'`
+  );
   await creator.call('DELETE', `/members/${memberId('Zoé')}`);
 
   await expect.poll(() => hers.ended).toBe(true);

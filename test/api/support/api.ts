@@ -54,8 +54,10 @@ export function useApi(options: Pick<ServerOptions, 'env' | 'webRoot'> = {}) {
     });
     api.endpoint = { url: api.server.url, inspect: holdToContract(api.server.routes) };
   });
-  beforeEach(() => {
+  beforeEach(async () => {
     now = TODAY;
+    // Restarts the hourly jobs' intervals from the reset clock.
+    await api.server.runDueJobs();
   });
   afterAll(async () => {
     await api.server?.stop();

@@ -23,3 +23,20 @@ export function useTwoProcesses(env?: Record<string, string>) {
     either: (turn: number) => ({ url: releases[turn % 2]!.url }),
   };
 }
+
+/** One release process for a test file. It crashes if its heap exceeds 256 MB. */
+export function useMemoryCappedProcess(env?: Record<string, string>) {
+  const server = { url: '', databaseUrl: '' };
+  beforeAll(async () => {
+    const database = await createTestDatabase();
+    server.databaseUrl = database.url;
+    return database.drop;
+  });
+  beforeAll(async () => {
+    const cappedEnv = { NODE_OPTIONS: '--max-old-space-size=256', ...env };
+    const release = await startRelease({ databaseUrl: server.databaseUrl, env: cappedEnv });
+    server.url = release.url;
+    return () => release.stop();
+  });
+  return server;
+}

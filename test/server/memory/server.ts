@@ -1,6 +1,7 @@
 import { createLocalPushGateway } from '../../../dev/localPush';
 import type { Dependencies } from '../../../server/src/context';
 import { createStreamGateway } from '../../../server/src/features/notifications/streamGateway';
+import type { RouteEntry } from '../../../server/src/http/routeTable';
 import { type Server, startServer } from '../../../server/src/server';
 import { readSettings } from '../../../server/src/settings';
 import { freePort } from '../port';
@@ -41,4 +42,10 @@ export async function startMemoryServer({
     },
   };
   return { ...(await startServer({ settings, store, clock, push: both }, webRoot)), url };
+}
+
+export async function loadRouteTable(): Promise<RouteEntry[]> {
+  const server = await startMemoryServer();
+  await server.stop();
+  return server.routes;
 }
