@@ -6,7 +6,7 @@ import {
   LIMITS,
 } from '@quorate/core';
 
-const MESSAGES: Record<ErrorCode, string> = {
+export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   invalid: 'Some fields are not valid.',
   unknown_token: 'This device is not in the project.',
   name_required: 'Pick your name first.',
@@ -33,7 +33,7 @@ export class Refusal extends Error {
     readonly details: ErrorDetails & { message?: string } = {},
     options?: ErrorOptions
   ) {
-    super(details.message ?? MESSAGES[code], options);
+    super(details.message ?? ERROR_MESSAGES[code], options);
   }
 
   get body(): ErrorBody {

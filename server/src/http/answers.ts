@@ -77,7 +77,8 @@ export const meeting: ObjectSchema<Meeting> = meetingSummary.shape({
 export const meetings = object({ meetings: list(meeting) });
 export const meetingRange = meetings.shape({ earlier: instant.nullable() });
 
-const conflicts = list(object({ memberId: id, firstName: text, meetings: list(meetingSummary) }));
+export const conflict = object({ memberId: id, firstName: text, meetings: list(meetingSummary) });
+const conflicts = list(conflict);
 export const conflictReport = object({ conflicts, fingerprint: text });
 const occurrence = conflictReport.shape(slot);
 export const occurrences = object({ occurrences: list(occurrence) });
@@ -109,7 +110,7 @@ export const poll: ObjectSchema<Poll> = object({
   votes: list(object({ optionId: id, memberId: id })),
 });
 
-const notice: ObjectSchema<Notice> = object({
+export const notice: ObjectSchema<Notice> = object({
   id,
   projectId: id,
   type: text.oneOf(NOTIFICATION_TYPES),
@@ -123,7 +124,9 @@ export const notifications = object({ notifications: list(notice) });
 
 export const snapshot: ObjectSchema<Snapshot> = object({
   revision: count,
-  project: code.shape({ id, name: text, joinUrl: text, createdAt: instant, creatorMemberId: id }),
+  project: code
+    .shape({ id, name: text, joinUrl: text, createdAt: instant, creatorMemberId: id })
+    .defined(),
   ...rosterLists,
   formerCommissions: list(commission.shape({ memberIds: list(id) })),
   meetings: list(meeting),

@@ -13,6 +13,8 @@ export interface RouteEntry {
   params?: AnySchema;
   querystring?: AnySchema;
   body?: AnySchema;
+  /** The response's media type, when it is not JSON. */
+  produces?: string[];
   /** By status. Failures all have the shape of `answers.failure`. */
   response: Record<number, AnySchema>;
 }

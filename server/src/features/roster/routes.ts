@@ -39,7 +39,8 @@ export const rosterRoutes: Routes = (api) => {
     '/roster/import',
     {
       schema: {
-        summary: 'Merge a list of commissions, members and seats by name, all or nothing',
+        summary:
+          "Merge a roster by name, all or nothing; a member's `commissions` are indexes into `commissions`",
         body: rosterImportSchema,
         response: { 200: answers.importOutcome },
       },
