@@ -19,6 +19,22 @@ const SERVER = {
 };
 const AXIOS = { regex: '^axios$', message: 'Go through the API interface.' };
 
+const HERMES_UNSUPPORTED_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'formatRange' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Promise', property: 'try' },
+  { object: 'Iterator' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+const ITERATOR_HELPER_CALL = {
+  selector:
+    "MemberExpression[property.name!='next'] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!='Object']",
+  message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
+};
+
 const forbid = (files, ...patterns) => ({
   files,
   ignores: TESTS,
@@ -60,6 +76,14 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   { files: ['src/**', 'core/**'], rules: { 'no-console': 'error' } },
+  {
+    files: ['src/**', 'core/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': ['error', ...HERMES_UNSUPPORTED_PROPERTIES],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER_CALL],
+    },
+  },
   { files: ['**/*.js', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: TESTS,

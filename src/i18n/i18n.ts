@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, and without it i18next applies English plural rules to French.
+import 'intl-pluralrules';
+
 import { createInstance, type PostProcessorModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
