@@ -5,6 +5,7 @@ import { noticeLostAccess, wipeLostProjects } from '@/features/project/watchAcce
 import { watchConnection } from '@/features/project/watchConnection';
 import { restoreCopy } from '@/services/cache/savedCopy';
 import { useServices } from '@/services/services';
+import { recordInstallation } from '@/stores/installation';
 import { hasName, useSessions } from '@/stores/sessions';
 import { keepSessions, loadSessions } from '@/stores/sessionStorage';
 
@@ -17,9 +18,10 @@ export function useStartup(): boolean {
   const [outcome, setOutcome] = useState<{ error?: unknown } | null>(null);
 
   useEffect(() => {
-    const { api, vault, crashes } = services;
+    const { api, vault, crashes, platform } = services;
 
-    async function start(): Promise<(() => void)[]> {
+    async function startApp(): Promise<(() => void)[]> {
+      if (platform === 'ios') await recordInstallation(vault);
       await loadSessions(vault);
       const named = useSessions.getState().sessions.filter(hasName);
       if (named.length > 0) loadLaterScreens();
@@ -32,7 +34,7 @@ export function useStartup(): boolean {
       ];
     }
 
-    const started = start();
+    const started = startApp();
     started.then(
       () => setOutcome({}),
       (error: unknown) => setOutcome({ error })

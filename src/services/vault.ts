@@ -9,8 +9,11 @@ export interface Vault {
   watch?(listener: (key: string) => void): () => void;
 }
 
-/** The background task reads the tokens while the phone is locked. */
-const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+/**
+ * The background task reads the tokens while the phone is locked. A token identifies one device, so
+ * an iOS backup must not copy it to another; Android's backup rules already exclude it.
+ */
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const phoneVault: Vault = {
   read: (key) => SecureStore.getItemAsync(key, KEYCHAIN),

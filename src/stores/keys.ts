@@ -7,6 +7,7 @@ export const storedAs = {
   session: (projectId: string) => `quorate.sessions.${projectId}`,
 
   // In ordinary storage.
+  reinstalledAt: 'quorate.reinstalled-at',
   joinBlock: 'quorate.join-block',
   agendaView: 'quorate.agenda',
   /** Whatever is stored under this prefix is wiped when the device loses the project. */

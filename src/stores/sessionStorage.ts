@@ -14,8 +14,12 @@ async function readSession(vault: Vault, projectId: string): Promise<Session[]> 
   }
 }
 
+async function readProjectIds(vault: Vault): Promise<string[]> {
+  return (await vault.read(storedAs.projectIds))?.match(/[\w-]+/g) ?? [];
+}
+
 export async function readSessions(vault: Vault): Promise<Session[]> {
-  const projectIds = (await vault.read(storedAs.projectIds))?.match(/[\w-]+/g) ?? [];
+  const projectIds = await readProjectIds(vault);
   return (await Promise.all(projectIds.map((id) => readSession(vault, id)))).flat();
 }
 
@@ -30,16 +34,21 @@ export async function loadSessions(vault: Vault): Promise<void> {
   useSessions.setState({ deviceId, activeProjectId, sessions, farewells: [] });
 }
 
-async function writeChanges(vault: Vault, sessions: Session[], before: Session[]): Promise<void> {
-  const projectIds = sessions.map(({ projectId }) => projectId);
+async function writeChanges(vault: Vault, sessions: Session[], previous: Session[]): Promise<void> {
   for (const session of sessions) {
-    if (!before.includes(session))
+    if (!previous.includes(session))
       await vault.write(storedAs.session(session.projectId), JSON.stringify(session));
   }
-  await vault.write(storedAs.projectIds, projectIds.join());
-  for (const { projectId } of before) {
-    if (!projectIds.includes(projectId)) await vault.erase(storedAs.session(projectId));
-  }
+  const currentIds = sessions.map(({ projectId }) => projectId);
+  const removedIds = previous
+    .map(({ projectId }) => projectId)
+    .filter((id) => !currentIds.includes(id));
+  // A session whose read failed at launch stays in the index, so that the next launch retries it.
+  const unloadedIds = (await readProjectIds(vault)).filter(
+    (id) => !currentIds.includes(id) && !removedIds.includes(id)
+  );
+  await vault.write(storedAs.projectIds, [...currentIds, ...unloadedIds].join());
+  for (const projectId of removedIds) await vault.erase(storedAs.session(projectId));
 }
 
 /** Mirrors the store to the vault, and other tabs' changes to the store, until stopped. */

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import type { Services } from '@/services/services';
 import type { NamedSession } from '@/stores/sessions';
 
-import { takeUnshown } from './shownNotices';
+import { takeUnshownNotices } from './shownNotices';
 
 /** Whether the system refused the latest notifications that it was handed. */
 export const useDelivery = create(() => ({ failed: false }));
@@ -34,7 +34,7 @@ export function deliver(
     const allowed = (await push.permission()) === 'granted';
     // Nobody would see them now, so they wait for the app to be opened.
     if (!allowed && !inView) return [];
-    const fresh = await takeUnshown(projectId, notices);
+    const fresh = await takeUnshownNotices(projectId, notices);
     if (fresh.length === 0) return [];
 
     let failed = false;

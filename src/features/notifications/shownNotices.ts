@@ -1,22 +1,27 @@
-import type { Notice } from '@quorate/core';
+import { type Notice, toMillis } from '@quorate/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { readReinstallTime } from '@/stores/installation';
 import { storedAs } from '@/stores/keys';
 
-/** Well above what the server lists, so that no listed notice is forgotten and shown again. */
-const REMEMBERED = 500;
+/** Exceeds the length of the server's list, so that a listed notice is never shown twice. */
+const MAX_STORED_IDS = 500;
 
-/** Marks notices as shown on this device, and returns those that were not yet. */
-export async function takeUnshown(
+/** Returns the `notices` that this device has not shown yet, and records them as shown. */
+export async function takeUnshownNotices(
   projectId: string,
   notices: readonly Notice[]
 ): Promise<Notice[]> {
   const key = storedAs.inProject(projectId, 'shown-notices');
-  const shown = (await AsyncStorage.getItem(key))?.split(',') ?? [];
-  const fresh = notices.filter(({ id }) => !shown.includes(id));
-  if (fresh.length > 0) {
-    const ids = [...fresh.map(({ id }) => id), ...shown];
-    await AsyncStorage.setItem(key, ids.slice(0, REMEMBERED).join());
+  const shownIds = (await AsyncStorage.getItem(key))?.split(',') ?? [];
+  // A reinstall keeps the token but loses `shownIds`.
+  const reinstallTime = await readReinstallTime();
+  const unshownNotices = notices.filter(
+    ({ id, sentAt }) => !shownIds.includes(id) && toMillis(sentAt) >= reinstallTime
+  );
+  if (unshownNotices.length > 0) {
+    const ids = [...unshownNotices.map(({ id }) => id), ...shownIds];
+    await AsyncStorage.setItem(key, ids.slice(0, MAX_STORED_IDS).join());
   }
-  return fresh;
+  return unshownNotices;
 }

@@ -11,10 +11,11 @@ import {
 import { storedAs } from '@/stores/keys';
 
 import type { TaggedSnapshot } from '../api/types';
+import { readChunkedItem, writeChunkedItem } from './chunkedStorage';
 import { cacheKeys } from './keys';
 import { indexOf } from './snapshotIndex';
 
-/** Android's storage cannot read back an entry of over 2 MB. */
+/** Above this length, history queries are dropped, so that several projects fit in the storage. */
 const ROOM_IN_CHARACTERS = 1_700_000;
 
 /** The copy without its least recently fetched query, or nothing once only the snapshot is left. */
@@ -33,16 +34,16 @@ function serialize(copy: PersistedClient): string {
   return lighter ? serialize(lighter) : text;
 }
 
-/** `wanted` stops a throttled write from bringing back a copy that was wiped meanwhile. */
-function persisterFor(projectId: string, wanted = (): boolean => true): Persister {
+/** `isActive` prevents a throttled write from recreating a copy that was deleted in the meantime. */
+function createPersister(projectId: string, isActive = (): boolean => true): Persister {
   return createAsyncStoragePersister({
     key: storedAs.copy(projectId),
     serialize,
     retry: ({ persistedClient }) => lightened(persistedClient),
     storage: {
-      getItem: (key) => AsyncStorage.getItem(key),
+      getItem: readChunkedItem,
       removeItem: (key) => AsyncStorage.removeItem(key),
-      setItem: (key, value) => wanted() && AsyncStorage.setItem(key, value),
+      setItem: (key, value) => isActive() && writeChunkedItem(key, value),
     },
   });
 }
@@ -52,7 +53,7 @@ export async function restoreCopy(cache: QueryClient, projectId: string): Promis
   try {
     await persistQueryClientRestore({
       queryClient: cache,
-      persister: persisterFor(projectId),
+      persister: createPersister(projectId),
       maxAge: Infinity,
     });
     // Without its ETag the copy is fetched whole once, which also mends damage that went unnoticed.
@@ -69,7 +70,7 @@ export async function restoreCopy(cache: QueryClient, projectId: string): Promis
 /** Saves a project's queries that are marked `meta.saved`. Returns the function that stops it. */
 export function keepCopy(cache: QueryClient, projectId: string): () => void {
   let wanted = true;
-  const persister = persisterFor(projectId, () => wanted);
+  const persister = createPersister(projectId, () => wanted);
   const written = new WeakSet<object>();
 
   const unsubscribe = cache.getQueryCache().subscribe(({ type, query }) => {
