@@ -14,6 +14,21 @@ const linkHost = EXPO_PUBLIC_SERVER_URL?.startsWith('https://')
 /** Apple's app id is the team's id, a dot, and the bundle identifier. */
 const [appleTeamId, ...bundleParts] = IOS_APP_ID?.split('.') ?? [];
 
+const CAMERA_PERMISSION_TEXTS = {
+  en: 'Quorate uses the camera only to scan a project’s QR code.',
+  fr: 'Quorate utilise l’appareil photo uniquement pour scanner le QR code d’un projet.',
+};
+
+/** Expo's template and the libraries declare these for features that the app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
 const config: ExpoConfig = {
   name: 'Quorate',
   slug: 'quorate',
@@ -22,6 +37,10 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  locales: {
+    en: { ios: { NSCameraUsageDescription: CAMERA_PERMISSION_TEXTS.en } },
+    fr: { ios: { NSCameraUsageDescription: CAMERA_PERMISSION_TEXTS.fr } },
+  },
   ios: {
     supportsTablet: true,
     ...(IOS_APP_ID && { appleTeamId, bundleIdentifier: bundleParts.join('.') }),
@@ -29,6 +48,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: ANDROID_PACKAGE,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: onBrand },
     ...(linkHost && {
       intentFilters: [
@@ -43,6 +63,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', themeColor: brandDeep },
   plugins: [
+    // Plugins modify the native projects in reverse order, so this one overrides the others.
+    './scripts/nativeProjectPlugin.ts',
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 112, backgroundColor: brandDeep },
@@ -51,7 +73,7 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission: 'Quorate uses the camera only to scan a project’s QR code.',
+        cameraPermission: CAMERA_PERMISSION_TEXTS.en,
         microphonePermission: false,
         recordAudioAndroid: false,
       },
