@@ -1,16 +1,9 @@
 import { HOUR } from '@quorate/core';
 
-import { navigationRef } from './navigation';
 import { whenLaterScreensLoad } from './onDemand';
+import { reloadWhenIdle } from './reloadWhenIdle';
 
-/** Screens that hold nothing typed, so that a reload loses nothing. */
-const AT_REST = ['Welcome', 'Agenda', 'Polls', 'Settings', 'MeetingDetail', 'Conflicts'];
-
-function reloadAtRest(): void {
-  const atRest = AT_REST.includes(navigationRef.getCurrentRoute()?.name ?? '');
-  if (atRest && !document.querySelector('[role="dialog"]')) location.reload();
-  else setTimeout(reloadAtRest, 1000);
-}
+const isDialogOpen = (): boolean => document.querySelector('[role="dialog"]') !== null;
 
 async function install(workers: ServiceWorkerContainer): Promise<void> {
   await workers.register('/sw.js');
@@ -29,9 +22,9 @@ export function keepAppInstalled(): void {
 
   let installed = workers.controller !== null;
   workers.addEventListener('controllerchange', () => {
-    if (installed) reloadAtRest();
+    if (installed) reloadWhenIdle(() => location.reload(), isDialogOpen);
     installed = true;
   });
-  // By then the browser holds the scripts, so a slow line does not carry them twice.
+  // By then the scripts are in the HTTP cache, so precaching does not download them again.
   whenLaterScreensLoad(() => void install(workers).catch(() => 'tried again at the next visit'));
 }
