@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { type ReactNode, useContext, useMemo, useState } from 'react';
 
+import { OverlayHost } from '@/components/OverlayHost';
 import { NotificationCentre } from '@/features/notifications/components/NotificationCentre';
 import { FarewellDialog } from '@/features/project/components/FarewellDialog';
 import { useServices } from '@/services/services';
@@ -30,9 +31,11 @@ export function Navigation(): ReactNode {
         setReady(true);
         setTimeout(loadLaterScreens, PREFETCH_AFTER_MS);
       }}>
-      <RootStack />
-      <FarewellDialog />
-      {ready && <NotificationCentre />}
+      <OverlayHost>
+        <RootStack />
+        <FarewellDialog />
+        {ready && <NotificationCentre />}
+      </OverlayHost>
     </NavigationContainer>
   );
 }

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
+import { OverlayHost } from '@/components/OverlayHost';
 import { CreateProjectScreen } from '@/features/join/components/CreateProjectScreen';
 import { JoinScreen } from '@/features/join/components/JoinScreen';
 import { PickCommissionsScreen } from '@/features/join/components/PickCommissionsScreen';
@@ -30,23 +30,26 @@ const ProjectSetup = onDemand((screens) => screens.ProjectSetupScreen);
 const ShareCode = onDemand((screens) => screens.ShareCodeScreen);
 const Tabs = onDemand((screens) => screens.Tabs);
 
-/** The portal host is inside the gate, so that a screen's dialogs and sheets see its project. */
-function inProject({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ProjectGate>
-      <Portal.Host>{children}</Portal.Host>
-    </ProjectGate>
-  );
+function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
+  return <OverlayHost>{children}</OverlayHost>;
+}
+
+/** The host is inside the gate, so that a screen's dialogs and sheets can read `ProjectContext`. */
+function renderProjectLayout(props: { children: ReactNode }): ReactElement {
+  return <ProjectGate>{renderScreenLayout(props)}</ProjectGate>;
 }
 
 export function RootStack(): ReactNode {
   return (
-    <Stack.Navigator initialRouteName={homeRoute()} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      initialRouteName={homeRoute()}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="CreateProject" component={CreateProjectScreen} />
       <Stack.Screen name="Join" component={JoinScreen} />
       <Stack.Screen name="PickName" component={PickNameScreen} />
-      <Stack.Group screenLayout={inProject}>
+      <Stack.Group screenLayout={renderProjectLayout}>
         <Stack.Screen name="PickCommissions" component={PickCommissionsScreen} />
         <Stack.Screen name="ProjectSetup" component={ProjectSetup} />
         <Stack.Screen name="PasteRoster" component={PasteRoster} />

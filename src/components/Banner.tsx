@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -21,6 +23,7 @@ interface BannerProps {
 }
 
 export function Banner({ text, tone = 'notice', icon, children }: BannerProps): ReactNode {
+  useAnnouncement(tone === 'danger' ? text : null);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

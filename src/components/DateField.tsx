@@ -41,15 +41,15 @@ export function DateField({
 
   return (
     <View className={clsx('gap-1', className)}>
-      <FieldFrame label={label} active={open} invalid={Boolean(error)}>
+      <FieldFrame direction="column" label={label} active={open} invalid={Boolean(error)}>
         <Touchable
           aria-label={`${label}, ${shown}`}
-          className="flex-1 flex-row items-center gap-1 rounded-xl py-3 pl-4 pr-2.5"
+          className="grow flex-row items-center justify-between gap-1 rounded-xl py-3 pl-4 pr-2.5"
           onPress={() => {
             Keyboard.dismiss();
             setOpen(true);
           }}>
-          <Text tone={value ? 'ink' : 'muted'} className="shrink grow">
+          <Text tone={value ? 'ink' : 'muted'} className="shrink">
             {shown}
           </Text>
           <Icon name="calendar-blank-outline" size={20} />

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardInset } from '@/hooks/useKeyboardInset';
+
 import { Button, type ButtonProps } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
@@ -28,32 +31,48 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const keyboardInset = useKeyboardInset();
+  // Above the keyboard the content rarely fits, so the buttons leave the scroll view.
+  const pinsButtons = keyboardInset > 0;
+  const confirmButton = confirm && <Button {...confirm} />;
+  const dismissButton = (
+    <Button
+      kind={confirm ? 'text' : 'outline'}
+      label={dismissLabel ?? t('common.cancel')}
+      onPress={onDismiss}
+    />
+  );
+
   return (
     <Overlay label={title} onDismiss={onDismiss}>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: 'center' }}>
+      <View className="flex-1 justify-center">
         <Scrim onPress={onDismiss} />
         <View
           className="w-full max-w-dialog shrink self-center p-4"
-          style={{ marginTop: top, marginBottom: bottom }}>
+          style={{ marginTop: top, marginBottom: Math.max(bottom, keyboardInset) }}>
           <View className="shrink overflow-hidden rounded-3xl bg-card">
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-6">
+            <FormScrollView contentContainerClassName="gap-3 p-6">
               <Text role="heading" aria-level={2} variant="title">
                 {title}
               </Text>
               {message ? <Text tone="muted">{message}</Text> : null}
               {children}
-              <View className="mt-2 gap-1">
-                {confirm && <Button {...confirm} />}
-                <Button
-                  kind={confirm ? 'text' : 'outline'}
-                  label={dismissLabel ?? t('common.cancel')}
-                  onPress={onDismiss}
-                />
+              {!pinsButtons && (
+                <View className="mt-2 gap-1">
+                  {confirmButton}
+                  {dismissButton}
+                </View>
+              )}
+            </FormScrollView>
+            {pinsButtons && (
+              <View className="flex-row gap-2 border-t border-line p-2">
+                <View className="flex-1">{dismissButton}</View>
+                {confirmButton && <View className="flex-1">{confirmButton}</View>}
               </View>
-            </ScrollView>
+            )}
           </View>
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Overlay>
   );
 }

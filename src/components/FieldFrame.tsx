@@ -14,16 +14,24 @@ interface FieldFrameProps {
   label: string;
   active: boolean;
   invalid?: boolean;
+  /** "column" stretches the control without `grow`, which on phones would fill the parent's row. */
+  direction?: 'row' | 'column';
   children: ReactNode;
 }
 
 /** The outline and label of a text field, around a control that names itself. */
-export function FieldFrame({ label, active, invalid, children }: FieldFrameProps): ReactNode {
+export function FieldFrame({
+  label,
+  active,
+  invalid,
+  direction = 'row',
+  children,
+}: FieldFrameProps): ReactNode {
   const { border, tone } = STATES[invalid ? 'invalid' : active ? 'active' : 'idle'];
   return (
-    <View className="mt-1.5 min-h-[50px] flex-row">
+    <View className="mt-1.5">
       <View className={clsx('absolute inset-0 rounded-xl bg-card', border)} />
-      <View className="flex-1 flex-row">{children}</View>
+      <View className={clsx('min-h-[50px]', direction === 'row' && 'flex-row')}>{children}</View>
       <View aria-hidden pointerEvents="none" className="absolute -top-4 left-3 h-8 justify-center">
         <View className="absolute inset-x-0 top-4 h-1 bg-card" />
         <View>

@@ -4,6 +4,7 @@ import { type KeyboardEvent, type ReactNode, useEffect, useRef, useState } from 
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { capitalised, formatAs } from '@/i18n/format';
 import { habits } from '@/i18n/habits';
 
@@ -47,6 +48,8 @@ export function MonthGrid({ value, min, max, onPick }: MonthGridProps): ReactNod
   const cursorCell = useRef<View>(null);
   const weeks = weeksAround(cursor.day, habits.firstWeekday);
   const inMonth = (day: CalendarDay): boolean => dayjs(day).isSame(cursor.day, 'month');
+  const monthName = capitalised(formatAs(cursor.day, 'MMMM YYYY'));
+  useAnnouncement(monthName);
 
   useEffect(() => {
     if (cursor.byKey) cursorCell.current?.focus();
@@ -104,7 +107,7 @@ export function MonthGrid({ value, min, max, onPick }: MonthGridProps): ReactNod
     <View className="-mx-3">
       <View className="flex-row items-center pl-3">
         <Text role="heading" aria-level={3} aria-live="polite" variant="strong" className="flex-1">
-          {capitalised(formatAs(cursor.day, 'MMMM YYYY'))}
+          {monthName}
         </Text>
         {PAGERS.map(({ name, icon, months }) => (
           <IconButton

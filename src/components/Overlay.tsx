@@ -1,6 +1,11 @@
-import { type ReactNode, useEffect } from 'react';
-import { BackHandler, Modal, Platform, View } from 'react-native';
+import { type ReactNode, useContext, useEffect, useLayoutEffect } from 'react';
+import { Keyboard, Modal, Platform, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { OverlayHostContext } from './OverlayHost';
 
 interface OverlayProps {
   label: string;
@@ -10,22 +15,16 @@ interface OverlayProps {
 
 /** iOS refuses to present one native modal while another is leaving, so phones draw in a portal. */
 function PhoneOverlay({ label, onDismiss, children }: OverlayProps): ReactNode {
-  useEffect(() => {
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => back.remove();
-  }, [onDismiss]);
+  const registerOverlay = useContext(OverlayHostContext);
+  useEffect(() => registerOverlay?.(), [registerOverlay]);
+  // This runs before the portal mounts `children`, so an input with `autoFocus` keeps the keyboard.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useAndroidBack(onDismiss);
+  useAnnouncement(label);
 
   return (
     <Portal>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={label}
-        onAccessibilityEscape={onDismiss}
-        className="flex-1">
+      <View role="dialog" aria-label={label} onAccessibilityEscape={onDismiss} className="flex-1">
         {children}
       </View>
     </Portal>

@@ -1,20 +1,25 @@
 import { clsx } from 'clsx';
 import { createContext, type ReactNode, type Ref, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type ScrollView, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardInset } from '@/hooks/useKeyboardInset';
 import { useOffline } from '@/stores/connection';
 
 import { Banner } from './Banner';
 import { COLUMN, WIDE_COLUMN } from './column';
 import { FLOATING_CLEARANCE } from './FloatingButton';
+import { FormScrollView } from './FormScrollView';
 import { Masthead, type MastheadProps } from './Masthead';
 import { SnackbarSlot } from './SnackbarSlot';
 import { Text } from './Text';
 
 /** True above the tab bar, which keeps clear of the phone's home bar itself. */
 export const AboveTabsContext = createContext(false);
+
+/** With fewer points than this above the keyboard, as in landscape, the masthead is hidden. */
+const MIN_HEIGHT_WITH_MASTHEAD = 320;
 
 interface ScreenProps extends MastheadProps {
   children: ReactNode;
@@ -40,13 +45,18 @@ export function Screen({
   const { t } = useTranslation();
   const offline = useOffline();
   const insets = useSafeAreaInsets();
-  const bottom = useContext(AboveTabsContext) ? 0 : insets.bottom;
+  const windowHeight = useSafeAreaFrame().height;
+  const keyboardInset = useKeyboardInset();
+  const isKeyboardVisible = keyboardInset > 0;
+  const hidesMasthead =
+    isKeyboardVisible && windowHeight - keyboardInset < MIN_HEIGHT_WITH_MASTHEAD;
+  const bottom = useContext(AboveTabsContext) || isKeyboardVisible ? 0 : insets.bottom;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   const column = masthead.wide ? WIDE_COLUMN : COLUMN;
 
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={{ flex: 1 }}>
-      <Masthead {...masthead} />
+    <View role="main" style={{ flex: 1, paddingBottom: keyboardInset }}>
+      {hidesMasthead ? <View style={{ height: insets.top }} /> : <Masthead {...masthead} />}
       <View className="flex-1" style={[sides, { marginBottom: footer ? 0 : bottom }]}>
         {offline && offlineBanner && (
           <View className={clsx(column, 'pb-1 pt-2')}>
@@ -60,16 +70,13 @@ export function Screen({
           </View>
         )}
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="grow">
+          <FormScrollView ref={scrollRef} contentContainerClassName="grow">
             <View
               className={clsx(column, 'grow gap-3 pt-2')}
               style={{ paddingBottom: floating ? FLOATING_CLEARANCE : 24 }}>
               {children}
             </View>
-          </ScrollView>
+          </FormScrollView>
         ) : (
           children
         )}
@@ -85,6 +92,6 @@ export function Screen({
           <View className={clsx(COLUMN, 'gap-2 py-3')}>{footer}</View>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }

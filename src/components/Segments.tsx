@@ -13,6 +13,8 @@ interface SegmentsProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   disabled?: boolean;
+  /** Set it inside a row: on phones, options that grow would take the row's entire width. */
+  fitContent?: boolean;
 }
 
 /** A pill that switches between two or three options. */
@@ -22,6 +24,7 @@ export function Segments<Value extends string>({
   value,
   onChange,
   disabled,
+  fitContent,
 }: SegmentsProps<Value>): ReactNode {
   return (
     <View
@@ -41,7 +44,7 @@ export function Segments<Value extends string>({
             aria-label={option.label}
             aria-checked={chosen}
             disabled={disabled}
-            className="shrink grow rounded-3xl py-1"
+            className={clsx('shrink rounded-3xl py-1', !fitContent && 'grow')}
             onPress={() => onChange(option.value)}>
             <View
               className={clsx(

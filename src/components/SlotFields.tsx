@@ -24,6 +24,7 @@ import { TimeField } from './TimeField';
 /** How long a half-typed time is given before it is judged. */
 const TYPING_PAUSE_MS = 700;
 const TIME_WIDTH = habits.twelveHour ? 122 : 96;
+const TIME_FIELD_GAP = 8;
 
 interface SlotFieldsProps {
   value: SlotDraft;
@@ -79,7 +80,10 @@ export function SlotFields({ value, onChange, onTyping }: SlotFieldsProps): Reac
           value={value.date}
           onChange={(date) => onChange({ ...value, date })}
         />
-        <View className="max-w-full grow flex-row flex-wrap gap-2">
+        {/* Without a width, a row whose children grow takes the entire line on phones. */}
+        <View
+          className="max-w-full grow flex-row flex-wrap"
+          style={{ width: 2 * timeSize.width + TIME_FIELD_GAP, gap: TIME_FIELD_GAP }}>
           <View style={timeSize}>
             <TimeField
               label={t('meetings.fields.start')}

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Snackbar } from 'react-native-paper';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSnackbar } from '@/stores/snackbar';
 
 const dismiss = (): void => useSnackbar.setState({ snack: null });
@@ -10,6 +11,7 @@ const dismiss = (): void => useSnackbar.setState({ snack: null });
 export function SnackbarSlot(): ReactNode {
   const focused = useIsFocused();
   const { snack } = useSnackbar();
+  useAnnouncement(focused && snack ? snack.text : null);
   if (!focused || !snack) return null;
   return (
     <Snackbar

@@ -67,6 +67,7 @@ export const ViewBar = memo(function ViewBar({ agenda, onFilterPress }: ViewBarP
           width < 340 && '-mx-2'
         )}>
         <Segments
+          fitContent
           label={t('agenda.view.whose')}
           options={[
             { value: 'mine', label: t('agenda.view.mine') },
@@ -77,6 +78,7 @@ export const ViewBar = memo(function ViewBar({ agenda, onFilterPress }: ViewBarP
         />
         <View className="flex-row gap-1">
           <Segments
+            fitContent
             label={t('agenda.view.layout')}
             options={[
               { value: 'list', label: t('agenda.view.list'), icon: 'format-list-bulleted' },

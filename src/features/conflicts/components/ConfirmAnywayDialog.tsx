@@ -20,7 +20,6 @@ import { capitalised, formatNames, formatSlot } from '@/i18n/format';
 import { failedWith } from '@/services/api/ApiError';
 import { useOffline } from '@/stores/connection';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { isCut } from '../utils';
 
 const BRIEF = { meetings: 3, names: 5 };
@@ -90,7 +89,6 @@ export function ConfirmAnywayDialog({
   useEffect(() => {
     notificationAsync(NotificationFeedbackType.Warning).catch(ignore);
   }, [fingerprint]);
-  useAnnouncement(news ? `${news} ${title}` : title);
 
   return (
     <Dialog

@@ -46,6 +46,7 @@ export function ConflictsScreen({ navigation, route }: ScreenProps<'Conflicts'>)
     <Screen title={t('conflicts.title')} subtitle={snapshot.project.name} scroll={false}>
       <View className={clsx(COLUMN, 'flex-row flex-wrap items-center justify-between gap-2 py-2')}>
         <Segments
+          fitContent
           label={t('conflicts.list.whose')}
           options={[
             { value: 'mine', label: t('conflicts.list.mine') },

@@ -9,10 +9,10 @@ import { PillButton } from '@/components/PillButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useProject } from '@/features/project/hooks/useProject';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNow } from '@/hooks/useNow';
 import { capitalised, formatNames, formatShortDay } from '@/i18n/format';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useSteady } from '../hooks/useSteady';
 import { timesBeside } from '../utils';
 

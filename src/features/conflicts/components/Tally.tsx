@@ -5,9 +5,8 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatNames } from '@/i18n/format';
-
-import { useAnnouncement } from '../hooks/useAnnouncement';
 
 const LOOKS = {
   waiting: { name: 'account-clock-outline', tone: 'muted' },

@@ -15,11 +15,11 @@ import { UnsavedGuard } from '@/components/UnsavedGuard';
 import { WriteNotice } from '@/components/WriteNotice';
 import { SeatClashes } from '@/features/conflicts/components/SeatClashes';
 import { useProject } from '@/features/project/hooks/useProject';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useOffline } from '@/stores/connection';
 import { amendSession } from '@/stores/sessions';
 import { say } from '@/stores/snackbar';
 
-import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useAskForNotifications } from '../hooks/useAskForNotifications';
 import { useMySeats } from '../hooks/useMySeats';
 

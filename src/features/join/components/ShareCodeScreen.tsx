@@ -6,11 +6,11 @@ import type { ScreenProps } from '@/app/routes';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { useProject } from '@/features/project/hooks/useProject';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { copy, share, type ShareOutcome } from '@/services/sharing';
 import { amendSession } from '@/stores/sessions';
 import { say } from '@/stores/snackbar';
 
-import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useAskForNotifications } from '../hooks/useAskForNotifications';
 import { CodeCard } from './CodeCard';
 import { Turnout } from './Turnout';

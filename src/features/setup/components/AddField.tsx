@@ -7,6 +7,7 @@ import { FieldError } from '@/components/FieldError';
 import { IconButton } from '@/components/IconButton';
 import { PillButton } from '@/components/PillButton';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOffline } from '@/stores/connection';
 import { usePalette } from '@/theme/usePalette';
 
@@ -27,6 +28,8 @@ export function AddField({
   const [focused, setFocused] = useState(false);
   const { role, text, feedback } = entry;
   const error = feedback?.kind === 'error' ? feedback.text : null;
+  // Android announces the live region below; iOS has no live regions.
+  useAnnouncement(Platform.OS === 'ios' && feedback?.kind === 'added' ? feedback.text : null);
   // A line that drops must not take the field away from someone who is typing.
   const locked = useOffline() && !focused && text === '';
 

@@ -10,6 +10,7 @@ import { PillButton } from '@/components/PillButton';
 import { SoftCard } from '@/components/SoftCard';
 import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatDays } from '@/i18n/format';
 import { habits } from '@/i18n/habits';
 import { changeAgendaView, useAgendaView } from '@/stores/agendaView';
@@ -46,6 +47,8 @@ export function AgendaWeek({
 
   const week = useAgendaView(({ weeksAhead }) => weeksAhead);
   const span = useMemo(() => weekAround(agenda.now, habits.firstWeekday, week), [agenda.now, week]);
+  const weekTitle = formatDays(span.from, span.to - 1);
+  useAnnouncement(weekTitle);
   const history = useHistory(
     agenda.projects,
     useMemo(() => quartersOver(span), [span])
@@ -79,7 +82,7 @@ export function AgendaWeek({
           maxFontSizeMultiplier={1.3}
           className="shrink text-center"
           style={TITLE}>
-          {formatDays(span.from, span.to - 1)}
+          {weekTitle}
         </Text>
         <IconButton
           icon="chevron-right"

@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Animated, Platform, useWindowDimensions, View } from 'react-native';
 
 import { WIDE_COLUMN } from '@/components/column';
+import { FormScrollView } from '@/components/FormScrollView';
 import { Text } from '@/components/Text';
 import { useOffline } from '@/stores/connection';
 
@@ -46,10 +47,8 @@ export function SeatGrid({ children, clearance, onTick, onOpenMember }: SeatGrid
   });
 
   return (
-    <ScrollView
+    <FormScrollView
       stickyHeaderIndices={[1]}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => scrollRows(nativeEvent.contentOffset.y)}
       style={keepFocusClear('scrollPaddingTop', sizes.headerHeight)}
       contentContainerClassName={WIDE_COLUMN}>
@@ -103,7 +102,7 @@ export function SeatGrid({ children, clearance, onTick, onOpenMember }: SeatGrid
           {t(commissions.length > 0 ? 'setup.grid.hint' : 'setup.grid.nameHint')}
         </Text>
       </View>
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

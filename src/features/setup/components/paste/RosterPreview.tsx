@@ -7,6 +7,7 @@ import { FlatList, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { COLUMN } from '@/components/column';
 import { Dialog } from '@/components/Dialog';
+import { FormScrollView } from '@/components/FormScrollView';
 import { Initials } from '@/components/Initials';
 import { Row } from '@/components/Row';
 import { SeatClashes } from '@/features/conflicts/components/SeatClashes';
@@ -70,7 +71,7 @@ export function RosterPreview({
         windowSize={7}
         // Android takes the focus from a field in the header when it clips the list.
         removeClippedSubviews={false}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={(props) => <FormScrollView {...props} />}
         contentContainerClassName={clsx(COLUMN, 'pb-6')}
         ListHeaderComponent={header}
         renderItem={({ item, index }) => (

@@ -1,7 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has a phone's screen reader say a text when it changes. Browsers read live regions instead. */
+/**
+ * Announces `text` through VoiceOver or TalkBack whenever it changes. Phones announce neither the
+ * "alert" nor the "status" role; browsers do, and there this hook has no effect.
+ */
 export function useAnnouncement(text: string | null): void {
   useEffect(() => {
     if (text) AccessibilityInfo.announceForAccessibility(text);
