@@ -1,11 +1,11 @@
-const UNTRANSPILED =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@sentry|@gorhom|nativewind|color|standard-navigation|uuid';
+const UNTRANSPILED_PACKAGES =
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@sentry|@gorhom|nativewind|color|standard-navigation|uuid|yoga-layout';
 
-module.exports = {
-  preset: 'jest-expo',
+const createProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
   roots: ['<rootDir>/test/screens'],
   testEnvironment: '<rootDir>/test/screens/support/environment.js',
-  testTimeout: 120_000,
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
@@ -13,5 +13,11 @@ module.exports = {
     '\\.css$': '<rootDir>/test/screens/support/noStyles.js',
     '^@/(.*)$': '<rootDir>/src/$1',
   },
-  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED})`],
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES})`],
+});
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  globalSetup: '<rootDir>/test/screens/support/compileStyles.js',
+  testTimeout: 120_000,
 };

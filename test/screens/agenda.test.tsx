@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { useAgendaView } from '@/stores/agendaView';
 import { storedAs } from '@/stores/keys';
 
+import { pressButton, pressControl } from './support/actions';
 import { launch, seedCouncil, server } from './support/phone';
 
 beforeEach(() => useAgendaView.setState({ ...useAgendaView.getInitialState(), restored: true }));
@@ -27,9 +28,6 @@ async function launchWithClash() {
   return council;
 }
 
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
-
 test('the list shows my meetings, and a badge opens the clash', async () => {
   await launchWithClash();
   await screen.findByRole('button', { name: '1 conflict' });
@@ -42,21 +40,21 @@ test('the list shows my meetings, and a badge opens the clash', async () => {
 
 test('the week draws its blocks once it knows its width', async () => {
   await launchWithClash();
-  await press('Week', 'radio');
+  await pressControl('radio', 'Week');
   fireEvent(screen.getByText('No meetings this week.'), 'layout', {
     nativeEvent: { layout: { width: 374, height: 500 } },
   });
-  await press('Next week');
+  await pressButton('Next week');
 
-  await press(/^Station, Conflict, /);
+  await pressButton(/^Station, Conflict, /);
   expect(await screen.findByRole('button', { name: 'Edit' })).toBeOnTheScreen();
 });
 
 test('a project’s filter leaves the phone with the project', async () => {
   const council = await launchWithClash();
   const stored = () => AsyncStorage.getItem(storedAs.agendaView);
-  await press('Filter by commission');
-  await press(/^Finance/, 'checkbox');
+  await pressButton('Filter by commission');
+  await pressControl('checkbox', /^Finance/);
   expect(await stored()).toContain(council.commissionId('Finance'));
 
   await council.creator.call('DELETE', `/members/${council.memberId('Marc')}`);
@@ -66,8 +64,8 @@ test('a project’s filter leaves the phone with the project', async () => {
 test('the feed is handed to the phone’s calendar', async () => {
   await launchWithClash();
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  await press('Add to my calendar');
-  await press('Create my private address');
-  await press('Apple Calendar');
+  await pressButton('Add to my calendar');
+  await pressButton('Create my private address');
+  await pressButton('Apple Calendar');
   expect(openURL).toHaveBeenCalledWith(expect.stringMatching(/^webcal:\/\/.+\.ics$/));
 });

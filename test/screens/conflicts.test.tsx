@@ -3,6 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
 import { seedBusyTuesday, tuesday, urbanismEditor } from '../server/busyTuesday';
+import { pressButton } from './support/actions';
 import { launch, server } from './support/phone';
 
 jest.mock('expo-haptics', () => ({
@@ -12,8 +13,6 @@ jest.mock('expo-haptics', () => ({
 }));
 
 const DEVICE_TIME = '';
-const tap = async (name) =>
-  userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 
 test('a conflict is spoken, its dialog is felt, and a phone that cannot vibrate still saves', async () => {
   const council = await seedBusyTuesday(server.url, DEVICE_TIME);
@@ -28,11 +27,11 @@ test('a conflict is spoken, its dialog is felt, and a phone that cannot vibrate 
   );
 
   await userEvent.paste(screen.getByLabelText('Title'), 'Station plan');
-  await tap('Confirm anyway');
+  await pressButton('Confirm anyway');
   await screen.findByText('Double-book 1 person?');
   await waitFor(() => expect(Haptics.notificationAsync).toHaveBeenCalledWith('warning'));
 
-  await tap('Confirm anyway');
+  await pressButton('Confirm anyway');
   await screen.findByText('1 double-booked');
 });
 
@@ -41,8 +40,8 @@ test('two taps move a clashing meeting to a free slot', async () => {
   await council.book('Station plan', 'Urbanism', '19:00', '20:00');
   await launch({ as: council.creator, link: `${server.url}/app/conflicts` });
 
-  await tap('Move Station plan');
-  await tap('Tue 12, 19:30');
+  await pressButton('Move Station plan');
+  await pressButton('Tue 12, 19:30');
 
   await screen.findByText('Nobody is double-booked.');
   const { meetings } = await council.creator.snapshot();
@@ -54,10 +53,10 @@ test('an absence in hours becomes a whole day, and is then removed', async () =>
   await council.creator.addAbsence(tuesday('14:00', '16:00', DEVICE_TIME));
   await launch({ as: council.creator, link: `${server.url}/app/unavailable` });
 
-  await tap(/^Change .*14:00–16:00/);
+  await pressButton(/^Change .*14:00–16:00/);
   await userEvent.press(await screen.findByRole('radio', { name: 'Whole days' }));
-  await tap('Save');
-  await tap(/^Remove .*All day/);
+  await pressButton('Save');
+  await pressButton(/^Remove .*All day/);
 
   await screen.findByText('No absences coming up.');
   expect((await council.creator.snapshot()).absences).toEqual([]);

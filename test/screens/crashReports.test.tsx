@@ -4,6 +4,7 @@ import { text } from 'node:stream/consumers';
 
 import * as Sentry from '@sentry/react-native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createCrashReporter } from '@/services/crashes/crashReporter';
 import { phoneVault } from '@/services/vault';
@@ -51,7 +52,7 @@ test('without a DSN, Sentry is never started', async () => {
   expect(Sentry.getClient()).toBe(previous);
 });
 
-test('an unhandled error arrives with its place in the script, and nothing personal', async () => {
+test('an unhandled error arrives with its position in the bundle, and nothing personal', async () => {
   await reportingTo(receiver.address().port);
   Sentry.addBreadcrumb({ message: 'Marc', data: { url: 'https://town.example/join/K7MP4XRD' } });
   const error = new TypeError('Marc has no "Budget review" with Bearer s3cr3t');
@@ -67,7 +68,8 @@ test('an unhandled error arrives with its place in the script, and nothing perso
   await waitFor(() => expect(events()).toHaveLength(1));
   const [{ type, stacktrace }] = events()[0].exception.values;
   expect(type).toBe('TypeError');
-  expect(stacktrace.frames.at(-1)).toMatchObject({ filename: 'app:///main.jsbundle', colno: 4242 });
+  const bundleName = Platform.select({ ios: 'main.jsbundle', android: 'index.android.bundle' });
+  expect(stacktrace.frames.at(-1)).toMatchObject({ filename: `app:///${bundleName}`, colno: 4242 });
   expect(JSON.stringify(requests)).not.toMatch(/Marc|Budget|K7MP4XRD|s3cr3t|town\.example/);
   expect(systemHandler).toHaveBeenCalledWith(error, true);
   expect(Sentry.getClient().getOptions().enableNative).toBe(false);

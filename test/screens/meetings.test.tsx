@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
+import { enterText, pressButton, pressControl } from './support/actions';
 import { launch, seedCouncil, server } from './support/phone';
 
 const COMMISSIONS = { Finance: ['Lea', 'Marc'], Urbanism: ['Marc', 'Inès'] };
@@ -12,29 +13,22 @@ const at = (start: string, end: string) => ({
 const BUDGET = { title: 'Budget review', commissions: ['Finance'], ...at('18:00', '19:30') };
 const NEW = `quorate://app/edit-meeting?${new URLSearchParams(at('19:00', '20:00'))}`;
 
-async function press(name: string | RegExp, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
-
 async function answer(dialog: RegExp, name: string) {
   await userEvent.press(within(await screen.findByLabelText(dialog)).getByRole('button', { name }));
 }
-
-const enter = async (label: string, text: string) =>
-  userEvent.paste(await screen.findByLabelText(label), text);
 
 test('a conflict is shown, confirmed in the dialog, and the meeting then cancelled', async () => {
   const council = await seedCouncil(server.url, { commissions: COMMISSIONS });
   await council.creator.schedule(BUDGET);
   await launch({ as: await council.join('Inès'), link: NEW });
-  await enter('Title', 'Station plan');
+  await enterText('Title', 'Station plan');
   await screen.findByText(/Budget review/);
 
-  await press('Confirm anyway');
+  await pressButton('Confirm anyway');
   await answer(/^Double-book/, 'Confirm anyway');
   await screen.findByText('Scheduled by Inès');
 
-  await press('Cancel meeting');
+  await pressButton('Cancel meeting');
   await answer(/^Cancel this meeting/, 'Cancel meeting');
   await screen.findByText('This meeting was cancelled.');
   expect((await council.creator.snapshot()).meetings).toMatchObject([
@@ -46,16 +40,16 @@ test('a conflict is shown, confirmed in the dialog, and the meeting then cancell
 test('a monthly series is entered by thumb, with one date skipped', async () => {
   const { creator } = await seedCouncil(server.url, { commissions: COMMISSIONS });
   await launch({ as: creator, link: NEW });
-  await enter('Title', 'Finance sitting');
-  await press(/^Date, /);
-  await press('Wednesday 20 January 2055');
-  await press('Pick a time: Start');
-  await press('19:30', 'radio');
-  await press(/^Repeat, /);
-  await press('Monthly, 3rd Wednesday', 'radio');
-  await press('Review dates');
-  await press(/^Wed 17 Feb/, 'checkbox');
-  await press('Confirm');
+  await enterText('Title', 'Finance sitting');
+  await pressButton(/^Date, /);
+  await pressButton('Wednesday 20 January 2055');
+  await pressButton('Pick a time: Start');
+  await pressControl('radio', '19:30');
+  await pressButton(/^Repeat, /);
+  await pressControl('radio', 'Monthly, 3rd Wednesday');
+  await pressButton('Review dates');
+  await pressControl('checkbox', /^Wed 17 Feb/);
+  await pressButton('Confirm');
 
   await screen.findByText('Part of a series');
   expect(screen.getByText('19:30–20:30')).toBeOnTheScreen();
@@ -66,13 +60,13 @@ test('a stale edit shows the fresh data, and puts my changes back on request', a
   const { creator } = await seedCouncil(server.url, { commissions: COMMISSIONS });
   const meeting = await creator.schedule(BUDGET);
   await launch({ as: creator, link: `quorate://app/edit-meeting/${meeting.id}` });
-  await enter('Title', 'Budget vote');
+  await enterText('Title', 'Budget vote');
   await creator.edit(meeting, { location: 'Room 2' });
-  await press('Confirm');
+  await pressButton('Confirm');
 
   await screen.findByText('This meeting was changed by someone else.');
   await waitFor(() => expect(screen.getByLabelText('Title')).toHaveDisplayValue('Budget review'));
-  await press('Put my changes back');
+  await pressButton('Put my changes back');
   await screen.findByDisplayValue('Budget vote');
   expect(screen.getByLabelText('Location')).toHaveDisplayValue('Room 2');
 });

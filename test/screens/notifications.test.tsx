@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { launch, seedCouncil, server } from './support/phone';
 
@@ -51,7 +51,7 @@ test('Settings asks for the permission that was never asked for', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Allow notifications' }));
 
   await waitFor(() => expect(screen.queryByText('Allow notifications')).toBeNull());
-  expect(push.registered).toMatchObject([{ platform: 'ios' }]);
+  expect(push.registered).toMatchObject([{ platform: Platform.OS }]);
 });
 
 test('a tap on a notification of a project that was left says so', async () => {

@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { Platform } from 'react-native';
 
 import { devicePush } from '@/services/push/devicePush';
 
 import { vaultEntries } from '../server/session';
 import { keychain, launch, seedCouncil, server } from './support/phone';
+import { describePlatform } from './support/platform';
 import {
   AndroidImportance,
   requestPermissionsAsync,
@@ -60,11 +60,7 @@ test('a tap starts the closed app in the right project, once', async () => {
   expect(screen.queryByRole('heading', { name: 'New boat?' })).toBeNull();
 });
 
-describe('on Android', () => {
-  let android;
-  beforeEach(() => void (android = jest.replaceProperty(Platform, 'OS', 'android')));
-  afterEach(() => android.restore());
-
+describePlatform('android', () => {
   test('the channel exists before permission is asked, and notifications go to it', async () => {
     const { marc, memberId } = await asked('Which tree?');
     const [notice] = await marc.notifications();

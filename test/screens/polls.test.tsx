@@ -1,29 +1,28 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from './support/actions';
 import { launch, seedCouncil, server } from './support/phone';
-
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 test('a member opens a date poll, votes, closes it and starts a meeting from it', async () => {
   const { creator } = await seedCouncil(server.url, { commissions: { Finance: ['Lea', 'Marc'] } });
   await launch({ as: creator, link: 'quorate://app/polls' });
   await screen.findByText('No polls.');
 
-  await press('button', 'New poll');
+  await pressButton('New poll');
   fireEvent.changeText(await screen.findByLabelText('Question'), 'Budget workshop');
-  await press('radio', 'Dates');
-  await press('switch', 'Multiple choice');
-  await press('button', 'Create poll');
+  await pressControl('radio', 'Dates');
+  await pressControl('switch', 'Multiple choice');
+  await pressButton('Create poll');
 
   fireEvent.press((await screen.findAllByRole('checkbox', { name: /0 votes/ }))[1]);
   await screen.findByText('Your vote is saved.');
   const [poll] = (await creator.snapshot()).polls;
   expect(poll).toMatchObject({ kind: 'date', votes: [{ optionId: poll.options[1].id }] });
 
-  await press('button', 'Close poll');
+  await pressButton('Close poll');
   await screen.findByText('Close this poll?');
   fireEvent.press(screen.getAllByRole('button', { name: 'Close poll' }).at(-1));
   await waitFor(() => expect(screen.queryByText('Close this poll?')).toBeNull());
-  await press('button', 'Create meeting from winner');
+  await pressButton('Create meeting from winner');
   await screen.findByDisplayValue('Budget workshop');
 });

@@ -1,13 +1,12 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from './support/actions';
 import { launch, seedCouncil, server } from './support/phone';
-
-const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
 async function openSetup(council) {
   await launch({ as: council.creator });
-  await press('tab', 'Commissions');
-  await press('button', /^Members and seats/);
+  await pressControl('tab', 'Commissions');
+  await pressButton(/^Members and seats/);
 }
 
 test('a phone adds a commission and a member with the return key, and ticks the seat', async () => {
@@ -19,8 +18,8 @@ test('a phone adds a commission and a member with the return key, and ticks the 
   await userEvent.type(screen.getByLabelText('Add a member by first name'), 'Marc', {
     submitEditing: true,
   });
-  await press('checkbox', 'Marc, Finance');
-  await press('button', 'Done');
+  await pressControl('checkbox', 'Marc, Finance');
+  await pressButton('Done');
 
   await screen.findByText('1 member');
   const { members, memberships } = await council.creator.snapshot();
@@ -36,7 +35,7 @@ test('a list pasted into the add field is previewed and imported', async () => {
     'Finance: Léa, Marc\nUrbanism: Marc, Inès'
   );
   await screen.findByText('Adds 2 members, 2 commissions and 4 seats');
-  await press('button', 'Import');
+  await pressButton('Import');
 
   expect(await screen.findByRole('checkbox', { name: 'Inès, Urbanism' })).toBeChecked();
   expect((await council.creator.snapshot()).memberships).toHaveLength(4);
@@ -45,16 +44,16 @@ test('a list pasted into the add field is previewed and imported', async () => {
 test('a commission takes everyone with "Select all", and is then deleted', async () => {
   const council = await seedCouncil(server.url, { commissions: { Plenary: ['Marc'] } });
   await launch({ as: council.creator });
-  await press('tab', 'Commissions');
-  await press('button', /Plenary/);
-  await press('button', 'Choose members');
-  await press('button', 'Select all');
-  await press('button', 'Done');
+  await pressControl('tab', 'Commissions');
+  await pressButton(/Plenary/);
+  await pressButton('Choose members');
+  await pressButton('Select all');
+  await pressButton('Done');
   await screen.findByText('Lea (you)');
   expect((await council.creator.snapshot()).memberships).toHaveLength(2);
 
-  await press('button', 'Edit commission');
-  await press('button', 'Delete commission');
-  await press('button', 'Delete');
+  await pressButton('Edit commission');
+  await pressButton('Delete commission');
+  await pressButton('Delete');
   await screen.findByText('No commissions yet');
 });

@@ -1,1 +1,1 @@
-// Stands in for the style sheet, which only Metro compiles.
+// Replaces the import of global.css, which only Metro can load. setup.ts registers its rules.

@@ -1,4 +1,7 @@
 import { configure } from '@testing-library/react-native';
+import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+
+import { removeUnsupportedBuiltIns } from './hermes';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
@@ -16,16 +19,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 jest.mock('expo-secure-store', () => require('./keychain'));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
-jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
-  getCalendars: () => [
-    {
-      firstWeekday: 2,
-      uses24hourClock: true,
-      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    },
-  ],
-}));
+jest.mock('expo-localization', () => require('./regionalSettings'));
 jest.mock('expo-constants', () => {
   const constants = jest.requireActual('expo-constants');
   return {
@@ -38,6 +32,12 @@ jest.mock('expo-constants', () => {
 for (const [name, value] of Object.entries(globalThis.nodeNetwork)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
+
+removeUnsupportedBuiltIns();
+
+// Under Jest, NativeWind ignores `className` until its components and rules are registered.
+setupAllComponents();
+beforeEach(() => registerCSS(process.env.NATIVE_CSS, { inlineRem: 16 }));
 
 configure({ asyncUtilTimeout: 20_000 });
 
