@@ -9,8 +9,8 @@ const GLYPH_WIDTH_RATIO = 0.5;
 const TOLERANCE_POINTS = 2;
 
 /** React Native enables all of Yoga's deviations from CSS, and its text does not shrink by default. */
-export const NATIVE_RULES = { errata: Errata.All, textFlexShrink: 0 };
-export const CSS_RULES = { errata: Errata.None, textFlexShrink: 1 };
+const NATIVE_RULES = { errata: Errata.All, textFlexShrink: 0 };
+const CSS_RULES = { errata: Errata.None, textFlexShrink: 1 };
 
 const yogaPromise = loadYoga();
 
@@ -37,7 +37,7 @@ function expandScrollView({ props, children }) {
 }
 
 /** Lays out the rendered app in the current window. Returns one frame per view, in tree order. */
-export async function computeFrames(rules = NATIVE_RULES) {
+async function computeFrames(rules = NATIVE_RULES) {
   const yoga = await yogaPromise;
   const config = yoga.Config.create();
   config.setErrata(rules.errata);

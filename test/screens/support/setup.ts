@@ -41,7 +41,7 @@ beforeEach(() => registerCSS(process.env.NATIVE_CSS, { inlineRem: 16 }));
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// A real server answers when it likes, so most updates cannot be inside `act`.
+// Server responses arrive asynchronously, so most state updates cannot be wrapped in `act`.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
