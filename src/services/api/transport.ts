@@ -4,7 +4,7 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { ApiError } from './ApiError';
 import type { Api, CallOutcome, Credentials } from './types';
 
-export const PATIENCE_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 export type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
@@ -33,7 +33,7 @@ export function createTransport(serverUrl: string): Transport {
   const tell = (outcome: CallOutcome): void => listeners.forEach((listener) => listener(outcome));
   const http = axios.create({
     baseURL: serverUrl,
-    timeout: PATIENCE_MS,
+    timeout: REQUEST_TIMEOUT_MS,
     validateStatus: (status) => status < 300 || status === 304,
     // A Wi-Fi portal answers 200 with a page of its own, which must not pass for data.
     responseType: 'json',

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -10,6 +9,7 @@ import { RowCard } from '@/components/RowCard';
 import { SectionTitle } from '@/components/SectionTitle';
 import { SoftCard } from '@/components/SoftCard';
 import { Text } from '@/components/Text';
+import { copyText } from '@/services/sharing';
 import { say } from '@/stores/snackbar';
 
 import { CALENDAR_APPS, type CalendarApp, subscriptionLink } from '../calendarLinks';
@@ -25,9 +25,9 @@ const ICONS = {
 export function FeedAddress({ url, name }: { url: string; name: string }): ReactNode {
   const { t } = useTranslation();
 
-  async function copy(): Promise<void> {
-    const copied = await setStringAsync(url).catch(() => false);
-    say(t(copied ? 'agenda.feed.copied' : 'agenda.feed.notCopied'));
+  async function copyAddress(): Promise<void> {
+    const outcome = await copyText(url);
+    say(t(outcome === 'copied' ? 'agenda.feed.copied' : 'agenda.feed.notCopied'));
   }
 
   function subscribe(app: CalendarApp): void {
@@ -60,7 +60,7 @@ export function FeedAddress({ url, name }: { url: string; name: string }): React
           kind="outline"
           icon="content-copy"
           label={t('agenda.feed.copy')}
-          onPress={() => void copy()}
+          onPress={() => void copyAddress()}
         />
       </SoftCard>
     </>

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { useProject } from '@/features/project/hooks/useProject';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
-import { copy, share, type ShareOutcome } from '@/services/sharing';
+import { copyText, shareMessage, type ShareOutcome } from '@/services/sharing';
 import { amendSession } from '@/stores/sessions';
 import { say } from '@/stores/snackbar';
 
@@ -33,7 +33,10 @@ export function ShareCodeScreen({ navigation }: ScreenProps<'ShareCode'>): React
 
   function invite(): void {
     const text = t('join.share.invitation', { project: name, code });
-    void report(share({ subject: name, text, link: joinUrl }), t('join.share.invitationCopied'));
+    void report(
+      shareMessage({ subject: name, text, link: joinUrl }),
+      t('join.share.invitationCopied')
+    );
   }
 
   function finish(): void {
@@ -53,14 +56,14 @@ export function ShareCodeScreen({ navigation }: ScreenProps<'ShareCode'>): React
       <CodeCard
         code={code}
         link={joinUrl}
-        onCopy={() => report(copy(code), t('join.share.codeCopied'))}
+        onCopy={() => report(copyText(code), t('join.share.codeCopied'))}
       />
       <Button icon="share-variant" label={t('join.share.share')} onPress={invite} />
       <Button
         kind="outline"
         icon="link-variant"
         label={t('join.share.copyLink')}
-        onPress={() => report(copy(joinUrl), t('join.share.linkCopied'))}
+        onPress={() => report(copyText(joinUrl), t('join.share.linkCopied'))}
       />
       <Turnout members={members} />
     </Screen>
