@@ -1,9 +1,10 @@
-const { PALETTES } = require('./src/theme/tokens');
+const { PALETTES, ROOT_FONT_SIZE, TEXT_SIZES } = require('./src/theme/tokens');
 
 const kebab = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
 const eachToken = (palette, entry) =>
   Object.fromEntries(Object.entries(palette).map(([name, value]) => entry(kebab(name), value)));
 const variables = (palette) => eachToken(palette, (name, value) => [`--${name}`, value]);
+const convertToRem = (points) => `${points / ROOT_FONT_SIZE}rem`;
 
 // In pixels, so that a reader who enlarges the text does not enlarge the margins with it.
 const STEPS = [
@@ -22,7 +23,19 @@ module.exports = {
     },
     spacing: { px: '1px', ...Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])) },
     extend: {
-      borderRadius: { card: '18px' },
+      borderRadius: {
+        DEFAULT: '4px',
+        md: '6px',
+        lg: '8px',
+        xl: '12px',
+        '2xl': '16px',
+        card: '18px',
+        '3xl': '24px',
+      },
+      fontSize: eachToken(TEXT_SIZES, (name, { fontSize, lineHeight }) => [
+        name,
+        [convertToRem(fontSize), convertToRem(lineHeight)],
+      ]),
       maxWidth: { dialog: '440px', readable: '680px', wide: '1400px' },
     },
   },

@@ -25,10 +25,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       className="border-t border-line bg-card"
       style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-readable flex-row self-center">
-        {state.routes.map((route, position) => {
+        {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
-          const open = position === state.index;
-          const tone = open ? 'primary' : 'muted';
+          const isSelected = index === state.index;
+          const tone = isSelected ? 'primary' : 'muted';
           const onPress = (): void => {
             navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
             navigation.navigate(name);
@@ -37,23 +37,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             <Touchable
               key={route.key}
               role="tab"
-              aria-selected={open}
+              aria-selected={isSelected}
               className="shrink grow items-center gap-0.5 rounded-xl py-2"
               onPress={onPress}>
               <View
                 className={clsx(
                   'h-8 w-14 items-center justify-center rounded-2xl',
-                  open ? 'bg-primary-soft' : 'bg-card'
+                  isSelected ? 'bg-primary-soft' : 'bg-card'
                 )}>
                 <Icon name={ICONS[name]} size={24} tone={tone} />
               </View>
-              {/* Four labels share the width, so like a system tab bar's they hardly grow. */}
-              <Text
-                variant="tiny"
-                tone={tone}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                style={{ fontSize: 12, lineHeight: 16 }}>
+              {/* Four labels share the width, so their font scale is limited. */}
+              <Text variant="tiny" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                 {t(`common.tabs.${name}`)}
               </Text>
             </Touchable>

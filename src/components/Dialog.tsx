@@ -52,7 +52,7 @@ export function Dialog({
           style={{ marginTop: top, marginBottom: Math.max(bottom, keyboardInset) }}>
           <View className="shrink overflow-hidden rounded-3xl bg-card">
             <FormScrollView contentContainerClassName="gap-3 p-6">
-              <Text role="heading" aria-level={2} variant="title">
+              <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.5}>
                 {title}
               </Text>
               {message ? <Text tone="muted">{message}</Text> : null}

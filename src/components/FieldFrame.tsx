@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
+import { useFieldGrowth } from './useFieldGrowth';
+
+const MIN_HEIGHT = 50;
 
 const STATES = {
   idle: { border: 'border border-outline', tone: 'muted' },
@@ -28,10 +31,13 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactNode {
   const { border, tone } = STATES[invalid ? 'invalid' : active ? 'active' : 'idle'];
+  const { extraHeight, extraMarginTop } = useFieldGrowth();
   return (
-    <View className="mt-1.5">
+    <View style={{ marginTop: 6 + extraMarginTop }}>
       <View className={clsx('absolute inset-0 rounded-xl bg-card', border)} />
-      <View className={clsx('min-h-[50px]', direction === 'row' && 'flex-row')}>{children}</View>
+      <View style={{ minHeight: MIN_HEIGHT + extraHeight, flexDirection: direction }}>
+        {children}
+      </View>
       <View aria-hidden pointerEvents="none" className="absolute -top-4 left-3 h-8 justify-center">
         <View className="absolute inset-x-0 top-4 h-1 bg-card" />
         <View>

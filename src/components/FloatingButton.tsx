@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
 import { FAB } from 'react-native-paper';
 
+import { useFontScale } from '@/theme/fontScale';
 import { usePalette } from '@/theme/usePalette';
 
 /** What a list must leave free at its foot, so that the button hides no row. */
 export const FLOATING_CLEARANCE = 88;
+
+/** Above this font scale the label is hidden, since it would cover most of the window's width. */
+const MAX_LABEL_FONT_SCALE = 1.5;
 
 interface FloatingButtonProps {
   label: string;
@@ -22,6 +26,8 @@ export function FloatingButton({
   compact,
 }: FloatingButtonProps): ReactNode {
   const palette = usePalette();
+  const fontScale = useFontScale();
+  const showsLabel = !compact && fontScale <= MAX_LABEL_FONT_SCALE;
   const colors = {
     primaryContainer: palette.primary,
     onPrimaryContainer: palette.onPrimary,
@@ -31,7 +37,7 @@ export function FloatingButton({
   return (
     <FAB
       icon="plus"
-      label={compact ? undefined : label}
+      label={showsLabel ? label : undefined}
       accessibilityLabel={label}
       disabled={disabled}
       onPress={() => onPress()}

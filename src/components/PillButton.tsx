@@ -11,17 +11,17 @@ interface PillButtonProps extends TouchableProps {
   icon?: IconName;
 }
 
-/** A small outlined action, such as "Today". Its touch target is taller than it looks. */
+/** A small outlined action, such as "Today". Its touch target extends above and below the outline. */
 export function PillButton({ label, icon, className, ...rest }: PillButtonProps): ReactNode {
   return (
     <Touchable
       className={clsx(
-        'min-h-11 max-w-full justify-center rounded-full',
+        'min-h-11 max-w-full justify-center rounded-3xl py-1',
         rest.disabled && 'opacity-40',
         className
       )}
       {...rest}>
-      <View className="flex-row items-center gap-1 rounded-full border border-primary-line px-3 py-1.5">
+      <View className="flex-row items-center gap-1 rounded-3xl border border-primary-line px-3 py-1.5">
         {icon && <Icon name={icon} size={16} tone="primary" />}
         <Text variant="tag" tone="primary" className="shrink">
           {label}

@@ -2,6 +2,7 @@ import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getTextSize } from '@/theme/fontScale';
 import { usePalette } from '@/theme/usePalette';
 
 import { Icon } from './Icon';
@@ -38,7 +39,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
           paddingLeft: 48,
           paddingRight: value === '' ? 12 : 48,
           borderRadius: 24,
-          fontSize: 16,
+          fontSize: getTextSize('body').fontSize,
           color: ink,
         }}
       />

@@ -12,7 +12,7 @@ export function SectionTitle({
   children?: ReactNode;
 }): ReactNode {
   return (
-    <View className="mt-2 flex-row flex-wrap items-center justify-between gap-x-2">
+    <View className="mt-2 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
       <Text role="heading" aria-level={2} variant="strong" className="shrink">
         {title}
       </Text>

@@ -35,14 +35,14 @@ export function Segments<Value extends string>({
         disabled && 'opacity-60'
       )}>
       {options.map((option) => {
-        const chosen = option.value === value;
-        const tone = chosen ? 'primary' : 'muted';
+        const isSelected = option.value === value;
+        const tone = isSelected ? 'primary' : 'muted';
         return (
           <Touchable
             key={option.value}
             role="radio"
             aria-label={option.label}
-            aria-checked={chosen}
+            aria-checked={isSelected}
             disabled={disabled}
             className={clsx('shrink rounded-3xl py-1', !fitContent && 'grow')}
             onPress={() => onChange(option.value)}>
@@ -50,7 +50,7 @@ export function Segments<Value extends string>({
               className={clsx(
                 'min-h-9 min-w-11 grow items-center justify-center rounded-3xl',
                 !option.icon && 'px-3',
-                chosen ? 'bg-card' : 'bg-primary-soft'
+                isSelected ? 'bg-selected' : 'bg-primary-soft'
               )}>
               {option.icon ? (
                 <Icon name={option.icon} size={20} tone={tone} />

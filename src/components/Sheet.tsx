@@ -18,8 +18,11 @@ import { Touchable } from './Touchable';
 /** The sheet's own input lifts it above a phone's keyboard, and throws in a browser. */
 const SheetInput = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 
-// The library's own ground and handle announce themselves as sliders, in English.
-function Ground({ style }: BottomSheetBackgroundProps): ReactNode {
+/** The header is sticky, so larger text would leave little height for the content. */
+const MAX_HEADER_FONT_SCALE = 1.4;
+
+// The library's default background and handle announce themselves as sliders, in English.
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View pointerEvents="none" className="rounded-t-3xl bg-card" style={style} />;
 }
 
@@ -53,25 +56,33 @@ export function Sheet({ title, children, dismissLabel, onDismiss }: SheetProps):
             accessibilityRole={null}
             accessibilityLabel={null}
             enablePanDownToClose
-            // A browser would scroll the slack below the sheet into view as it moves the focus.
+            // A browser would scroll the over-drag padding into view when it moves the focus.
             overDragResistanceFactor={0}
             enableContentPanningGesture={Platform.OS !== 'web'}
             keyboardBlurBehavior="restore"
             animationConfigs={{ duration: 200 }}
             topInset={top + 48}
-            backgroundComponent={Ground}
+            backgroundComponent={Background}
             handleComponent={Handle}
             onClose={onDismiss}>
             <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
               <View>
                 <View className="flex-row items-center gap-2 bg-card pb-1 pl-4 pr-1">
-                  <Text role="heading" aria-level={2} variant="heading" className="flex-1">
+                  <Text
+                    role="heading"
+                    aria-level={2}
+                    variant="heading"
+                    maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                    className="flex-1">
                     {title}
                   </Text>
                   <Touchable
                     className="min-h-11 justify-center rounded-full px-3"
                     onPress={onDismiss}>
-                    <Text variant="strong" tone="primary">
+                    <Text
+                      variant="strong"
+                      tone="primary"
+                      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
                       {dismissLabel ?? t('common.close')}
                     </Text>
                   </Touchable>

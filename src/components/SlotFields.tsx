@@ -1,10 +1,11 @@
 import { type ReactNode, useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { formatTime } from '@/i18n/format';
 import { habits } from '@/i18n/habits';
+import { useFontScale } from '@/theme/fontScale';
 
 import { type Clock, onPlainDay } from './clock';
 import { DateField } from './DateField';
@@ -21,9 +22,10 @@ import { Text } from './Text';
 import { Tickable } from './Tickable';
 import { TimeField } from './TimeField';
 
-/** How long a half-typed time is given before it is judged. */
-const TYPING_PAUSE_MS = 700;
-const TIME_WIDTH = habits.twelveHour ? 122 : 96;
+/** Delay before an incomplete time is validated. */
+const VALIDATION_DELAY_MS = 700;
+const TIME_TEXT_WIDTH = habits.twelveHour ? 78 : 52;
+const TIME_FIELD_PADDING = 44;
 const TIME_FIELD_GAP = 8;
 
 interface SlotFieldsProps {
@@ -36,39 +38,40 @@ interface SlotFieldsProps {
 /** Date, start and end, with their error. `slotOfDraft` gives the slot once they are right. */
 export function SlotFields({ value, onChange, onTyping }: SlotFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const errorId = useId();
-  const timeSize = { flexGrow: 1, width: TIME_WIDTH * useWindowDimensions().fontScale };
-  const beforeTyping = useRef<SlotDraft | null>(null);
+  const timeFieldStyle = { flexGrow: 1, width: TIME_FIELD_PADDING + TIME_TEXT_WIDTH * fontScale };
+  const valueBeforeTyping = useRef<SlotDraft | null>(null);
   const [typing, setTyping] = useState(false);
-  const afterPause = useDebouncedCallback(() => markTyping(false), TYPING_PAUSE_MS);
+  const scheduleValidation = useDebouncedCallback(() => markTyping(false), VALIDATION_DELAY_MS);
 
-  const problem =
+  const validationError =
     value.start && value.end
       ? problemOfDraft(value)
       : t('meetings.fields.notATime', { example: formatTime(onPlainDay('18:30')) });
-  const error = typing ? null : problem;
+  const error = typing ? null : validationError;
 
   function markTyping(unfinished = false): void {
     setTyping(unfinished);
     onTyping?.(unfinished);
-    if (unfinished) afterPause();
+    if (unfinished) scheduleValidation();
   }
 
-  function settle(): void {
-    beforeTyping.current = null;
+  function finishEditing(): void {
+    valueBeforeTyping.current = null;
     markTyping(false);
   }
 
-  function moveEnd(end: Clock, unfinished?: boolean): void {
-    beforeTyping.current = null;
+  function changeEnd(end: Clock, unfinished?: boolean): void {
+    valueBeforeTyping.current = null;
     markTyping(unfinished);
     onChange(withEnd(value, end));
   }
 
-  function moveStart(start: Clock, unfinished?: boolean): void {
+  function changeStart(start: Clock, unfinished?: boolean): void {
     markTyping(unfinished);
-    beforeTyping.current ??= value;
-    onChange(withStart(value, start, lengthOfDraft(beforeTyping.current)));
+    valueBeforeTyping.current ??= value;
+    onChange(withStart(value, start, lengthOfDraft(valueBeforeTyping.current)));
   }
 
   return (
@@ -83,24 +86,24 @@ export function SlotFields({ value, onChange, onTyping }: SlotFieldsProps): Reac
         {/* Without a width, a row whose children grow takes the entire line on phones. */}
         <View
           className="max-w-full grow flex-row flex-wrap"
-          style={{ width: 2 * timeSize.width + TIME_FIELD_GAP, gap: TIME_FIELD_GAP }}>
-          <View style={timeSize}>
+          style={{ width: 2 * timeFieldStyle.width + TIME_FIELD_GAP, gap: TIME_FIELD_GAP }}>
+          <View style={timeFieldStyle}>
             <TimeField
               label={t('meetings.fields.start')}
               value={value.start}
               errorId={error && !value.start ? errorId : undefined}
-              onChange={moveStart}
-              onSettle={settle}
+              onChange={changeStart}
+              onSettle={finishEditing}
             />
           </View>
-          <View style={timeSize}>
+          <View style={timeFieldStyle}>
             <TimeField
               label={t('meetings.fields.end')}
               value={value.end}
               after={value.start}
               errorId={error && (value.start || !value.end) ? errorId : undefined}
-              onChange={moveEnd}
-              onSettle={settle}
+              onChange={changeEnd}
+              onSettle={finishEditing}
             />
           </View>
         </View>

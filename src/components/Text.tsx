@@ -2,17 +2,19 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { getTextSize } from '@/theme/fontScale';
+
 const VARIANTS = {
-  display: 'text-4xl font-bold',
-  title: 'text-[1.375rem] font-bold leading-7',
-  heading: 'text-lg font-semibold leading-6',
-  strong: 'text-base font-semibold leading-[1.375rem]',
-  body: 'text-base leading-[1.375rem]',
-  label: 'text-sm font-semibold',
-  small: 'text-sm',
-  tag: 'text-[0.8125rem] font-semibold leading-[1.125rem]',
-  tiny: 'text-xs font-medium',
-};
+  display: { size: 'display', classes: 'text-display font-bold' },
+  title: { size: 'title', classes: 'text-title font-bold' },
+  heading: { size: 'heading', classes: 'text-heading font-semibold' },
+  strong: { size: 'body', classes: 'text-body font-semibold' },
+  body: { size: 'body', classes: 'text-body' },
+  label: { size: 'small', classes: 'text-small font-semibold' },
+  small: { size: 'small', classes: 'text-small' },
+  tag: { size: 'tag', classes: 'text-tag font-semibold' },
+  tiny: { size: 'tiny', classes: 'text-tiny font-medium' },
+} as const;
 
 const TONES = {
   ink: 'text-ink',
@@ -32,6 +34,22 @@ interface TextProps extends NativeTextProps {
   tone?: Tone;
 }
 
-export function Text({ variant = 'body', tone = 'ink', className, ...rest }: TextProps): ReactNode {
-  return <NativeText className={clsx(VARIANTS[variant], TONES[tone], className)} {...rest} />;
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  className,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const { size, classes } = VARIANTS[variant];
+  // React Native for Web ignores `maxFontSizeMultiplier`, so the limit is also set as a style.
+  const maxFontScale = rest.maxFontSizeMultiplier;
+  return (
+    <NativeText
+      // Without `min-w-0`, a browser lets a long word overflow its row, where a phone breaks it.
+      className={clsx('min-w-0', classes, TONES[tone], className)}
+      style={maxFontScale ? [getTextSize(size, maxFontScale), style] : style}
+      {...rest}
+    />
+  );
 }

@@ -8,15 +8,21 @@ import {
   useId,
 } from 'react';
 import {
+  Text as NativeText,
   TextInput as NativeInput,
   type TextInputProps as NativeInputProps,
   View,
 } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
+import { getTextSize } from '@/theme/fontScale';
 import { usePalette } from '@/theme/usePalette';
 
 import { FieldError } from './FieldError';
+import { useFieldGrowth } from './useFieldGrowth';
+
+/** The default input height of Paper's outlined field. */
+const INPUT_HEIGHT = 48;
 
 /** The plain input that fields are drawn around. A sheet supplies its own. */
 export const InputContext = createContext<ComponentType<NativeInputProps>>(NativeInput);
@@ -31,17 +37,22 @@ export function TextField({ label, error, className, style, ...rest }: TextField
   const { card } = usePalette();
   const Input = useContext(InputContext);
   const errorId = useId();
+  const { extraHeight, extraMarginTop } = useFieldGrowth();
+  const height = rest.multiline ? undefined : INPUT_HEIGHT + extraHeight;
+  // Not set in `style`: Paper would then scale the floating label down to a fixed 12 points.
+  const textSize = getTextSize('body');
   return (
-    <View className={clsx('gap-1', className)}>
+    <View className={clsx('gap-1', className)} style={{ paddingTop: extraMarginTop }}>
       <TextInput
         mode="outlined"
-        label={label}
+        label={<NativeText style={textSize}>{label}</NativeText>}
+        contentStyle={textSize}
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={error ? errorId : undefined}
         error={Boolean(error)}
         outlineStyle={{ borderRadius: 12 }}
-        style={[{ backgroundColor: card }, style]}
+        style={[{ backgroundColor: card, height }, style]}
         render={(props) => <Input {...props} style={[props.style, { minWidth: 0 }]} />}
         {...rest}
       />

@@ -5,6 +5,7 @@ import { Keyboard, Platform, View } from 'react-native';
 
 import { formatTime } from '@/i18n/format';
 import { habits } from '@/i18n/habits';
+import { getTextSize } from '@/theme/fontScale';
 import { usePalette } from '@/theme/usePalette';
 
 import {
@@ -22,11 +23,11 @@ import { InputContext } from './TextField';
 import { TimeSheet } from './TimeSheet';
 import { Touchable } from './Touchable';
 
-/** What is being typed, the time that it gave, and the time that the field held before. */
-interface Typing {
+/** The raw input text, the time parsed from it, and the field's value before editing began. */
+interface InputDraft {
   text: string;
   clock: Clock;
-  before: Clock;
+  previousClock: Clock;
 }
 
 interface TimeFieldProps {
@@ -57,54 +58,56 @@ export function TimeField({
   const { t } = useTranslation();
   const { ink } = usePalette();
   const Input = useContext(InputContext);
-  const [typing, setTyping] = useState<Typing | null>(null);
+  const [draft, setDraft] = useState<InputDraft | null>(null);
   const [focused, setFocused] = useState(false);
-  const [picking, setPicking] = useState(false);
-  const justArrived = useRef(false);
-  const typed = typing?.clock === value ? typing : null;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isNewlyFocused = useRef(false);
+  const currentDraft = draft?.clock === value ? draft : null;
   const invalid = Boolean(error ?? errorId);
 
-  function type(text: string): void {
-    const before = typed?.before ?? value;
-    const halfOfDay = after ? firstAfter(after) : sameHalfAs(before);
+  function handleTextChange(text: string): void {
+    const previousClock = currentDraft?.previousClock ?? value;
+    const halfOfDay = after ? firstAfter(after) : sameHalfAs(previousClock);
     const clock = parseClock(text, habits.twelveHour ? halfOfDay : undefined);
-    setTyping({ text, clock, before });
+    setDraft({ text, clock, previousClock });
     onChange(clock, mayBeUnfinished(text));
   }
 
-  // In a browser `selectTextOnFocus` waits for a timer, and so can swallow a quick first digit.
-  function selectOnArrival(event: MouseEvent<HTMLInputElement>): void {
-    if (justArrived.current) event.currentTarget.select();
-    justArrived.current = false;
+  // In a browser `selectTextOnFocus` selects asynchronously, so the second digit can replace the first.
+  function selectTextOnFirstClick(event: MouseEvent<HTMLInputElement>): void {
+    if (isNewlyFocused.current) event.currentTarget.select();
+    isNewlyFocused.current = false;
   }
 
-  function settle(): void {
-    // Text that is no time stays, so that it can be put right.
-    if (value) setTyping(null);
+  function finishEditing(): void {
+    // Unparsable text stays in the input so that the user can correct it.
+    if (value) setDraft(null);
     onSettle?.();
   }
 
   return (
     <View className={clsx('gap-1', className)}>
-      <FieldFrame label={label} active={focused || picking} invalid={invalid}>
+      <FieldFrame label={label} active={focused || isSheetOpen} invalid={invalid}>
         <Input
           aria-label={label}
           aria-invalid={invalid}
           aria-describedby={errorId}
-          value={typed?.text ?? (value && formatTime(onPlainDay(value)))}
+          value={currentDraft?.text ?? (value && formatTime(onPlainDay(value)))}
           keyboardType={habits.twelveHour ? 'numbers-and-punctuation' : 'number-pad'}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
-          {...(Platform.OS === 'web' ? { onClick: selectOnArrival } : { selectTextOnFocus: true })}
-          onChangeText={type}
+          {...(Platform.OS === 'web'
+            ? { onClick: selectTextOnFirstClick }
+            : { selectTextOnFocus: true })}
+          onChangeText={handleTextChange}
           onFocus={() => {
-            justArrived.current = true;
+            isNewlyFocused.current = true;
             setFocused(true);
           }}
           onBlur={() => {
             setFocused(false);
-            settle();
+            finishEditing();
           }}
           style={{
             flex: 1,
@@ -112,7 +115,7 @@ export function TimeField({
             marginRight: 28,
             paddingLeft: 16,
             paddingRight: 0,
-            fontSize: 16,
+            fontSize: getTextSize('body').fontSize,
             color: ink,
             outlineWidth: 0,
           }}
@@ -122,20 +125,20 @@ export function TimeField({
           className="absolute inset-y-0 right-0 w-11 items-end justify-center rounded-xl pr-2"
           onPress={() => {
             Keyboard.dismiss();
-            setPicking(true);
+            setIsSheetOpen(true);
           }}>
           <Icon name="clock-outline" size={20} />
         </Touchable>
       </FieldFrame>
       <FieldError message={error} />
-      {picking && (
+      {isSheetOpen && (
         <TimeSheet
           title={label}
           value={value}
           onChange={onChange}
           onDismiss={() => {
-            setPicking(false);
-            settle();
+            setIsSheetOpen(false);
+            finishEditing();
           }}
         />
       )}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { formatAs, formatTime } from '@/i18n/format';
 import { habits } from '@/i18n/habits';
+import { useFontScale } from '@/theme/fontScale';
 
 import { type Clock, clockAt, minutesOf, onPlainDay } from './clock';
 import { Sheet } from './Sheet';
@@ -13,6 +14,8 @@ import { Touchable } from './Touchable';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const QUARTERS = [0, 15, 30, 45];
+/** Above this font scale, the grids have half as many columns. */
+const LARGE_FONT_SCALE = 1.3;
 
 interface ChoicesProps {
   label: string;
@@ -70,9 +73,10 @@ interface TimeSheetProps {
   onDismiss: () => void;
 }
 
-/** A time by thumb: the hour, then the minutes, which close the sheet. */
+/** Time picker with an hour grid and a minute grid. Picking the minutes closes it. */
 export function TimeSheet({ title, value, onChange, onDismiss }: TimeSheetProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useFontScale() > LARGE_FONT_SCALE;
   const hour = Math.floor(minutesOf(value) / 60);
   const minute = minutesOf(value) % 60;
   return (
@@ -81,18 +85,20 @@ export function TimeSheet({ title, value, onChange, onDismiss }: TimeSheetProps)
         label={t('meetings.fields.hour')}
         values={HOURS}
         chosen={value ? hour : null}
-        cellClassName="w-[16.66%]"
-        nameOf={(one) => formatAs(onPlainDay(clockAt(one * 60)), habits.twelveHour ? 'ha' : 'HH')}
-        onPick={(one) => onChange(clockAt(one * 60 + minute))}
+        cellClassName={isLargeText ? 'w-[33.33%]' : 'w-[16.66%]'}
+        nameOf={(option) =>
+          formatAs(onPlainDay(clockAt(option * 60)), habits.twelveHour ? 'ha' : 'HH')
+        }
+        onPick={(option) => onChange(clockAt(option * 60 + minute))}
       />
       <Choices
         label={t('meetings.fields.minutes')}
         values={QUARTERS}
         chosen={value ? minute : null}
-        cellClassName="w-1/4"
-        nameOf={(one) => formatTime(onPlainDay(clockAt(hour * 60 + one)))}
-        onPick={(one) => {
-          onChange(clockAt(hour * 60 + one));
+        cellClassName={isLargeText ? 'w-1/2' : 'w-1/4'}
+        nameOf={(option) => formatTime(onPlainDay(clockAt(hour * 60 + option)))}
+        onPick={(option) => {
+          onChange(clockAt(hour * 60 + option));
           onDismiss();
         }}
       />

@@ -13,8 +13,19 @@ label:has(:focus-visible) {
   outline-offset: -2px;
 }
 
+/* A second ring separates the outline from the background of a filled button. */
+button:focus-visible {
+  box-shadow: inset 0 0 0 4px var(--card);
+}
+
+input:focus-visible,
+textarea:focus-visible {
+  outline-color: var(--primary);
+}
+
 .masthead :focus-visible {
   outline-color: var(--on-brand);
+  box-shadow: none;
 }
 
 input::placeholder,

@@ -2,12 +2,20 @@ import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
+import { getTextSize } from './fontScale';
 import { type Palette, PALETTES } from './tokens';
 
 // In a browser Paper asks for Roboto; "System" gives the typeface that all other text has there.
-const fonts = configureFonts({
+const baseFonts = configureFonts({
   config: { letterSpacing: 0, ...Platform.select({ web: { fontFamily: 'System' } }) },
 });
+
+// Paper's sizes are in pixels. These are the variants that Snackbar and FAB use.
+const fonts = {
+  ...baseFonts,
+  bodyMedium: { ...baseFonts.bodyMedium, ...getTextSize('small') },
+  labelLarge: { ...baseFonts.labelLarge, ...getTextSize('small') },
+};
 
 function forPaper(base: MD3Theme, palette: Palette, inverse: Palette): MD3Theme {
   const { card } = palette;

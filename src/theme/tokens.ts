@@ -24,6 +24,8 @@ const light = {
   onPrimary: '#FFFFFF',
   primarySoft: '#EBE6FC',
   primaryLine: '#B9A5EC',
+  /** The selected segment, which is lighter than its `primarySoft` track in both schemes. */
+  selected: '#FFFFFF',
   danger: '#C81E1E',
   dangerSoft: '#FFEBEB',
   free: '#166534',
@@ -48,6 +50,7 @@ const dark: Palette = {
   onPrimary: '#2E1065',
   primarySoft: '#2D2750',
   primaryLine: '#6B5CA5',
+  selected: '#483D80',
   danger: '#FDA4AF',
   dangerSoft: '#3F1A26',
   free: '#86EFAC',
@@ -60,6 +63,25 @@ const dark: Palette = {
 
 /** Tailwind names each in kebab case: `bg-primary-soft`, `text-on-brand`. */
 export const PALETTES = { light, dark };
+
+/** Points per `rem` at the default text size. */
+export const ROOT_FONT_SIZE = 16;
+
+export interface TextSize {
+  fontSize: number;
+  lineHeight: number;
+}
+
+/** Tailwind has a class for each: `text-title`, `text-body`. */
+export const TEXT_SIZES = {
+  display: { fontSize: 36, lineHeight: 40 },
+  title: { fontSize: 22, lineHeight: 28 },
+  heading: { fontSize: 18, lineHeight: 24 },
+  body: { fontSize: 16, lineHeight: 22 },
+  small: { fontSize: 14, lineHeight: 20 },
+  tag: { fontSize: 13, lineHeight: 18 },
+  tiny: { fontSize: 12, lineHeight: 16 },
+} satisfies Record<string, TextSize>;
 
 /** A commission's colour as a dot or bar, as a ground, and as text on that ground. */
 export interface Tint {

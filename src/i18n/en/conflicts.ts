@@ -5,7 +5,6 @@ export const conflicts = {
   caught_other: '{{count}} double-booked',
   absent_one: '{{names}} is unavailable at this time.',
   absent_other: '{{names}} are unavailable at this time.',
-  elsewhere: 'You are also booked in {{project}}: {{title}}, {{times}}.',
   panel: {
     waiting: 'Choose a commission and a time to see who is free.',
     nobody: 'Nobody sits on the chosen commissions yet.',

@@ -7,7 +7,6 @@ export const conflicts: typeof english = {
   caught_other: '{{count}} personnes concernées',
   absent_one: '{{names}} est indisponible à ce moment.',
   absent_other: '{{names}} sont indisponibles à ce moment.',
-  elsewhere: 'Vous avez aussi une réunion dans {{project}}\u00a0: {{title}}, {{times}}.',
   panel: {
     waiting: 'Choisissez une commission et un horaire pour voir qui est libre.',
     nobody: 'Personne ne siège encore dans les commissions choisies.',

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { CalendarDay } from '@/components/calendarDays';
 import { DateField } from '@/components/DateField';
 import { Segments } from '@/components/Segments';
 import { TimeField } from '@/components/TimeField';
+import { useFontScale } from '@/theme/fontScale';
 
 import { type AbsenceDraft, lastDayAfterMove } from '../absenceDraft';
 
@@ -21,10 +22,10 @@ interface AbsenceFieldsProps {
 
 export function AbsenceFields({ control, today, errorId }: AbsenceFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const timeSize = { width: TIME_WIDTH * useWindowDimensions().fontScale };
+  const timeFieldStyle = { width: TIME_WIDTH * useFontScale() };
   const { value: draft, onChange } = useController({ control, name: 'draft' }).field;
-  const change = (part: Partial<AbsenceDraft>): void => onChange({ ...draft, ...part });
-  const hours = draft.extent === 'hours';
+  const updateDraft = (changes: Partial<AbsenceDraft>): void => onChange({ ...draft, ...changes });
+  const hasTimeFields = draft.extent === 'hours';
 
   return (
     <View className="gap-3">
@@ -35,7 +36,7 @@ export function AbsenceFields({ control, today, errorId }: AbsenceFieldsProps): 
           { value: 'hours', label: t('absences.form.hours') },
         ]}
         value={draft.extent}
-        onChange={(extent) => change({ extent })}
+        onChange={(extent) => updateDraft({ extent })}
       />
       <View className="flex-row flex-wrap gap-2">
         <DateField
@@ -43,15 +44,17 @@ export function AbsenceFields({ control, today, errorId }: AbsenceFieldsProps): 
           className="max-w-full grow"
           value={draft.firstDay}
           min={draft.firstDay < today ? draft.firstDay : today}
-          onChange={(firstDay) => change({ firstDay, lastDay: lastDayAfterMove(draft, firstDay) })}
+          onChange={(firstDay) =>
+            updateDraft({ firstDay, lastDay: lastDayAfterMove(draft, firstDay) })
+          }
         />
-        {hours && (
-          <View style={timeSize}>
+        {hasTimeFields && (
+          <View style={timeFieldStyle}>
             <TimeField
               label={t('meetings.fields.start')}
               value={draft.start}
               errorId={draft.start ? undefined : errorId}
-              onChange={(start) => change({ start })}
+              onChange={(start) => updateDraft({ start })}
             />
           </View>
         )}
@@ -62,16 +65,16 @@ export function AbsenceFields({ control, today, errorId }: AbsenceFieldsProps): 
           className="max-w-full grow"
           value={draft.lastDay}
           min={draft.firstDay}
-          onChange={(lastDay) => change({ lastDay })}
+          onChange={(lastDay) => updateDraft({ lastDay })}
         />
-        {hours && (
-          <View style={timeSize}>
+        {hasTimeFields && (
+          <View style={timeFieldStyle}>
             <TimeField
               label={t('meetings.fields.end')}
               value={draft.end}
               after={draft.firstDay === draft.lastDay ? draft.start : undefined}
               errorId={draft.start ? errorId : undefined}
-              onChange={(end) => change({ end })}
+              onChange={(end) => updateDraft({ end })}
             />
           </View>
         )}

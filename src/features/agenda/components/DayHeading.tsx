@@ -10,6 +10,7 @@ import {
   formatLongDay,
   formatShortDay,
 } from '@/i18n/format';
+import { useFontScale } from '@/theme/fontScale';
 
 import { nearDay } from '../wording';
 
@@ -26,20 +27,22 @@ export const DayHeading = memo(function DayHeading({
   children,
 }: DayHeadingProps): ReactNode {
   const { t } = useTranslation();
-  const withWeekday = useWindowDimensions().width < 380 ? formatShortDay : formatLongDay;
-  const near = nearDay(day, now);
+  const fontScale = useFontScale();
+  const formatDay = useWindowDimensions().width < 380 ? formatShortDay : formatLongDay;
+  const relativeDay = nearDay(day, now);
   return (
     <View className="min-h-9 flex-row flex-wrap-reverse items-center justify-end gap-x-2">
       <View
         accessible
         role="heading"
         aria-level={2}
-        className="shrink grow basis-[9rem] flex-row flex-wrap gap-x-1 py-1">
+        className="shrink grow flex-row flex-wrap gap-x-1 py-1"
+        style={{ flexBasis: 144 * fontScale }}>
         <Text variant="strong">
-          {near ? t(`agenda.${near}`) : capitalised(formatAs(day, 'dddd'))}{' '}
+          {relativeDay ? t(`agenda.${relativeDay}`) : capitalised(formatAs(day, 'dddd'))}{' '}
         </Text>
         <Text tone="muted" className="shrink">
-          {near ? withWeekday(day) : formatDayOfMonth(day)}
+          {relativeDay ? formatDay(day) : formatDayOfMonth(day)}
         </Text>
       </View>
       {children}

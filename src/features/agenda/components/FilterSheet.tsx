@@ -7,6 +7,7 @@ import { CommissionChecklist } from '@/components/CommissionChecklist';
 import { PillButton } from '@/components/PillButton';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useFontScale } from '@/theme/fontScale';
 
 import type { Agenda } from '../types';
 
@@ -18,17 +19,18 @@ export function FilterSheet({
   onDismiss: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const { projects, across, filter, setFilter } = agenda;
-  const seats = new Set(projects.flatMap(({ myCommissionIds }) => myCommissionIds));
-  const mineFirst = projects
+  const ownCommissionIds = new Set(projects.flatMap(({ myCommissionIds }) => myCommissionIds));
+  const sortedCommissions = projects
     .flatMap(({ commissions }) => commissions)
-    .sort((a, b) => Number(seats.has(b.id)) - Number(seats.has(a.id)));
+    .sort((a, b) => Number(ownCommissionIds.has(b.id)) - Number(ownCommissionIds.has(a.id)));
 
-  function detailOf(commission: Commission): string {
-    const home = projects.find(({ commissions }) => commissions.includes(commission));
+  function getDetail(commission: Commission): string {
+    const owningProject = projects.find(({ commissions }) => commissions.includes(commission));
     return [
-      across && home?.snapshot.project.name,
-      seats.has(commission.id) && t('agenda.filter.yours'),
+      across && owningProject?.snapshot.project.name,
+      ownCommissionIds.has(commission.id) && t('agenda.filter.yours'),
     ]
       .filter(Boolean)
       .join(' · ');
@@ -37,8 +39,12 @@ export function FilterSheet({
   return (
     <Sheet title={t('agenda.filter.title')} dismissLabel={t('common.done')} onDismiss={onDismiss}>
       <View className="flex-row flex-wrap items-center gap-x-2">
-        <Text variant="small" tone="muted" className="shrink grow basis-[8rem]">
-          {t(mineFirst.length > 0 ? 'agenda.filter.hint' : 'agenda.filter.none')}
+        <Text
+          variant="small"
+          tone="muted"
+          className="shrink grow"
+          style={{ flexBasis: 128 * fontScale }}>
+          {t(sortedCommissions.length > 0 ? 'agenda.filter.hint' : 'agenda.filter.none')}
         </Text>
         <PillButton
           label={t('agenda.filter.clear')}
@@ -47,9 +53,9 @@ export function FilterSheet({
         />
       </View>
       <CommissionChecklist
-        commissions={mineFirst}
+        commissions={sortedCommissions}
         chosenIds={filter.map(({ id }) => id)}
-        detailOf={detailOf}
+        detailOf={getDetail}
         onChange={setFilter}
       />
     </Sheet>

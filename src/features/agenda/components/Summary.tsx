@@ -8,6 +8,7 @@ import { SoftCard } from '@/components/SoftCard';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatTime } from '@/i18n/format';
+import { useFontScale } from '@/theme/fontScale';
 
 import { openMeeting } from '../navigation';
 import type { Agenda } from '../types';
@@ -48,7 +49,7 @@ function NextMeeting({ agenda: { entries, now, across } }: { agenda: Agenda }): 
   );
 }
 
-/** Where I must be next, and whether anything clashes. No filter hides either. */
+/** The member's next meeting and conflict count. Both ignore the commission filter. */
 export function Summary({
   agenda,
   onConflictsPress,
@@ -57,14 +58,15 @@ export function Summary({
   onConflictsPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const count = agenda.clashes.length;
   const tone = count > 0 ? 'danger' : 'muted';
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      <SoftCard className="shrink grow-[3] basis-[10rem]">
+      <SoftCard className="shrink grow-[3]" style={{ flexBasis: 160 * fontScale }}>
         <NextMeeting agenda={agenda} />
       </SoftCard>
-      <SoftCard className="grow basis-[6rem]">
+      <SoftCard className="grow" style={{ flexBasis: 96 * fontScale }}>
         <Touchable
           aria-label={t('agenda.clashes.count', { count })}
           className={clsx(INSIDE, count > 0 ? 'bg-danger-soft' : 'bg-card')}

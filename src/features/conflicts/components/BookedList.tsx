@@ -11,10 +11,10 @@ import { isCut, timesBeside } from '../utils';
 import { MeetingChips } from './MeetingChips';
 import { SeeEverybody } from './SeeEverybody';
 
-const MOST = { meetings: 3, names: 4, chips: 2 };
+const MAX_COUNTS = { meetings: 3, names: 4, chips: 2 };
 
 function BookedRow({ meeting, people, day }: ConflictGroup & { day: string }): ReactNode {
-  const names = formatNames([...people.values()], MOST.names);
+  const names = formatNames([...people.values()], MAX_COUNTS.names);
   return (
     <View accessible className="mx-4 flex-row gap-3 border-t border-line py-2.5">
       {people.size === 1 ? (
@@ -23,7 +23,7 @@ function BookedRow({ meeting, people, day }: ConflictGroup & { day: string }): R
         <View
           aria-hidden
           className="size-10 items-center justify-center rounded-full bg-danger-soft">
-          <Text variant="label" tone="danger" allowFontScaling={false}>
+          <Text variant="label" tone="danger" maxFontSizeMultiplier={1}>
             {people.size}
           </Text>
         </View>
@@ -33,11 +33,17 @@ function BookedRow({ meeting, people, day }: ConflictGroup & { day: string }): R
           <Text variant="strong" className="max-w-full">
             {names}
           </Text>
-          <MeetingChips commissionIds={meeting.commissionIds} most={MOST.chips} />
+          <MeetingChips commissionIds={meeting.commissionIds} maxCount={MAX_COUNTS.chips} />
         </View>
-        <Text variant="small" tone="muted">
-          {meeting.title} · {timesBeside(meeting, day)}
-        </Text>
+        {/* Two texts, so that the time range wraps as a whole. */}
+        <View className="flex-row flex-wrap">
+          <Text variant="small" tone="muted" className="max-w-full">
+            {`${meeting.title} · `}
+          </Text>
+          <Text variant="small" tone="muted" className="max-w-full">
+            {timesBeside(meeting, day)}
+          </Text>
+        </View>
       </View>
     </View>
   );
@@ -54,11 +60,11 @@ export function BookedList({ conflicts, day }: BookedListProps): ReactNode {
   const groups = groupByMeeting(conflicts);
   return (
     <>
-      {groups.slice(0, MOST.meetings).map((group, position) => (
+      {groups.slice(0, MAX_COUNTS.meetings).map((group, position) => (
         // By position: at each change of time, rewriting a row costs less than replacing it.
         <BookedRow key={position} {...group} day={day} />
       ))}
-      {isCut(groups, MOST) && (
+      {isCut(groups, MAX_COUNTS) && (
         <>
           <Rule />
           <SeeEverybody conflicts={conflicts} day={day} />

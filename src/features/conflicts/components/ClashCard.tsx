@@ -13,34 +13,37 @@ import { Touchable } from '@/components/Touchable';
 import { useProject } from '@/features/project/hooks/useProject';
 import { formatNames } from '@/i18n/format';
 import { useOffline } from '@/stores/connection';
+import { useFontScale } from '@/theme/fontScale';
 
 import { timesBeside } from '../utils';
 import { MeetingChips } from './MeetingChips';
 
-const MOST_NAMES = 6;
+const MAX_NAME_COUNT = 6;
 
-interface SideProps {
+interface MeetingRowProps {
   meeting: MeetingSummary;
   day: string;
   onMove: (meetingId: string) => void;
 }
 
-function Side({ meeting, day, onMove }: SideProps): ReactNode {
+function MeetingRow({ meeting, day, onMove }: MeetingRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const offline = useOffline();
+  const fontScale = useFontScale();
   const { id, title, commissionIds } = meeting;
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 px-4">
       <Touchable
-        className="min-w-[55%] flex-1 gap-1 py-3"
+        className="shrink grow gap-1 py-3"
+        style={{ flexBasis: 144 * fontScale }}
         onPress={() => navigation.dispatch(StackActions.push('MeetingDetail', { meetingId: id }))}>
         <Text variant="strong">{title}</Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="small" tone="muted" className="max-w-full">
             {timesBeside(meeting, day)}
           </Text>
-          <MeetingChips commissionIds={commissionIds} most={2} />
+          <MeetingChips commissionIds={commissionIds} maxCount={2} />
         </View>
       </Touchable>
       <PillButton
@@ -57,7 +60,7 @@ function Side({ meeting, day, onMove }: SideProps): ReactNode {
 export const ClashCard = memo(function ClashCard({
   clash: { first, second, memberIds },
   onMove,
-}: Pick<SideProps, 'onMove'> & { clash: Clash }): ReactNode {
+}: Pick<MeetingRowProps, 'onMove'> & { clash: Clash }): ReactNode {
   const { t } = useTranslation();
   const { me, membersIn } = useProject();
   const others = membersIn(memberIds).flatMap(({ id, firstName }) =>
@@ -65,7 +68,7 @@ export const ClashCard = memo(function ClashCard({
   );
   const names = [
     memberIds.includes(me.id) && t('conflicts.list.you'),
-    formatNames(others, MOST_NAMES),
+    formatNames(others, MAX_NAME_COUNT),
   ];
 
   return (
@@ -78,9 +81,9 @@ export const ClashCard = memo(function ClashCard({
           {names.filter(Boolean).join(', ')}
         </Text>
       </View>
-      <Side meeting={first} day={second.start} onMove={onMove} />
+      <MeetingRow meeting={first} day={second.start} onMove={onMove} />
       <Rule />
-      <Side meeting={second} day={second.start} onMove={onMove} />
+      <MeetingRow meeting={second} day={second.start} onMove={onMove} />
     </SoftCard>
   );
 });

@@ -36,45 +36,46 @@ export const DayDrawing = memo(function DayDrawing({
   const palette = usePalette();
   const tints = useTints();
   const span = toSpan(candidate);
-  const others = engagementsDuring(schedule, candidate, dayAround(span));
-  const { own, bars, lanes, ticks, leftOut } = layOutDay(span, others);
-  const frame = clashing ? palette.danger : palette.primary;
+  const otherMeetings = engagementsDuring(schedule, candidate, dayAround(span));
+  const { own, bars, lanes, ticks, leftOut } = layOutDay(span, otherMeetings);
+  const frameColor = clashing ? palette.danger : palette.primary;
   const label = [
-    t('conflicts.day.label', { count: others.length, times: formatTimes(candidate) }),
+    t('conflicts.day.label', { count: otherMeetings.length, times: formatTimes(candidate) }),
     ...bars.map(({ item: { meeting } }) => `${meeting.title}, ${formatTimes(meeting)}.`),
   ].join(' ');
 
   return (
     <View accessible role="img" aria-label={label} className="px-4 pb-2">
       <View className="rounded-lg bg-page" style={{ height: Math.max(2, lanes) * LANE + 8 }}>
-        {bars.map(({ item: { meeting }, lane, bar, name }, position) => {
+        {/* Rendered first, so that its border passes behind the bars and their labels. */}
+        <View
+          className="absolute -inset-y-0.5 min-w-1.5 overflow-hidden rounded-lg border-2"
+          style={{ ...across(own), borderColor: frameColor }}>
+          <View className="flex-1 opacity-10" style={{ backgroundColor: frameColor }} />
+        </View>
+        {bars.map(({ item: { meeting }, lane, bar, name }, index) => {
           const commissions = commissionsIn(meeting.commissionIds);
           const tint = tints[commissions[0]?.colour ?? 'slate'];
           const top = MARGIN + (lanes === 1 ? 0.5 : lane) * LANE;
-          // A name stands at the end of its bar that is clear of the frame.
-          const atEnd =
+          // The label is aligned to the end of the bar that lies outside the candidate's frame.
+          const isRightAligned =
             name.from < bar.from || (own.from <= bar.from && bar.from < own.to && own.to < bar.to);
           return [
             <View
-              key={`bar${position}`}
+              key={`bar${index}`}
               className="absolute h-5 min-w-1 rounded-md"
               style={{ ...across(bar), top, backgroundColor: tint.soft }}
             />,
             <NativeText
-              key={`name${position}`}
+              key={`name${index}`}
               allowFontScaling={false}
               numberOfLines={1}
-              className={clsx('absolute px-1.5 font-semibold', atEnd && 'text-right')}
+              className={clsx('absolute px-1.5 font-semibold', isRightAligned && 'text-right')}
               style={{ ...across(name), ...LETTERING, top, color: tint.text }}>
               {commissions.map((commission) => commission.name).join(', ')}
             </NativeText>,
           ];
         })}
-        <View
-          className="absolute -inset-y-0.5 min-w-1.5 overflow-hidden rounded-lg border-2"
-          style={{ ...across(own), borderColor: frame }}>
-          <View className="flex-1 opacity-10" style={{ backgroundColor: frame }} />
-        </View>
       </View>
       <View className="mt-1 h-5">
         {ticks.map(({ time, at }) => (

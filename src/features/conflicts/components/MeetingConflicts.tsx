@@ -46,7 +46,7 @@ function OtherMeeting({ meeting, people, day }: ConflictGroup & { day: string })
           <Text variant="small" tone="muted">
             {timesBeside(meeting, day)}
           </Text>
-          <MeetingChips commissionIds={meeting.commissionIds} most={3} />
+          <MeetingChips commissionIds={meeting.commissionIds} maxCount={3} />
         </View>
         <Text variant="small" tone="danger">
           {formatNames([...people.values()], MOST.names)}

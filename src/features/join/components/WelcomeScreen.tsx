@@ -14,19 +14,21 @@ import { SnackbarSlot } from '@/components/SnackbarSlot';
 import { Text } from '@/components/Text';
 import { Wave } from '@/components/Wave';
 import { hasName, useActiveSession, useSessions } from '@/stores/sessions';
+import { useFontScale } from '@/theme/fontScale';
 
 import { DeviceProjects } from './DeviceProjects';
 
-/** On a first visit the header takes all but this, which puts the buttons under the thumb. */
-const BUTTONS_ROOM = 240;
+/** Height reserved for the buttons on a first visit, when the header fills the rest of the window. */
+const BUTTON_AREA_HEIGHT = 240;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const firstVisit = useSessions(({ sessions }) => sessions.length === 0);
-  const active = useActiveSession();
-  const fromProject = active && hasName(active) && active.resumeAt === null;
+  const isFirstVisit = useSessions(({ sessions }) => sessions.length === 0);
+  const activeSession = useActiveSession();
+  const canGoBack = activeSession && hasName(activeSession) && activeSession.resumeAt === null;
 
   return (
     <View role="main" className="flex-1">
@@ -34,8 +36,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         <Wave>
           <View
             className={clsx(COLUMN, 'items-center justify-center gap-2 pb-6 pt-10')}
-            style={{ minHeight: firstVisit ? height - top - bottom - BUTTONS_ROOM : height / 3 }}>
-            {fromProject && (
+            style={{
+              minHeight: isFirstVisit
+                ? height - top - bottom - BUTTON_AREA_HEIGHT * fontScale
+                : height / 3,
+            }}>
+            {canGoBack && (
               <IconButton
                 icon="arrow-left"
                 label={t('common.back')}
@@ -44,7 +50,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
                 onPress={goBack}
               />
             )}
-            <Mark size={firstVisit ? 96 : 76} />
+            <Mark size={isFirstVisit ? 96 : 76} />
             <Text
               role="heading"
               aria-level={1}
@@ -54,7 +60,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
               className="mt-2">
               {t('join.welcome.name')}
             </Text>
-            <Text tone="onBrand" className="w-full max-w-[14rem] text-center">
+            <Text
+              tone="onBrand"
+              className="w-full text-center"
+              style={{ maxWidth: 224 * fontScale }}>
               {t('join.welcome.promise')}
             </Text>
           </View>
@@ -75,7 +84,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
             <Text variant="small" tone="muted" className="mb-2 text-center">
               {t('join.welcome.free')}
             </Text>
-            {!firstVisit && <DeviceProjects />}
+            {!isFirstVisit && <DeviceProjects />}
           </View>
         </View>
       </ScrollView>

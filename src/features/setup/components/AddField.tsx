@@ -13,7 +13,7 @@ import { usePalette } from '@/theme/usePalette';
 
 import type { NameEntry } from '../hooks/useNameEntry';
 
-/** Type, Enter, type, Enter. It is multiline, since a single line flattens a pasted list. */
+/** Adds a name on each Enter. It is multiline so that a pasted list keeps its line breaks. */
 export function AddField({
   entry,
   autoFocus,
@@ -30,8 +30,9 @@ export function AddField({
   const error = feedback?.kind === 'error' ? feedback.text : null;
   // Android announces the live region below; iOS has no live regions.
   useAnnouncement(Platform.OS === 'ios' && feedback?.kind === 'added' ? feedback.text : null);
-  // A line that drops must not take the field away from someone who is typing.
-  const locked = useOffline() && !focused && text === '';
+  // Going offline must not disable the field while the user is typing.
+  const isDisabled = useOffline() && !focused && text === '';
+  const backgroundColor = isDisabled ? palette.page : palette.card;
 
   return (
     <View className="gap-0.5">
@@ -50,26 +51,30 @@ export function AddField({
           autoCorrect={false}
           enterKeyHint="enter"
           submitBehavior="submit"
-          readOnly={locked}
+          readOnly={isDisabled}
           value={text}
           onChangeText={entry.change}
           onSubmitEditing={entry.submit}
-          onFocus={() => setFocused(!locked)}
+          onFocus={() => setFocused(!isDisabled)}
           onBlur={() => setFocused(false)}
-          className="rounded-xl border py-3.5 pl-4 pr-12 text-base leading-[1.375rem] text-ink placeholder:text-muted web:overflow-hidden web:whitespace-pre"
+          className="rounded-xl border py-3.5 pl-4 pr-12 text-body text-ink placeholder:text-muted web:overflow-hidden web:whitespace-pre"
           style={{
             borderColor: error ? palette.danger : palette.outline,
-            backgroundColor: locked ? palette.page : palette.card,
+            backgroundColor,
           }}
         />
-        <IconButton
-          icon="keyboard-return"
-          label={t(`setup.enter.${role}`)}
-          tone={text === '' ? 'muted' : 'primary'}
-          disabled={locked}
-          className="absolute right-1"
-          onPress={() => entry.submit() && input.current?.focus()}
-        />
+        {/* Opaque, because a browser draws overflowing text in the padding of the input. */}
+        <View
+          className="absolute inset-y-0.5 right-0.5 justify-center rounded-xl"
+          style={{ backgroundColor }}>
+          <IconButton
+            icon="keyboard-return"
+            label={t(`setup.enter.${role}`)}
+            tone={text === '' ? 'muted' : 'primary'}
+            disabled={isDisabled}
+            onPress={() => entry.submit() && input.current?.focus()}
+          />
+        </View>
       </View>
       <View className="min-h-5">
         <FieldError id={errorId} message={error} />

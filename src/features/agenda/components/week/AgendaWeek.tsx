@@ -27,8 +27,8 @@ import { ViewBar } from '../ViewBar';
 import { DaySheet } from './DaySheet';
 import { WeekGrid } from './WeekGrid';
 
-/** One width for every title keeps "Next week" under the finger that taps it again. */
-const TITLE = { width: 168, fontSize: 16, lineHeight: 20 };
+/** A fixed width keeps the "Next week" button at the same position for every week. */
+const TITLE_WIDTH = 168;
 
 const turnTo = (weeksAhead: number): void => changeAgendaView({ weeksAhead });
 
@@ -81,7 +81,7 @@ export function AgendaWeek({
           variant="strong"
           maxFontSizeMultiplier={1.3}
           className="shrink text-center"
-          style={TITLE}>
+          style={{ width: TITLE_WIDTH }}>
           {weekTitle}
         </Text>
         <IconButton

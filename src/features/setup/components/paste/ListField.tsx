@@ -21,7 +21,7 @@ export function ListField({
 }): ReactNode {
   const { t } = useTranslation();
 
-  async function paste(): Promise<void> {
+  async function pasteFromClipboard(): Promise<void> {
     const copied = await getStringAsync().catch(() => '');
     if (copied.trim() === '') say(t('setup.paste.noClipboard'));
     else onChange(copied);
@@ -42,7 +42,7 @@ export function ListField({
         autoCorrect={false}
         value={text}
         onChangeText={onChange}
-        className="h-32 rounded-xl border border-outline bg-card px-4 py-3 text-base text-ink placeholder:text-muted"
+        className="h-32 rounded-xl border border-outline bg-card px-4 py-3 text-body text-ink placeholder:text-muted"
       />
       {text.trim() === '' && (
         <>
@@ -50,7 +50,7 @@ export function ListField({
             kind="outline"
             icon="content-paste"
             label={t('setup.paste.fromClipboard')}
-            onPress={paste}
+            onPress={pasteFromClipboard}
           />
           <SectionTitle title={t('setup.paste.examplesTitle')} />
           <RowCard>
