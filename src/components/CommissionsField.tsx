@@ -14,9 +14,9 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Up to this many, every commission is on the form, one tap away. */
-const FEW = 5;
-const CHIP_TARGET = 'min-h-11 max-w-full justify-center rounded-2xl';
+/** Maximum number of chips on the form. With more commissions, selection happens in a sheet. */
+const MAX_CHIP_COUNT = 5;
+const CHIP_TARGET = 'min-h-11 max-w-full justify-center rounded-2xl py-1';
 
 function OfferedChip({ commission }: { commission: Commission }): ReactNode {
   const { solid } = useTints()[commission.colour];
@@ -40,7 +40,7 @@ interface CommissionsFieldProps {
   error?: string | null;
 }
 
-/** Chooses commissions, and says how many people that makes. */
+/** Multi-select for commissions that also shows the resulting attendee count. */
 export function CommissionsField({
   commissions,
   seating,
@@ -49,41 +49,51 @@ export function CommissionsField({
   error,
 }: CommissionsFieldProps): ReactNode {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const few = commissions.length <= FEW;
-  const shown = few ? commissions : commissions.filter(({ id }) => chosenIds.includes(id));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const showsAllInline = commissions.length <= MAX_CHIP_COUNT;
+  const chipCommissions = showsAllInline
+    ? commissions
+    : commissions.filter(({ id }) => chosenIds.includes(id));
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
 
   return (
     <View role="group" aria-label={t('meetings.fields.commissions')}>
       <View className="flex-row flex-wrap items-center gap-x-2">
-        {shown.map((commission) => {
-          const chosen = chosenIds.includes(commission.id);
-          const others = chosenIds.filter((id) => id !== commission.id);
+        {chipCommissions.slice(0, MAX_CHIP_COUNT).map((commission) => {
+          const isSelected = chosenIds.includes(commission.id);
+          const otherIds = chosenIds.filter((id) => id !== commission.id);
           return (
             <Touchable
               key={commission.id}
               role="checkbox"
               aria-label={commission.name}
-              aria-checked={chosen}
+              aria-checked={isSelected}
               className={CHIP_TARGET}
-              onPress={() => onChange(chosen ? others : [...others, commission.id])}>
-              {chosen ? (
-                <CommissionChip commission={commission} icon={few ? 'check' : 'close'} />
+              onPress={() => onChange(isSelected ? otherIds : [...otherIds, commission.id])}>
+              {isSelected ? (
+                <CommissionChip commission={commission} icon={showsAllInline ? 'check' : 'close'} />
               ) : (
                 <OfferedChip commission={commission} />
               )}
             </Touchable>
           );
         })}
-        {!few && (
+        {chipCommissions.length > MAX_CHIP_COUNT && (
+          <PillButton
+            label={t('meetings.fields.more', { count: chipCommissions.length - MAX_CHIP_COUNT })}
+            onPress={openSheet}
+          />
+        )}
+        {!showsAllInline && (
           <PillButton
             icon="plus"
             label={t('meetings.fields.commission')}
             aria-label={t('meetings.fields.addCommission')}
-            onPress={() => {
-              Keyboard.dismiss();
-              setOpen(true);
-            }}
+            onPress={openSheet}
           />
         )}
         {chosenIds.length > 0 && (
@@ -93,11 +103,11 @@ export function CommissionsField({
         )}
       </View>
       <FieldError message={error} />
-      {open && (
+      {isSheetOpen && (
         <Sheet
           title={t('meetings.fields.commissions')}
           dismissLabel={t('common.done')}
-          onDismiss={() => setOpen(false)}>
+          onDismiss={() => setIsSheetOpen(false)}>
           <CommissionChecklist
             commissions={commissions}
             chosenIds={chosenIds}

@@ -31,7 +31,7 @@ test('editing "this one" leaves the other dates alone', async ({
 }) => {
   await detail.edit.click();
   await expectAccessible(page);
-  await detail.answer('This one');
+  await detail.dialog.getByRole('button', { name: 'This one' }).click();
   await editor.fill({ location: 'Annex' });
   await editor.confirm.click();
 
@@ -62,7 +62,7 @@ test('moving "this and following" checks each date, and keeps what is particular
   await council.creator.edit(dates[1]!, { location: 'Annex' });
   await expect(detail.text('Annex')).toBeVisible();
   await detail.edit.click();
-  await detail.answer('This and following');
+  await detail.dialog.getByRole('button', { name: 'This and following' }).click();
   await editor.fill({ title: 'Late sitting', start: '19:00' });
   await editor.review.click();
 
@@ -89,7 +89,7 @@ test('a following date that someone else changed meanwhile stops the whole edit'
   detail,
 }) => {
   await detail.edit.click();
-  await detail.answer('This and following');
+  await detail.dialog.getByRole('button', { name: 'This and following' }).click();
   await editor.fill({ location: 'Annex' });
   await (await council.join('Marc')).edit(dates[3]!, { location: 'Library' });
   await editor.review.click();

@@ -167,3 +167,18 @@ test('a project with no commission says to add one first', async ({ page, server
   await editor.button('Add commissions').click();
   await expect(page).toHaveURL(/\/app\/setup$/);
 });
+
+test('selected commissions beyond the fifth are edited in the sheet', async ({
+  page,
+  server,
+  editor,
+}) => {
+  const names = ['Budget', 'Culture', 'Health', 'Roads', 'Schools', 'Sports', 'Water'];
+  const commissions = Object.fromEntries(names.map((name) => [name, [`${name} chair`]]));
+  await openAs(page, (await seedCouncil(server.url, { commissions })).creator, NEW);
+  await editor.fill({ commissions: names });
+  await editor.button('and 2 more').click();
+  await editor.dialog.getByRole('checkbox', { name: 'Water' }).uncheck();
+  await editor.answer('Done');
+  await expect(editor.text('6 people')).toBeVisible();
+});

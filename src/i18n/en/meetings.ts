@@ -21,6 +21,8 @@ export const meetings = {
     nextYear: 'Next year',
     commission: 'Commission',
     commissions: 'Commissions',
+    more_one: 'and {{count}} more',
+    more_other: 'and {{count}} more',
     addCommission: 'Add a commission',
   },
   keep: 'Keep it',

@@ -11,7 +11,7 @@ export const meetings: typeof english = {
     end: 'Fin',
     nextDay: 'Finit le lendemain',
     notATime: 'Saisissez une heure, par exemple {{example}}.',
-    pickTime: 'Choisir une heure : {{label}}',
+    pickTime: 'Choisir une heure\u00a0: {{label}}',
     hour: 'Heure',
     minutes: 'Minutes',
     chooseDay: 'Choisir un jour',
@@ -23,6 +23,8 @@ export const meetings: typeof english = {
     nextYear: 'Année suivante',
     commission: 'Commission',
     commissions: 'Commissions',
+    more_one: 'et {{count}} autre',
+    more_other: 'et {{count}} autres',
     addCommission: 'Ajouter une commission',
   },
   keep: 'La conserver',
@@ -36,9 +38,9 @@ export const meetings: typeof english = {
     addCommissions: 'Ajouter des commissions',
     needsCommission: 'Choisissez au moins une commission.',
     past: 'Le début de cette réunion est déjà passé.',
-    reloaded: 'Le formulaire affiche maintenant sa version.',
+    reloaded: 'Le formulaire affiche la nouvelle version.',
     setAside:
-      'Le formulaire affiche maintenant sa version. Vos modifications ({{fields}}) n’ont pas été enregistrées.',
+      'Le formulaire affiche la nouvelle version. Vos modifications ({{fields}}) n’ont pas été enregistrées.',
     changed: {
       title: 'titre',
       commissionIds: 'commissions',
@@ -75,7 +77,7 @@ export const meetings: typeof english = {
     movedFromDay: 'Au lieu du {{day}}',
     movedFromTime: 'Au lieu de {{time}}',
     shorten: 'Choisir une fin plus proche',
-    editWhich: 'Quelles dates modifier ?',
+    editWhich: 'Quelles dates modifier\u00a0?',
     which: 'Dates concernées',
     one: 'Celle-ci',
     following: 'Celle-ci et les suivantes',
@@ -101,7 +103,7 @@ export const meetings: typeof english = {
   },
   cancel: {
     action: 'Annuler la réunion',
-    title: 'Annuler cette réunion ?',
+    title: 'Annuler cette réunion\u00a0?',
     message:
       'Les personnes invitées sont prévenues, et elle reste barrée dans leur agenda. Cette action est définitive.',
     confirm_one: 'Annuler la réunion',
@@ -110,7 +112,7 @@ export const meetings: typeof english = {
     done_other: '{{count}} réunions annulées',
   },
   delete: {
-    title: 'Supprimer cette réunion ?',
+    title: 'Supprimer cette réunion\u00a0?',
     message: 'Elle disparaît définitivement, pour tout le monde.',
     orCancel: 'Pour qu’elle reste barrée dans l’agenda, annulez-la plutôt.',
     seriesStays: 'Les autres dates de la série sont conservées.',

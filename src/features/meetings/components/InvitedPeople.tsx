@@ -10,13 +10,13 @@ import { SoftCard } from '@/components/SoftCard';
 import { Text } from '@/components/Text';
 import { useProject } from '@/features/project/hooks/useProject';
 
-const FIRST_FEW = 18;
+const INITIAL_VISIBLE_COUNT = 18;
 
 export function InvitedPeople({ meeting: { commissionIds } }: { meeting: Meeting }): ReactNode {
   const { t } = useTranslation();
   const { schedule, snapshot, membersIn } = useProject();
-  const [most, setMost] = useState(FIRST_FEW);
-  const people = membersIn([
+  const [visibleCount, setVisibleCount] = useState(INITIAL_VISIBLE_COUNT);
+  const attendees = membersIn([
     ...attendeesOf(schedule.seating, commissionIds),
     ...snapshot.formerCommissions.flatMap(({ id, memberIds }) =>
       commissionIds.includes(id) ? memberIds : []
@@ -27,31 +27,31 @@ export function InvitedPeople({ meeting: { commissionIds } }: { meeting: Meeting
     <View role="region" aria-label={t('meetings.detail.invited')} className="gap-3">
       <SectionTitle title={t('meetings.detail.invited')}>
         <Text variant="small" tone="muted">
-          {t('common.people', { count: people.length })}
+          {t('common.people', { count: attendees.length })}
         </Text>
       </SectionTitle>
       <SoftCard className="gap-2 p-4">
-        {people.length === 0 ? (
+        {attendees.length === 0 ? (
           <Text tone="muted">{t('meetings.detail.nobody', { count: commissionIds.length })}</Text>
         ) : (
           <View role="list" className="flex-row flex-wrap gap-y-2.5">
-            {people.slice(0, most).map(({ id, firstName }) => (
+            {attendees.slice(0, visibleCount).map(({ id, firstName }) => (
               <View
                 key={id}
                 role="listitem"
-                className="w-1/2 flex-row items-center gap-2 pr-2 sm:w-1/3">
+                className="min-w-[50%] max-w-full flex-row items-center gap-2 pr-2 sm:min-w-[33%]">
                 <Initials name={firstName} size={32} />
-                <Text className="flex-1">{firstName}</Text>
+                <Text className="min-w-0 shrink">{firstName}</Text>
               </View>
             ))}
           </View>
         )}
-        {people.length > most && (
+        {attendees.length > visibleCount && (
           <PillButton
             icon="chevron-down"
-            label={t('meetings.detail.showAll', { total: people.length })}
+            label={t('meetings.detail.showAll', { total: attendees.length })}
             className="-mb-2 self-start"
-            onPress={() => setMost(Infinity)}
+            onPress={() => setVisibleCount(Infinity)}
           />
         )}
       </SoftCard>

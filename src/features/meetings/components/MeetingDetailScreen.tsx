@@ -23,6 +23,7 @@ import { useDeleteMeeting } from '../hooks/useDeleteMeeting';
 import { useMeeting } from '../hooks/useMeeting';
 import { followingDates } from '../utils';
 import { CancelDialog } from './CancelDialog';
+import { EditScopeDialog } from './EditScopeDialog';
 import { InvitedPeople } from './InvitedPeople';
 import { MeetingFacts } from './MeetingFacts';
 import { MissingMeeting } from './MissingMeeting';
@@ -36,7 +37,7 @@ export function MeetingDetailScreen({
   const offline = useOffline();
   const now = useNow();
   const lookup = useMeeting(route.params.meetingId);
-  const [asking, setAsking] = useState<'edit' | 'cancel' | 'delete' | null>(null);
+  const [openDialog, setOpenDialog] = useState<'edit' | 'cancel' | 'delete' | null>(null);
   const deletion = useDeleteMeeting(() => {
     say(t('meetings.delete.done'));
     if (navigation.isFocused()) goBack();
@@ -44,17 +45,17 @@ export function MeetingDetailScreen({
 
   const { meeting } = lookup;
   if (!meeting) return <MissingMeeting {...lookup} />;
-  const scheduled = meeting.status === 'scheduled';
-  const mine = meeting.createdByMemberId === me.id;
-  const toCome = scheduled && toMillis(meeting.end) > now;
+  const isScheduled = meeting.status === 'scheduled';
+  const isCreator = meeting.createdByMemberId === me.id;
+  const isUpcoming = isScheduled && toMillis(meeting.end) > now;
   const following = followingDates(snapshot.meetings, meeting);
 
-  const dismiss = (): void => {
-    setAsking(null);
+  const closeDialog = (): void => {
+    setOpenDialog(null);
     if (deletion.isError) deletion.reset();
   };
-  const edit = (scope?: 'following'): void => {
-    dismiss();
+  const openEditor = (scope?: 'following'): void => {
+    closeDialog();
     navigation.push('MeetingEditor', { meetingId: meeting.id, ...(scope && { scope }) });
   };
 
@@ -63,67 +64,69 @@ export function MeetingDetailScreen({
       title={t('meetings.title')}
       subtitle={snapshot.project.name}
       footer={
-        scheduled && (
+        isScheduled && (
           <>
             <WriteNotice />
             <Button
               icon="pencil-outline"
               label={t('common.edit')}
               disabled={offline}
-              onPress={() => (following.length > 0 ? setAsking('edit') : edit())}
+              onPress={() => (following.length > 0 ? setOpenDialog('edit') : openEditor())}
             />
           </>
         )
       }>
-      {!scheduled && <Banner icon="calendar-remove-outline" text={t('meetings.ended.cancelled')} />}
+      {!isScheduled && (
+        <Banner icon="calendar-remove-outline" text={t('meetings.ended.cancelled')} />
+      )}
       <MeetingFacts meeting={meeting} following={following} now={now} />
       <MeetingConflicts meeting={meeting} />
-      {toCome && <OtherProjectsNotice slots={[meeting]} commissionIds={meeting.commissionIds} />}
+      {isUpcoming && (
+        <OtherProjectsNotice slots={[meeting]} commissionIds={meeting.commissionIds} />
+      )}
       <InvitedPeople meeting={meeting} />
-      {(scheduled || mine) && (
+      {(isScheduled || isCreator) && (
         <RowCard className="mt-2">
-          {scheduled && (
+          {isScheduled && (
             <Row
               title={t('meetings.cancel.action')}
               tone="danger"
               leading={<Icon name="calendar-remove-outline" tone="danger" />}
               trailing={null}
               disabled={offline}
-              onPress={() => setAsking('cancel')}
+              onPress={() => setOpenDialog('cancel')}
             />
           )}
-          {mine && (
+          {isCreator && (
             <Row
               title={t('common.delete')}
               tone="danger"
               leading={<Icon name="trash-can-outline" tone="danger" />}
               trailing={null}
               disabled={offline}
-              onPress={() => setAsking('delete')}
+              onPress={() => setOpenDialog('delete')}
             />
           )}
         </RowCard>
       )}
 
-      {asking === 'edit' && (
-        <Dialog title={t('meetings.series.editWhich')} onDismiss={dismiss}>
-          <Button kind="outline" label={t('meetings.series.one')} onPress={() => edit()} />
-          <Button
-            kind="outline"
-            label={t('meetings.series.following')}
-            onPress={() => edit('following')}
-          />
-        </Dialog>
+      {openDialog === 'edit' && (
+        <EditScopeDialog
+          meeting={meeting}
+          followingMeetings={following}
+          onSelect={openEditor}
+          onDismiss={closeDialog}
+        />
       )}
-      {asking === 'cancel' && (
-        <CancelDialog meeting={meeting} following={following} onDismiss={dismiss} />
+      {openDialog === 'cancel' && (
+        <CancelDialog meeting={meeting} following={following} onDismiss={closeDialog} />
       )}
-      {asking === 'delete' && (
+      {openDialog === 'delete' && (
         <Dialog
           title={t('meetings.delete.title')}
           message={[
             t('meetings.delete.message'),
-            toCome && t('meetings.delete.orCancel'),
+            isUpcoming && t('meetings.delete.orCancel'),
             meeting.seriesId && t('meetings.delete.seriesStays'),
           ]
             .filter(Boolean)
@@ -136,7 +139,7 @@ export function MeetingDetailScreen({
             onPress: () => deletion.mutate(meeting.id),
           }}
           dismissLabel={t('meetings.keep')}
-          onDismiss={dismiss}>
+          onDismiss={closeDialog}>
           <WriteNotice error={deletion.error} />
         </Dialog>
       )}

@@ -9,13 +9,13 @@ import { Button } from '@/components/Button';
 import { dayOf } from '@/components/calendarDays';
 import { COLUMN } from '@/components/column';
 import { EmptyState } from '@/components/EmptyState';
-import { Rule } from '@/components/RowCard';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Spinner } from '@/components/Spinner';
 import { WriteNotice } from '@/components/WriteNotice';
 import { OtherProjectsNotice } from '@/features/agenda/components/OtherProjectsNotice';
 import { useProject } from '@/features/project/hooks/useProject';
+import { CardSlice } from '@/features/setup/components/CardSlice';
 import { formatDayOfMonth, formatNames, formatTimes } from '@/i18n/format';
 import { explainError } from '@/i18n/messages';
 import { failedWith } from '@/services/api/ApiError';
@@ -60,11 +60,11 @@ export function SeriesReview({
   const offline = useOffline();
   const preview = useSeriesPreview(request);
   const isNew = 'plan' in request;
-  const asked = isNew ? request.plan : request.move;
+  const requestedSlot = isNew ? request.plan : request.move;
 
-  const [armed, setArmed] = useState(false);
+  const [canConfirm, setCanConfirm] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setCanConfirm(true), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
 
@@ -73,19 +73,19 @@ export function SeriesReview({
     return {
       ...date,
       id,
-      commissionIds: asked.commissionIds ?? (meetingsById.get(id) ?? details).commissionIds,
+      commissionIds: requestedSlot.commissionIds ?? (meetingsById.get(id) ?? details).commissionIds,
     };
   });
   const { dates, replaces } = reviewDates(schedule, planned, choices, {
     editedIds: isNew ? [] : planned.map(({ id }) => id),
     createdIds: ids.storedIds,
   });
-  const kept = dates.filter(({ skipped }) => !skipped);
-  const clashing = kept.filter(({ conflicts }) => conflicts.length > 0).length;
-  const last = kept.at(-1);
+  const includedDates = dates.filter(({ skipped }) => !skipped);
+  const conflictingCount = includedDates.filter(({ conflicts }) => conflicts.length > 0).length;
+  const lastDate = includedDates.at(-1);
 
-  function confirm(): void {
-    const [first, ...rest] = kept;
+  function confirmSeries(): void {
+    const [first, ...rest] = includedDates;
     const seriesId = isNew ? ids.idFor('series') : request.seriesId;
     if (first) save.confirm({ seriesId, details, dates: [first, ...rest], before });
   }
@@ -98,15 +98,21 @@ export function SeriesReview({
     <View className="gap-3 pb-3">
       <SectionTitle
         title={
-          last
-            ? t('meetings.series.dates', { count: kept.length, day: formatDayOfMonth(last.start) })
+          lastDate
+            ? t('meetings.series.dates', {
+                count: includedDates.length,
+                day: formatDayOfMonth(lastDate.start),
+              })
             : t('meetings.series.noDate')
         }>
-        {clashing > 0 && (
-          <Badge kind="conflict" label={t('meetings.series.clashing', { count: clashing })} />
+        {conflictingCount > 0 && (
+          <Badge
+            kind="conflict"
+            label={t('meetings.series.clashing', { count: conflictingCount })}
+          />
         )}
       </SectionTitle>
-      <OtherProjectsNotice slots={kept} commissionIds={details.commissionIds} />
+      <OtherProjectsNotice slots={includedDates} commissionIds={details.commissionIds} />
     </View>
   );
 
@@ -114,20 +120,20 @@ export function SeriesReview({
     <Screen
       title={
         isNew
-          ? describeRhythm(request.plan.every, dayOf(asked.start))
+          ? describeRhythm(request.plan.every, dayOf(requestedSlot.start))
           : t('meetings.series.following')
       }
-      subtitle={`${commissions} · ${formatTimes(asked)}`}
+      subtitle={`${formatTimes(requestedSlot)} · ${commissions}`}
       onBack={onBack}
       scroll={false}
       footer={
         <>
           <WriteNotice error={!save.question && save.error} />
           <ConfirmButton
-            anyway={clashing > 0}
-            disabled={offline || !last || !armed}
+            anyway={conflictingCount > 0}
+            disabled={offline || !lastDate || !canConfirm}
             busy={save.busy}
-            onPress={confirm}
+            onPress={confirmSeries}
           />
         </>
       }>
@@ -153,16 +159,10 @@ export function SeriesReview({
           contentContainerClassName={clsx(COLUMN, 'pb-6')}
           ListHeaderComponent={summary}
           renderItem={({ item: date, index }) => (
-            <View
-              className={clsx(
-                'bg-card',
-                index === 0 && 'rounded-t-card',
-                index === dates.length - 1 && 'rounded-b-card'
-              )}>
-              {index > 0 && <Rule />}
+            <CardSlice index={index} count={dates.length}>
               <SeriesDateRow
                 date={date}
-                usual={asked}
+                usual={requestedSlot}
                 stored={isNew ? undefined : meetingsById.get(date.id)}
                 replaces={replaces}
                 otherDates={() =>
@@ -172,7 +172,7 @@ export function SeriesReview({
                 }
                 onChoose={(choice) => onChoose({ ...choices, [date.id]: choice })}
               />
-            </View>
+            </CardSlice>
           )}
         />
       )}
