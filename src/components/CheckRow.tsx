@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Text } from './Text';
+import { RowText } from './RowText';
 import { Tickable, type TickableProps } from './Tickable';
 
 interface CheckRowProps extends Omit<TickableProps, 'children' | 'className'> {
@@ -13,12 +13,7 @@ export function CheckRow({ label, detail, ...rest }: CheckRowProps): ReactNode {
       label={detail ? `${label}, ${detail}` : label}
       className="min-h-14 gap-4 px-4 py-2"
       {...rest}>
-      <Text variant="strong">{label}</Text>
-      {detail ? (
-        <Text variant="small" tone="muted">
-          {detail}
-        </Text>
-      ) : null}
+      <RowText title={label} detail={detail} />
     </Tickable>
   );
 }

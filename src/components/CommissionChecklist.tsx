@@ -9,7 +9,7 @@ import { CheckRow } from './CheckRow';
 import { SearchField } from './SearchField';
 import { Text } from './Text';
 
-const SEARCH_FROM = 13;
+export const MIN_COMMISSIONS_FOR_SEARCH = 13;
 
 interface CommissionChecklistProps {
   commissions: readonly Commission[];
@@ -28,16 +28,16 @@ export function CommissionChecklist({
   const { t } = useTranslation();
   const tints = useTints();
   const [query, setQuery] = useState('');
-  const found = searchByName(commissions, ({ name }) => name, query);
+  const matches = searchByName(commissions, ({ name }) => name, query);
 
   return (
     <>
-      {commissions.length >= SEARCH_FROM && (
+      {commissions.length >= MIN_COMMISSIONS_FOR_SEARCH && (
         <SearchField label={t('common.searchCommissions')} value={query} onChange={setQuery} />
       )}
-      {query !== '' && found.length === 0 && <Text tone="muted">{t('common.noMatch')}</Text>}
+      {query !== '' && matches.length === 0 && <Text tone="muted">{t('common.noMatch')}</Text>}
       <View className="-mx-4">
-        {found.map((commission) => (
+        {matches.map((commission) => (
           <CheckRow
             key={commission.id}
             label={commission.name}

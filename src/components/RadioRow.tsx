@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 
 interface RadioRowProps {
@@ -25,12 +25,7 @@ export function RadioRow({ label, detail, checked, ...rest }: RadioRowProps): Re
         tone={checked ? 'primary' : 'muted'}
       />
       <View className="flex-1">
-        <Text variant="strong">{label}</Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <RowText title={label} detail={detail} />
       </View>
     </Touchable>
   );

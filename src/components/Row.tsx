@@ -3,13 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
-import { Text, type Tone } from './Text';
+import { RowText, type RowTextProps } from './RowText';
 import { Touchable } from './Touchable';
 
-interface RowProps {
-  title: string;
-  detail?: string;
-  tone?: Tone;
+interface RowProps extends RowTextProps {
   leading?: ReactNode;
   /** A row that can be tapped ends in a chevron, unless this is given. */
   trailing?: ReactNode;
@@ -19,27 +16,12 @@ interface RowProps {
 
 const LAYOUT = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
 
-export function Row({
-  title,
-  detail,
-  tone,
-  leading,
-  trailing,
-  onPress,
-  disabled,
-}: RowProps): ReactNode {
+export function Row({ leading, trailing, onPress, disabled, ...textProps }: RowProps): ReactNode {
   const content = (
     <>
       {leading}
       <View className="flex-1">
-        <Text variant="strong" tone={tone}>
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="small" tone="muted" numberOfLines={3}>
-            {detail}
-          </Text>
-        ) : null}
+        <RowText {...textProps} />
       </View>
       {trailing === undefined ? onPress && <Icon name="chevron-right" /> : trailing}
     </>

@@ -58,6 +58,7 @@ export const join = {
     title: 'Who are you?',
     search_one: 'Search {{count}} name',
     search_other: 'Search {{count}} names',
+    loadFailed: 'The list of names could not be loaded.',
     inUse: 'in use',
     noMatch: 'No name matches this search.',
     noMatchHint: 'Check the spelling, or add yourself below.',

@@ -61,6 +61,7 @@ export const join: typeof english = {
     title: 'Qui êtes-vous\u00a0?',
     search_one: 'Chercher un prénom',
     search_other: 'Chercher parmi {{count}} prénoms',
+    loadFailed: 'La liste des prénoms n’a pas pu être chargée.',
     inUse: 'utilisé',
     noMatch: 'Aucun prénom ne correspond.',
     noMatchHint: 'Vérifiez l’orthographe, ou ajoutez-vous ci-dessous.',

@@ -5,9 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { FloatingButton } from '@/components/FloatingButton';
-import { RowCard } from '@/components/RowCard';
 import { Screen } from '@/components/Screen';
-import { useProject } from '@/features/project/hooks/useProject';
 import { CommissionDialog } from '@/features/setup/components/CommissionDialog';
 import { FailedChanges } from '@/features/setup/components/FailedChanges';
 import { ShortcutCard } from '@/features/setup/components/ShortcutCard';
@@ -16,19 +14,18 @@ import { describeRoster } from '@/features/setup/utils';
 import { useOffline } from '@/stores/connection';
 import { say } from '@/stores/snackbar';
 
-import { CommissionRow } from './CommissionRow';
+import { CommissionList } from './CommissionList';
 
 export function CommissionsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { me } = useProject();
   const roster = useShownRoster();
   const offline = useOffline();
-  const [creating, setCreating] = useState(false);
-  const { commissions, seating, isSeated } = roster;
+  const [isCreating, setIsCreating] = useState(false);
+  const { commissions } = roster;
 
-  function create(): void {
-    if (commissions.length < LIMITS.commissions) setCreating(true);
+  function openCreateDialog(): void {
+    if (commissions.length < LIMITS.commissions) setIsCreating(true);
     else say(t('common.limits.commissions', { limit: LIMITS.commissions }));
   }
 
@@ -38,7 +35,11 @@ export function CommissionsScreen(): ReactNode {
       title={t('common.tabs.Commissions')}
       subtitle={describeRoster(roster)}
       floating={
-        <FloatingButton label={t('commissions.new')} disabled={offline} onPress={create} />
+        <FloatingButton
+          label={t('commissions.new')}
+          disabled={offline}
+          onPress={openCreateDialog}
+        />
       }>
       <FailedChanges />
       <ShortcutCard
@@ -54,18 +55,9 @@ export function CommissionsScreen(): ReactNode {
           hint={t('commissions.emptyHint')}
         />
       ) : (
-        <RowCard>
-          {commissions.map((commission) => (
-            <CommissionRow
-              key={commission.id}
-              commission={commission}
-              count={seating.membersOf.get(commission.id)?.length ?? 0}
-              mine={isSeated({ memberId: me.id, commissionId: commission.id })}
-            />
-          ))}
-        </RowCard>
+        <CommissionList />
       )}
-      {creating && <CommissionDialog onClose={() => setCreating(false)} />}
+      {isCreating && <CommissionDialog onClose={() => setIsCreating(false)} />}
     </Screen>
   );
 }

@@ -1,14 +1,14 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, View } from 'react-native';
+import { ActivityIndicator, FlatList } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { COLUMN } from '@/components/column';
 import { EmptyState } from '@/components/EmptyState';
 import { Initials } from '@/components/Initials';
 import { Row } from '@/components/Row';
-import { Rule } from '@/components/RowCard';
+import { CardSlice } from '@/features/setup/components/CardSlice';
 import { formatNames } from '@/i18n/format';
 import { usePalette } from '@/theme/usePalette';
 
@@ -28,7 +28,7 @@ export function NameList({ names, busyId, disabled, onPick }: NameListProps): Re
   const { t } = useTranslation();
   const { primary } = usePalette();
 
-  function markOf({ id, claimed }: ListedName): ReactNode {
+  function renderStatus({ id, claimed }: ListedName): ReactNode {
     if (id === busyId) return <ActivityIndicator aria-hidden color={primary} />;
     return claimed ? <Badge label={t('join.name.inUse')} /> : undefined;
   }
@@ -49,23 +49,18 @@ export function NameList({ names, busyId, disabled, onPick }: NameListProps): Re
         />
       }
       renderItem={({ item, index }) => (
-        <View
-          className={clsx(
-            'overflow-hidden bg-card',
-            index === 0 && 'rounded-t-card',
-            index === names.length - 1 && 'rounded-b-card'
-          )}>
-          {index > 0 && <Rule />}
+        <CardSlice index={index} count={names.length}>
           <Row
             title={item.firstName}
             detail={formatNames(item.commissionNames, COMMISSIONS_SHOWN)}
+            maxDetailLines={1}
             tone={item.claimed ? 'muted' : 'ink'}
             leading={<Initials name={item.firstName} greyed={item.claimed} />}
-            trailing={markOf(item)}
+            trailing={renderStatus(item)}
             disabled={disabled}
             onPress={() => onPick(item)}
           />
-        </View>
+        </CardSlice>
       )}
     />
   );

@@ -5,9 +5,9 @@ import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { COLUMN } from '@/components/column';
+import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { Spinner } from '@/components/Spinner';
@@ -26,35 +26,35 @@ import { NameList } from './NameList';
 import { OfflineNotice } from './OfflineNotice';
 import { TakeOverDialog } from './TakeOverDialog';
 
-type Question = { about: 'newName' } | { about: 'nameInUse' | 'lostRace'; member: Member };
+type DialogState = { type: 'newName' } | { type: 'nameInUse' | 'lostRace'; member: Member };
 
 export function NamePicker({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
   const offline = useOffline();
-  const { data: roster, error } = useRoster(session);
+  const { data: roster, errorUpdateCount, refetch } = useRoster(session);
+  const isAwaitingRoster = !roster && !offline;
   const step = useNameStep(session);
   const [query, setQuery] = useState('');
-  const [question, setQuestion] = useState<Question | null>(null);
-  const close = useCallback(() => setQuestion(null), []);
-  useFocusEffect(useCallback(() => close, [close]));
+  const [dialog, setDialog] = useState<DialogState | null>(null);
+  const closeDialog = useCallback(() => setDialog(null), []);
+  useFocusEffect(useCallback(() => closeDialog, [closeDialog]));
 
   const names = useMemo(
     () => (roster ? listNames(roster, session.memberId, habits.language) : []),
     [roster, session.memberId]
   );
-  const found = useMemo(
+  const matchingNames = useMemo(
     () => searchByName(names, ({ firstName }) => firstName, query),
     [names, query]
   );
 
-  function pick(member: Member): void {
-    setQuestion(member.claimed ? { about: 'nameInUse', member } : null);
+  function claimName(member: Member): void {
+    setDialog(member.claimed ? { type: 'nameInUse', member } : null);
     if (member.claimed) return;
-    step.choose({ ...member, how: 'claim' }, (refusal) => {
-      if (failedWith(refusal, 'name_in_use')) setQuestion({ about: 'lostRace', member });
-      else if (failedWith(refusal, 'not_found'))
-        say(t('join.name.gone', { name: member.firstName }));
-      else say(explainError(refusal));
+    step.choose({ ...member, how: 'claim' }, (error) => {
+      if (failedWith(error, 'name_in_use')) setDialog({ type: 'lostRace', member });
+      else if (failedWith(error, 'not_found')) say(t('join.name.gone', { name: member.firstName }));
+      else say(explainError(error));
     });
   }
 
@@ -70,12 +70,11 @@ export function NamePicker({ session }: { session: Session }): ReactNode {
           icon="account-plus-outline"
           label={t('join.name.notListed')}
           disabled={offline || !roster}
-          onPress={() => setQuestion({ about: 'newName' })}
+          onPress={() => setDialog({ type: 'newName' })}
         />
       }>
       <View className={clsx(COLUMN, 'gap-3 pb-3 pt-2')}>
         <OfflineNotice />
-        {error && !offline && !roster && <Banner tone="danger" text={explainError(error)} />}
         {roster && (
           <SearchField
             label={t('join.name.search', { count: names.length })}
@@ -84,20 +83,35 @@ export function NamePicker({ session }: { session: Session }): ReactNode {
           />
         )}
       </View>
-      {roster ? (
-        <NameList names={found} busyId={step.pending?.id} disabled={offline} onPick={pick} />
-      ) : (
-        !offline && <Spinner />
+      {roster && (
+        <NameList
+          names={matchingNames}
+          busyId={step.pending?.id}
+          disabled={offline}
+          onPick={claimName}
+        />
       )}
-      {question?.about === 'newName' ? (
-        <AddMeDialog step={step} names={names} draft={query} onPick={pick} onDismiss={close} />
+      {isAwaitingRoster && errorUpdateCount === 0 && <Spinner />}
+      {isAwaitingRoster && errorUpdateCount > 0 && (
+        <EmptyState icon="cloud-alert" title={t('join.name.loadFailed')}>
+          <Button label={t('common.tryAgain')} onPress={() => void refetch()} />
+        </EmptyState>
+      )}
+      {dialog?.type === 'newName' ? (
+        <AddMeDialog
+          step={step}
+          names={names}
+          draft={query}
+          onPick={claimName}
+          onDismiss={closeDialog}
+        />
       ) : (
-        question && (
+        dialog && (
           <TakeOverDialog
             step={step}
-            member={question.member}
-            justTaken={question.about === 'lostRace'}
-            onDismiss={close}
+            member={dialog.member}
+            justTaken={dialog.type === 'lostRace'}
+            onDismiss={closeDialog}
           />
         )
       )}
