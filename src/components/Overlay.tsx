@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, useContext, useEffect, useLayoutEffect } from 'react';
 import { Keyboard, Modal, Platform, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -33,6 +34,10 @@ function PhoneOverlay({ label, onDismiss, children }: OverlayProps): ReactNode {
 
 /** In a browser, `Modal` brings the dialog role, the Escape key and a trap for the focus. */
 function BrowserOverlay({ label, onDismiss, children }: OverlayProps): ReactNode {
+  // Browser Back can switch tabs without unmounting the screen that opened this overlay.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', onDismiss), [navigation, onDismiss]);
+
   return (
     <Modal transparent aria-label={label} onRequestClose={onDismiss}>
       {children}

@@ -1,9 +1,8 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { Dialog } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
 
 interface UnsavedGuardProps {
   active: boolean;
@@ -16,30 +15,21 @@ interface UnsavedGuardProps {
  * leave from an effect.
  */
 export function UnsavedGuard({ active, onHeld }: UnsavedGuardProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const [held, setHeld] = useState<NavigationAction | null>(null);
-  usePreventRemove(active, ({ data }) => (onHeld ? onHeld() : setHeld(data.action)));
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(active, ({ data }) => (onHeld ? onHeld() : setBlockedAction(data.action)));
 
   useEffect(() => {
     if (!active || Platform.OS !== 'web') return;
-    const askFirst = (event: Event): void => event.preventDefault();
-    addEventListener('beforeunload', askFirst);
-    return () => removeEventListener('beforeunload', askFirst);
+    const requestConfirmation = (event: Event): void => event.preventDefault();
+    addEventListener('beforeunload', requestConfirmation);
+    return () => removeEventListener('beforeunload', requestConfirmation);
   }, [active]);
 
-  if (!held) return null;
-  const discard = (): void => {
-    setHeld(null);
-    navigation.dispatch(held);
+  if (!blockedAction) return null;
+  const discardChanges = (): void => {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
   };
-  return (
-    <Dialog
-      title={t('common.unsaved.title')}
-      message={t('common.unsaved.message')}
-      confirm={{ kind: 'danger', label: t('common.unsaved.discard'), onPress: discard }}
-      dismissLabel={t('common.unsaved.keep')}
-      onDismiss={() => setHeld(null)}
-    />
-  );
+  return <DiscardDialog onDiscard={discardChanges} onDismiss={() => setBlockedAction(null)} />;
 }

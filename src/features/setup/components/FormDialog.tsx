@@ -2,6 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/Dialog';
+import { DiscardDialog } from '@/components/DiscardDialog';
+import { UnsavedGuard } from '@/components/UnsavedGuard';
 import { WriteNotice } from '@/components/WriteNotice';
 import { useOffline } from '@/stores/connection';
 
@@ -14,7 +16,7 @@ interface FormDialogProps {
   onClose: () => void;
 }
 
-/** A small form in a dialog, which asks before what was entered is dropped. */
+/** A form in a dialog. It asks for confirmation before unsaved input is discarded. */
 export function FormDialog({
   title,
   children,
@@ -25,28 +27,27 @@ export function FormDialog({
 }: FormDialogProps): ReactNode {
   const { t } = useTranslation();
   const offline = useOffline();
-  const [asking, setAsking] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  return asking ? (
-    <Dialog
-      title={t('common.unsaved.title')}
-      message={t('common.unsaved.message')}
-      confirm={{ kind: 'danger', label: t('common.unsaved.discard'), onPress: onClose }}
-      dismissLabel={t('common.unsaved.keep')}
-      onDismiss={() => setAsking(false)}
-    />
-  ) : (
-    <Dialog
-      title={title}
-      confirm={{
-        label: t('common.save'),
-        busy: write.isPending,
-        disabled: offline,
-        onPress: onSave,
-      }}
-      onDismiss={() => (changed ? setAsking(true) : onClose())}>
-      {children}
-      <WriteNotice error={write.error} />
-    </Dialog>
+  return (
+    <>
+      {isConfirmingDiscard ? (
+        <DiscardDialog onDiscard={onClose} onDismiss={() => setIsConfirmingDiscard(false)} />
+      ) : (
+        <Dialog
+          title={title}
+          confirm={{
+            label: t('common.save'),
+            busy: write.isPending,
+            disabled: offline,
+            onPress: onSave,
+          }}
+          onDismiss={() => (changed ? setIsConfirmingDiscard(true) : onClose())}>
+          {children}
+          <WriteNotice error={write.error} />
+        </Dialog>
+      )}
+      <UnsavedGuard active={changed} />
+    </>
   );
 }
