@@ -1,0 +1,42 @@
+import { expect } from './fixtures';
+import { MeetingEditorPage } from './pages/meetings';
+import { findClippedTexts, setFontScale } from './support/layout';
+import { ROUTE_NAMES, test } from './support/routes';
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+// French has the longest labels, and United States English has the longest times.
+const CONFIGURATIONS = [
+  { locale: 'fr-FR', fontScale: 1 },
+  { locale: 'fr-FR', fontScale: 2 },
+  { locale: 'en-US', fontScale: 2 },
+];
+
+for (const { locale, fontScale } of CONFIGURATIONS) {
+  test.describe(`${locale}, text at ${fontScale * 100}%`, () => {
+    test.use({ locale });
+
+    test('no text overflows horizontally on any route', async ({ page, routes }) => {
+      await setFontScale(page, fontScale);
+      await routes.checkRoutes(ROUTE_NAMES, async () => {
+        await expect.poll(() => findClippedTexts(page)).toEqual([]);
+      });
+    });
+  });
+}
+
+test("input text follows the browser's font size", async ({ page, routes }) => {
+  const editor = new MeetingEditorPage(page);
+  await setFontScale(page, 2);
+  await routes.openRoute('MeetingEditor');
+
+  await expect(editor.title).toHaveCSS('font-size', '32px');
+  await expect(editor.start).toHaveCSS('font-size', '32px');
+});
+
+test('the header title grows by at most half', async ({ page, routes }) => {
+  await setFontScale(page, 2);
+  await routes.openRoute('Agenda');
+
+  await expect(routes.getHeading('Agenda')).toHaveCSS('font-size', '33px');
+});
