@@ -47,11 +47,20 @@ export function searchByName<T>(
   return items.filter((item) => wanted === '' || nameKey(nameOf(item)).includes(wanted));
 }
 
+const collatorsByLocale = new Map<string, Intl.Collator>();
+
+/** Cached, because constructing a collator costs more than sorting a short list. */
+function getCollator(locale: string): Intl.Collator {
+  const collator = collatorsByLocale.get(locale) ?? new Intl.Collator(locale, { numeric: true });
+  collatorsByLocale.set(locale, collator);
+  return collator;
+}
+
 export function sortByName<T>(
   items: readonly T[],
-  nameOf: (item: T) => string,
+  getName: (item: T) => string,
   locale: string
 ): T[] {
-  const { compare } = new Intl.Collator(locale, { numeric: true });
-  return [...items].sort((a, b) => compare(nameOf(a), nameOf(b)));
+  const { compare } = getCollator(locale);
+  return [...items].sort((a, b) => compare(getName(a), getName(b)));
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from './limits';
 import type { Meeting } from './model';
-import { MINUTE, overlaps, type Span, toSpan } from './time';
+import { MINUTE, overlaps, type Span } from './time';
 
 /** As much of a meeting as a conflict tells. */
 export type MeetingSummary = Pick<Meeting, 'id' | 'title' | 'commissionIds' | 'start' | 'end'>;
@@ -14,15 +14,13 @@ export type Timeline<M extends MeetingSummary = MeetingSummary> = readonly Booki
 
 export const LONGEST_MEETING = LIMITS.meetingMinutes.max * MINUTE;
 
+/** Uses `Date.parse` on the UTC timestamps: `toSpan` would allocate two dayjs objects per meeting. */
 export function buildTimeline<M extends MeetingSummary & Pick<Meeting, 'status'>>(
   meetings: readonly M[]
 ): Timeline<M> {
   return meetings
     .filter((meeting) => meeting.status === 'scheduled')
-    .map((meeting) => {
-      const { from, to } = toSpan(meeting);
-      return { from, to, meeting };
-    })
+    .map((meeting) => ({ from: Date.parse(meeting.start), to: Date.parse(meeting.end), meeting }))
     .sort((a, b) => a.from - b.from || (a.meeting.id < b.meeting.id ? -1 : 1));
 }
 

@@ -5,6 +5,7 @@ import {
   type Commission,
   type Meeting,
   type Member,
+  memoizeByReference,
   type Schedule,
   type Snapshot,
   sortByName,
@@ -27,29 +28,36 @@ export interface SnapshotIndex {
   membersIn(ids: Iterable<string>): Member[];
 }
 
-function build(snapshot: Snapshot): SnapshotIndex {
-  const members = sortByName(snapshot.members, (member) => member.firstName, habits.language);
-  const commissions = sortByName(snapshot.commissions, ({ name }) => name, habits.language);
-  const everyCommission = [...commissions, ...snapshot.formerCommissions];
+// The query cache keeps the reference of each array that a refetch leaves unchanged, so these are
+// recomputed only when their own part of the snapshot changes.
+export const sortMembers = memoizeByReference((members: Member[]) =>
+  sortByName(members, ({ firstName }) => firstName, habits.language)
+);
+export const sortCommissions = memoizeByReference((commissions: Commission[]) =>
+  sortByName(commissions, ({ name }) => name, habits.language)
+);
+const indexMeetings = memoizeByReference((meetings: Meeting[]) => ({
+  timeline: buildTimeline(meetings),
+  meetingsById: byId(meetings),
+}));
+
+function buildIndex(snapshot: Snapshot): SnapshotIndex {
+  const members = sortMembers(snapshot.members);
+  const commissions = sortCommissions(snapshot.commissions);
+  const { timeline, meetingsById } = indexMeetings(snapshot.meetings);
+  const allCommissions = [...commissions, ...snapshot.formerCommissions];
   return {
     snapshot,
-    schedule: { seating: buildSeating(snapshot), timeline: buildTimeline(snapshot.meetings) },
+    schedule: { seating: buildSeating(snapshot), timeline },
     members,
     commissions,
-    meetingsById: byId(snapshot.meetings),
-    commissionsIn: (ids) => everyCommission.filter(({ id }) => ids.includes(id)),
+    meetingsById,
+    commissionsIn: (ids) => allCommissions.filter(({ id }) => ids.includes(id)),
     membersIn(ids) {
-      const wanted = new Set(ids);
-      return members.filter(({ id }) => wanted.has(id));
+      const memberIds = new Set(ids);
+      return members.filter(({ id }) => memberIds.has(id));
     },
   };
 }
 
-const built = new WeakMap<Snapshot, SnapshotIndex>();
-
-/** Built once per snapshot, however many screens ask. */
-export function indexOf(snapshot: Snapshot): SnapshotIndex {
-  const index = built.get(snapshot) ?? build(snapshot);
-  built.set(snapshot, index);
-  return index;
-}
+export const indexOf = memoizeByReference(buildIndex);

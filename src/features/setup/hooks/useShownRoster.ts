@@ -5,11 +5,11 @@ import {
   type Membership,
   type Seating,
   type Snapshot,
-  sortByName,
 } from '@quorate/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { useProject } from '@/features/project/hooks/useProject';
-import { habits } from '@/i18n/habits';
+import { sortCommissions, sortMembers } from '@/services/cache/snapshotIndex';
 
 import { applyChanges, subjectOf } from '../changes';
 import type { PendingChange } from '../types';
@@ -24,30 +24,33 @@ export interface ShownRoster {
   unsaved: ReadonlyMap<string, PendingChange['state']>;
 }
 
-function build(snapshot: Snapshot, changes: readonly PendingChange[]): ShownRoster {
-  const lists = applyChanges(snapshot, changes);
+function buildRoster(snapshot: Snapshot, changes: readonly PendingChange[]): ShownRoster {
+  // Unchanged arrays keep their reference, so that a checkbox does not re-render every column.
+  const lists = replaceEqualDeep(snapshot, applyChanges(snapshot, changes));
   const seating = buildSeating(lists);
   return {
-    members: sortByName(lists.members, ({ firstName }) => firstName, habits.language),
-    commissions: sortByName(lists.commissions, ({ name }) => name, habits.language),
+    members: sortMembers(lists.members),
+    commissions: sortCommissions(lists.commissions),
     seating,
     isSeated: ({ memberId, commissionId }) =>
       seating.commissionsOf.get(memberId)?.includes(commissionId) ?? false,
     unsaved: new Map(
-      changes.flatMap((one) => (one.state === 'saved' ? [] : [[subjectOf(one), one.state]]))
+      changes.flatMap((change) =>
+        change.state === 'saved' ? [] : [[subjectOf(change), change.state]]
+      )
     ),
   };
 }
 
-const built = new WeakMap<Snapshot, { changes: PendingChange[]; roster: ShownRoster }>();
+const rosterCache = new WeakMap<Snapshot, { changes: PendingChange[]; roster: ShownRoster }>();
 
-/** The roster with this device's own changes in it at once. Built once, however many ask. */
+/** Returns the roster with this device's pending changes applied. All callers share one object. */
 export function useShownRoster(): ShownRoster {
   const { snapshot } = useProject();
   const { changes } = usePendingChanges();
-  const known = built.get(snapshot);
-  if (known?.changes === changes) return known.roster;
-  const roster = build(snapshot, changes);
-  built.set(snapshot, { changes, roster });
+  const cached = rosterCache.get(snapshot);
+  if (cached?.changes === changes) return cached.roster;
+  const roster = buildRoster(snapshot, changes);
+  rosterCache.set(snapshot, { changes, roster });
   return roster;
 }
