@@ -1,5 +1,5 @@
 import { type DayColumn, minuteOfDay, piecesOn, type Span } from '@quorate/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -27,7 +27,7 @@ interface DayBlocksProps {
 }
 
 /** One day's column: my absences behind, its meetings, and the line for now in front. */
-export function DayBlocks({
+export const DayBlocks = memo(function DayBlocks({
   column,
   agenda,
   onMeetingPress,
@@ -45,9 +45,9 @@ export function DayBlocks({
       pointerEvents="box-none"
       className="border-l border-line"
       style={{ width }}>
-      {piecesOn(day, projects.flatMap(myAbsences)).map((piece, position) => (
+      {piecesOn(day, projects.flatMap(myAbsences)).map((piece, index) => (
         <View
-          key={position}
+          key={index}
           accessible
           role="img"
           aria-label={describeAbsence(piece.item, day)}
@@ -67,11 +67,10 @@ export function DayBlocks({
           )}
         </View>
       ))}
-      {/* Keyed by position, so that the next week reuses this one's views. */}
-      {blocks.map((block, position) =>
+      {blocks.map((block, index) =>
         'piece' in block ? (
           <MeetingBlock
-            key={position}
+            key={index}
             block={block}
             piece={block.piece}
             agenda={agenda}
@@ -79,7 +78,7 @@ export function DayBlocks({
           />
         ) : (
           <FoldedBlock
-            key={position}
+            key={index}
             block={block}
             pieces={block.folded}
             agenda={agenda}
@@ -101,4 +100,4 @@ export function DayBlocks({
       )}
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { type DayColumn, piecesIn, type Span } from '@quorate/core';
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,11 @@ interface DayHeadProps {
   onPress: (day: Span) => void;
 }
 
-export function DayHead({ column, agenda: { now, rivals }, onPress }: DayHeadProps): ReactNode {
+export const DayHead = memo(function DayHead({
+  column,
+  agenda: { now, rivals },
+  onPress,
+}: DayHeadProps): ReactNode {
   const palette = usePalette();
   const { t } = useTranslation();
   const { day, width } = column;
@@ -60,4 +64,4 @@ export function DayHead({ column, agenda: { now, rivals }, onPress }: DayHeadPro
       )}
     </Touchable>
   );
-}
+});

@@ -1,20 +1,12 @@
-import {
-  type DayColumn,
-  daysOfWeek,
-  layOutWeek,
-  MINUTES_IN_GRID,
-  type Span,
-  weekAround,
-} from '@quorate/core';
-import { type ReactNode, useCallback, useMemo } from 'react';
+import { MINUTES_IN_GRID, type Span } from '@quorate/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { habits } from '@/i18n/habits';
-
 import { useScrollToMeetings } from '../../hooks/useScrollToMeetings';
+import { useWeekColumns } from '../../hooks/useWeekColumns';
 import { useWeekSwipe } from '../../hooks/useWeekSwipe';
 import { openMeeting } from '../../navigation';
 import type { Agenda, Entry } from '../../types';
@@ -23,6 +15,7 @@ import { DayHead } from './DayHead';
 import { FreeSlots } from './FreeSlots';
 import { HourLines } from './HourLines';
 import { BUTTON_ROOM, GUTTER, HEAD_HEIGHT, POINTS_PER_MINUTE } from './measures';
+import { WeekPages } from './WeekPages';
 
 interface WeekGridProps {
   agenda: Agenda;
@@ -35,6 +28,9 @@ interface WeekGridProps {
   onDayPress: (day: Span) => void;
   onSlotPress: (start: number) => void;
 }
+
+/** Handles presses during a swipe: a mouse drag ends with a click on the block that it began on. */
+function ignorePress(): void {}
 
 export function WeekGrid({
   agenda,
@@ -49,39 +45,29 @@ export function WeekGrid({
   const { now } = agenda;
   const pageWidth = width - GUTTER;
   const { gesture, slide, swiping } = useWeekSwipe(week, pageWidth, onTurn);
-  const layOut = useCallback(
-    (page: number) =>
-      layOutWeek(daysOfWeek(weekAround(now, habits.firstWeekday, page)), entries, pageWidth),
-    [now, entries, pageWidth]
-  );
-  const columns = useMemo(() => layOut(week), [layOut, week]);
-  const scrolling = useScrollToMeetings(columns, now);
-
-  // A mouse that drags a block along ends with a click on it.
-  const unlessSwiping = <T,>(press: (target: T) => void) => (swiping ? () => undefined : press);
-
-  const strip = (draw: (column: DayColumn<Entry>, position: number) => ReactNode): ReactNode => (
-    <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, slide]}>
-      {(swiping ? [week - 1, week, week + 1] : [week]).map((page) => (
-        <View
-          key={page - week}
-          aria-hidden={page !== week}
-          pointerEvents="box-none"
-          className="absolute inset-y-0 flex-row"
-          style={{ left: page * pageWidth }}>
-          {(page === week ? columns : layOut(page)).map(draw)}
-        </View>
-      ))}
-    </Animated.View>
-  );
+  const layoutInput = { week, now, entries, pageWidth };
+  const columns = useWeekColumns(layoutInput);
+  const scrollProps = useScrollToMeetings(columns, now);
+  const pagesStyle = [StyleSheet.absoluteFill, slide];
 
   return (
     <GestureHandlerRootView>
       <View className="border-b border-line">
         <View className="overflow-hidden" style={{ height: HEAD_HEIGHT, marginLeft: GUTTER }}>
-          {strip((column, position) => (
-            <DayHead key={position} column={column} agenda={agenda} onPress={onDayPress} />
-          ))}
+          <Animated.View pointerEvents="box-none" style={pagesStyle}>
+            <WeekPages
+              {...layoutInput}
+              isSwiping={swiping}
+              renderColumn={(column) => (
+                <DayHead
+                  key={column.day.from}
+                  column={column}
+                  agenda={agenda}
+                  onPress={onDayPress}
+                />
+              )}
+            />
+          </Animated.View>
         </View>
       </View>
       <ScrollView
@@ -89,21 +75,27 @@ export function WeekGrid({
         aria-label={t('agenda.week.grid')}
         tabIndex={0}
         showsVerticalScrollIndicator={false}
-        {...scrolling}>
+        {...scrollProps}>
         <View style={{ height: MINUTES_IN_GRID * POINTS_PER_MINUTE, marginBottom: BUTTON_ROOM }}>
           <HourLines />
           <GestureDetector gesture={gesture} touchAction="pan-y">
             <View collapsable={false} style={{ flex: 1, marginLeft: GUTTER, overflow: 'hidden' }}>
               <FreeSlots columns={columns} onPress={onSlotPress} />
-              {strip((column, position) => (
-                <DayBlocks
-                  key={position}
-                  column={column}
-                  agenda={agenda}
-                  onMeetingPress={unlessSwiping(openMeeting)}
-                  onDayPress={unlessSwiping(onDayPress)}
+              <Animated.View pointerEvents="box-none" style={pagesStyle}>
+                <WeekPages
+                  {...layoutInput}
+                  isSwiping={swiping}
+                  renderColumn={(column) => (
+                    <DayBlocks
+                      key={column.day.from}
+                      column={column}
+                      agenda={agenda}
+                      onMeetingPress={swiping ? ignorePress : openMeeting}
+                      onDayPress={swiping ? ignorePress : onDayPress}
+                    />
+                  )}
                 />
-              ))}
+              </Animated.View>
             </View>
           </GestureDetector>
         </View>
