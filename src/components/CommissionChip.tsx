@@ -1,5 +1,5 @@
 import type { Commission } from '@quorate/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTints } from '@/theme/usePalette';
@@ -13,7 +13,10 @@ interface CommissionChipProps {
   icon?: IconName;
 }
 
-export function CommissionChip({ commission, icon }: CommissionChipProps): ReactNode {
+export const CommissionChip = memo(function CommissionChip({
+  commission,
+  icon,
+}: CommissionChipProps): ReactNode {
   const tint = useTints()[commission.colour];
   return (
     <View
@@ -26,4 +29,4 @@ export function CommissionChip({ commission, icon }: CommissionChipProps): React
       {icon && <Icon name={icon} size={16} color={tint.text} />}
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { usePalette } from '@/theme/usePalette';
@@ -17,7 +17,12 @@ interface IconProps {
 }
 
 /** Decoration, hidden from screen readers. It keeps its room while the font is on its way. */
-export function Icon({ name, size = 22, tone = 'muted', color }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  tone = 'muted',
+  color,
+}: IconProps): ReactNode {
   const palette = usePalette();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
@@ -29,4 +34,4 @@ export function Icon({ name, size = 22, tone = 'muted', color }: IconProps): Rea
       />
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,7 +21,7 @@ export interface MastheadProps {
   wide?: boolean;
 }
 
-export function Masthead({
+export const Masthead = memo(function Masthead({
   title,
   subtitle,
   exit = 'back',
@@ -68,4 +68,4 @@ export function Masthead({
       </View>
     </Wave>
   );
-}
+});

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { CommissionsField } from '@/components/CommissionsField';
 import { FormField } from '@/components/FormField';
-import { draftOfSlot, slotOfDraft } from '@/components/slotDraft';
+import { draftOfSlot, type SlotDraft, slotOfDraft } from '@/components/slotDraft';
 import { SlotFields } from '@/components/SlotFields';
 import { OtherProjectsNotice } from '@/features/agenda/components/OtherProjectsNotice';
 import { ConflictPanel } from '@/features/conflicts/components/ConflictPanel';
@@ -18,19 +18,26 @@ import { useNow } from '@/hooks/useNow';
 import type { MeetingForm } from '../hooks/useMeetingForm';
 import { RepeatField } from './RepeatField';
 
+const NOTES_STYLE = { minHeight: 112 };
+
 export function MeetingFields({ form, check }: { form: MeetingForm; check: LiveCheck }): ReactNode {
   const { t } = useTranslation();
   const { schedule } = useProject();
   const now = useNow();
   const { values } = form;
-  const { control } = form.fields;
+  const { control, setValue } = form.fields;
   const commissions = useController({ control, name: 'commissionIds' });
-  const time = useController({ control, name: 'slot' }).field;
   const repeat = useController({ control, name: 'repeat' }).field;
-  const live = { slot: slotOfDraft(values.slot), check };
-  // A half-typed time would make the panel jump at every key.
-  const [held, setHeld] = useState<typeof live | null>(null);
-  const shown = held ?? live;
+  const current = { slot: slotOfDraft(values.slot), check };
+  // The panel is frozen while a time is partly typed, so that it does not shift at each keystroke.
+  const [frozen, setFrozen] = useState<typeof current | null>(null);
+  const displayed = frozen ?? current;
+
+  // `SlotFields` validates itself. Unlike a controller, `setValue` skips the async resolver and
+  // the second render that follows it.
+  function setSlot(draft: SlotDraft): void {
+    setValue('slot', draft, { shouldDirty: true });
+  }
 
   return (
     <>
@@ -51,16 +58,16 @@ export function MeetingFields({ form, check }: { form: MeetingForm; check: LiveC
         />
         <SlotFields
           value={values.slot}
-          onChange={time.onChange}
-          onTyping={(typing) => setHeld(typing ? shown : null)}
+          onChange={setSlot}
+          onTyping={(isTyping) => setFrozen(isTyping ? displayed : null)}
         />
       </View>
-      {shown.slot && toMillis(shown.slot.start) < now && (
+      {displayed.slot && toMillis(displayed.slot.start) < now && (
         <Banner icon="history" text={t('meetings.editor.past')} />
       )}
-      <ConflictPanel check={shown.check} onPick={(free) => time.onChange(draftOfSlot(free))}>
-        {shown.slot && (
-          <OtherProjectsNotice slots={[shown.slot]} commissionIds={values.commissionIds} />
+      <ConflictPanel check={displayed.check} onPick={(slot) => setSlot(draftOfSlot(slot))}>
+        {displayed.slot && (
+          <OtherProjectsNotice slots={[displayed.slot]} commissionIds={values.commissionIds} />
         )}
       </ConflictPanel>
       {form.before.length === 0 && (
@@ -77,7 +84,7 @@ export function MeetingFields({ form, check }: { form: MeetingForm; check: LiveC
         name="notes"
         label={t('meetings.fields.notes')}
         multiline
-        style={{ minHeight: 112 }}
+        style={NOTES_STYLE}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -20,7 +20,11 @@ interface RepeatFieldProps {
   onChange: (repeat: Repeat) => void;
 }
 
-export function RepeatField({ firstDay, value, onChange }: RepeatFieldProps): ReactNode {
+export const RepeatField = memo(function RepeatField({
+  firstDay,
+  value,
+  onChange,
+}: RepeatFieldProps): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const recurrence = recurrenceOf(value, firstDay);
@@ -70,4 +74,4 @@ export function RepeatField({ firstDay, value, onChange }: RepeatFieldProps): Re
       )}
     </View>
   );
-}
+});
