@@ -17,6 +17,11 @@ import { indexOf } from './snapshotIndex';
 
 /** Above this length, history queries are dropped, so that several projects fit in the storage. */
 const ROOM_IN_CHARACTERS = 1_700_000;
+/** Serializing a large snapshot blocks the thread, so it waits until the new data is rendered. */
+const SAVE_DELAY_MS = 200;
+
+/** Query data that was read from storage, or whose write has been scheduled. */
+const persistedData = new WeakSet<object>();
 
 /** The copy without its least recently fetched query, or nothing once only the snapshot is left. */
 function lightened(copy: PersistedClient): PersistedClient | undefined {
@@ -56,41 +61,47 @@ export async function restoreCopy(cache: QueryClient, projectId: string): Promis
       persister: createPersister(projectId),
       maxAge: Infinity,
     });
-    // Without its ETag the copy is fetched whole once, which also mends damage that went unnoticed.
+    // Clearing the ETag forces one full fetch, which also repairs undetected corruption.
     const restored = cache.setQueryData<TaggedSnapshot>(
       cacheKeys.snapshot(projectId),
       (saved) => saved && { ...saved, etag: null }
     );
-    if (restored) indexOf(restored);
+    if (!restored) return;
+    // Indexing throws if the snapshot is malformed.
+    indexOf(restored);
+    persistedData.add(restored);
   } catch {
     cache.removeQueries({ queryKey: cacheKeys.project(projectId) });
   }
 }
 
-/** Saves a project's queries that are marked `meta.saved`. Returns the function that stops it. */
-export function keepCopy(cache: QueryClient, projectId: string): () => void {
-  let wanted = true;
-  const persister = createPersister(projectId, () => wanted);
-  const written = new WeakSet<object>();
+/** Persists a project's `meta.saved` queries whenever their data changes. Returns an unsubscribe. */
+export function persistProjectQueries(cache: QueryClient, projectId: string): () => void {
+  let isActive = true;
+  const persister = createPersister(projectId, () => isActive);
 
-  const unsubscribe = cache.getQueryCache().subscribe(({ type, query }) => {
-    const data: unknown = query.state.data;
-    if (type !== 'updated' || query.queryKey[0] !== projectId || !query.meta?.saved) return;
-    if (!(data instanceof Object) || written.has(data)) return;
-    written.add(data);
+  function saveQueries(): void {
     void persistQueryClientSave({
       queryClient: cache,
       persister,
       dehydrateOptions: {
-        // By default a query whose last fetch failed is left out, which is just when it is needed.
+        // The default omits a query whose last fetch failed, which is the normal state offline.
         shouldDehydrateQuery: ({ queryKey, meta, state }) =>
           queryKey[0] === projectId && meta?.saved === true && state.data !== undefined,
       },
     });
+  }
+
+  const unsubscribe = cache.getQueryCache().subscribe(({ type, query }) => {
+    const data: unknown = query.state.data;
+    if (type !== 'updated' || query.queryKey[0] !== projectId || !query.meta?.saved) return;
+    if (!(data instanceof Object) || persistedData.has(data)) return;
+    persistedData.add(data);
+    setTimeout(saveQueries, SAVE_DELAY_MS);
   });
 
   return () => {
-    wanted = false;
+    isActive = false;
     unsubscribe();
   };
 }

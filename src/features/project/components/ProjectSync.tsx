@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 
 import { useForeground } from '@/hooks/useForeground';
-import { keepCopy } from '@/services/cache/savedCopy';
+import { persistProjectQueries } from '@/services/cache/savedCopy';
 import { snapshotQuery } from '@/services/cache/snapshot';
 import { useServices } from '@/services/services';
 import { useOffline } from '@/stores/connection';
@@ -25,7 +25,7 @@ function Follower({ session, streaming }: { session: NamedSession; streaming: bo
   const { projectId } = session;
   const project = useQuery(snapshotQuery(api, session)).data?.project;
 
-  useEffect(() => keepCopy(cache, projectId), [cache, projectId]);
+  useEffect(() => persistProjectQueries(cache, projectId), [cache, projectId]);
   useLiveUpdates(session, streaming);
   useEffect(() => {
     const known = sessionOf(projectId);
