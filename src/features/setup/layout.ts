@@ -50,15 +50,28 @@ export function sizeGrid(
   };
 }
 
-export interface Window {
-  from: number;
-  to: number;
+/** One axis of a virtualized grid. Offsets and sizes are in points. */
+export interface ScrollAxis {
+  firstItemOffset: number;
+  viewportSize: number;
+  itemSize: number;
+  /** Number of items rendered beyond each edge of the viewport. */
+  overscanCount: number;
 }
 
-const STEP = 2;
+export interface RenderRange {
+  startIndex: number;
+  /** Exclusive. It may exceed the number of items. */
+  endIndex: number;
+}
 
-/** The rows or columns to draw: those in view, and `spare` on each side. It moves in steps. */
-export function windowAt(offset: number, inView: number, size: number, spare: number): Window {
-  const first = Math.floor(Math.max(offset, 0) / size / STEP) * STEP;
-  return { from: Math.max(first - spare, 0), to: first + STEP + Math.ceil(inView / size) + spare };
+export function getRenderRange(axis: ScrollAxis, scrollOffset: number): RenderRange {
+  const { firstItemOffset, viewportSize, itemSize, overscanCount } = axis;
+  const viewportStart = scrollOffset - firstItemOffset;
+  const visibleStartIndex = Math.floor(viewportStart / itemSize);
+  const visibleEndIndex = Math.ceil((viewportStart + viewportSize) / itemSize);
+  return {
+    startIndex: Math.max(visibleStartIndex - overscanCount, 0),
+    endIndex: Math.max(visibleEndIndex, 0) + overscanCount,
+  };
 }

@@ -1,5 +1,5 @@
 import type { Commission } from '@quorate/core';
-import { type RefObject, useMemo, useRef, useState } from 'react';
+import { type RefObject, useCallback, useMemo, useRef, useState } from 'react';
 import {
   Animated,
   type NativeScrollEvent,
@@ -8,7 +8,7 @@ import {
   type ScrollView,
 } from 'react-native';
 
-import { useWindow } from './useWindow';
+import { useRenderRange } from './useRenderRange';
 
 export interface Column {
   commission: Commission;
@@ -17,71 +17,81 @@ export interface Column {
 }
 
 export interface Columns {
-  drawn: Column[];
-  scrolled: Animated.Value;
-  scroller: RefObject<ScrollView | null>;
+  rendered: Column[];
+  scrollX: Animated.Value;
+  scrollViewRef: RefObject<ScrollView | null>;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
-  /** Whether columns are out of view on each side. */
-  moreBefore: boolean;
-  moreAfter: boolean;
-  turnPage(direction: 1 | -1): void;
-  reveal(column: Column): void;
+  canScrollLeft: boolean;
+  canScrollRight: boolean;
+  scrollByPage: (direction: 1 | -1) => void;
+  scrollIntoView: (columnLeft: number) => void;
 }
 
-/** The grid's sideways scroll, which the header follows. */
+/** Manages the grid's horizontal scroll position and the columns to render at that position. */
 export function useColumns(
   commissions: readonly Commission[],
-  inView: number,
-  width: number
+  viewportWidth: number,
+  columnWidth: number
 ): Columns {
-  const scroller = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const offset = useRef(0);
-  const [scrolled] = useState(() => new Animated.Value(0));
-  // The offset at either end and 1 between them, so that scrolling draws nothing anew.
-  const [stop, setStop] = useState(0);
-  const [{ from, to }, moveWindow] = useWindow({ start: 0, inView, size: width, spare: 3 });
-  const furthest = commissions.length * width - inView;
+  const [scrollX] = useState(() => new Animated.Value(0));
+  // The scroll offset at either edge, and 1 in between, so that most scroll events cause no render.
+  const [edgeOffset, setEdgeOffset] = useState(0);
+  const [{ startIndex, endIndex }, updateRenderRange] = useRenderRange({
+    firstItemOffset: 0,
+    viewportSize: viewportWidth,
+    itemSize: columnWidth,
+    overscanCount: 3,
+  });
+  const maxOffset = commissions.length * columnWidth - viewportWidth;
 
-  // The first column is always there, so that the Tab key enters each row at its start.
-  const drawn = useMemo(
+  // The first column is always rendered, so that the Tab key enters each row at its start.
+  const rendered = useMemo(
     () =>
       commissions
-        .map((commission, at) => ({ commission, left: at * width, width }))
-        .filter((_, at) => at === 0 || (at >= from && at < to)),
-    [commissions, width, from, to]
+        .map((commission, index) => ({ commission, left: index * columnWidth, width: columnWidth }))
+        .filter((_, index) => index === 0 || (index >= startIndex && index < endIndex)),
+    [commissions, columnWidth, startIndex, endIndex]
   );
 
   const onScroll = Animated.event<NativeScrollEvent>(
-    [{ nativeEvent: { contentOffset: { x: scrolled } } }],
+    [{ nativeEvent: { contentOffset: { x: scrollX } } }],
     {
       useNativeDriver: Platform.OS !== 'web',
-      listener({
-        nativeEvent: {
-          contentOffset: { x },
-        },
-      }) {
+      listener({ nativeEvent }) {
+        const { x } = nativeEvent.contentOffset;
         offset.current = x;
-        moveWindow(x);
-        setStop(x < 1 || x > furthest - 1 ? x : 1);
+        updateRenderRange(x);
+        setEdgeOffset(x < 1 || x > maxOffset - 1 ? x : 1);
       },
     }
   );
 
+  function scrollByPage(direction: 1 | -1): void {
+    const columnsPerPage = Math.max(Math.floor(viewportWidth / columnWidth), 1);
+    const firstIndex = Math.round(offset.current / columnWidth) + direction * columnsPerPage;
+    const x = Math.max(0, Math.min(firstIndex * columnWidth, maxOffset));
+    scrollViewRef.current?.scrollTo({ x });
+  }
+
+  const scrollIntoView = useCallback(
+    (columnLeft: number) => {
+      const minOffset = columnLeft + columnWidth - viewportWidth;
+      const x = Math.min(columnLeft, Math.max(offset.current, minOffset));
+      scrollViewRef.current?.scrollTo({ x, animated: false });
+    },
+    [columnWidth, viewportWidth]
+  );
+
   return {
-    drawn,
-    scrolled,
-    scroller,
+    rendered,
+    scrollX,
+    scrollViewRef,
     onScroll,
-    moreBefore: stop >= 1,
-    moreAfter: stop <= furthest - 1,
-    turnPage(direction) {
-      const page = Math.max(Math.floor(inView / width), 1);
-      const first = Math.round(offset.current / width) + direction * page;
-      scroller.current?.scrollTo({ x: Math.max(0, Math.min(first * width, furthest)) });
-    },
-    reveal({ left }) {
-      const x = Math.min(left, Math.max(offset.current, left + width - inView));
-      scroller.current?.scrollTo({ x, animated: false });
-    },
+    canScrollLeft: edgeOffset >= 1,
+    canScrollRight: edgeOffset <= maxOffset - 1,
+    scrollByPage,
+    scrollIntoView,
   };
 }

@@ -1,20 +1,15 @@
 import { useState } from 'react';
 
-import { type Window, windowAt } from '../layout';
+import { getRenderRange, type RenderRange, type ScrollAxis } from '../layout';
 
-/** The stretch of a long axis to draw, and the function to tell of each scroll along it. */
-export function useWindow({
-  start,
-  inView,
-  size,
-  spare,
-}: {
-  start: number;
-  inView: number;
-  size: number;
-  spare: number;
-}): [Window, (offset: number) => void] {
-  const [offset, setOffset] = useState(0);
-  const at = (scrolled: number): Window => windowAt(scrolled - start, inView, size, spare);
-  return [at(offset), (next) => setOffset((last) => (Math.abs(next - last) < size ? last : next))];
+/** Returns the items to render on one axis, and a callback that takes each new scroll offset. */
+export function useRenderRange(axis: ScrollAxis): [RenderRange, (scrollOffset: number) => void] {
+  const [roundedOffset, setRoundedOffset] = useState(0);
+
+  // Rounding limits state updates to one per item scrolled.
+  function handleScroll(scrollOffset: number): void {
+    setRoundedOffset(Math.round(scrollOffset / axis.itemSize) * axis.itemSize);
+  }
+
+  return [getRenderRange(axis, roundedOffset), handleScroll];
 }

@@ -42,29 +42,30 @@ const Cell = memo(function Cell({
 });
 
 interface PinnedProps {
-  scrolled: Animated.Value;
+  scrollX: Animated.Value;
   width: number;
   children: ReactNode;
 }
 
 /** Stays at the left edge. A browser's scroll events come a frame late, so there CSS holds it. */
-function Pinned({ scrolled, width, children }: PinnedProps): ReactNode {
+function Pinned({ scrollX, width, children }: PinnedProps): ReactNode {
   return Platform.OS === 'web' ? (
     <View className="sticky left-0 z-10" style={{ width }}>
       {children}
     </View>
   ) : (
-    <Animated.View style={{ width, zIndex: 1, transform: [{ translateX: scrolled }] }}>
+    <Animated.View style={{ width, zIndex: 1, transform: [{ translateX: scrollX }] }}>
       {children}
     </Animated.View>
   );
 }
 
 interface GridRowProps extends Owner {
-  commissionIds?: readonly string[];
+  /** The member's commission ids, joined into a string so that `memo` compares them by value. */
+  joinedCommissionIds: string;
   state?: PendingChange['state'];
   columns: readonly Column[];
-  scrolled: Animated.Value;
+  scrollX: Animated.Value;
   top: number;
   height: number;
   nameWidth: number;
@@ -72,10 +73,10 @@ interface GridRowProps extends Owner {
 }
 
 export const GridRow = memo(function GridRow({
-  commissionIds = [],
+  joinedCommissionIds,
   state,
   columns,
-  scrolled,
+  scrollX,
   top,
   height,
   nameWidth,
@@ -88,7 +89,7 @@ export const GridRow = memo(function GridRow({
     <View
       className="absolute inset-x-0 flex-row border-t border-line"
       style={{ top: top - 1, height }}>
-      <Pinned scrolled={scrolled} width={nameWidth}>
+      <Pinned scrollX={scrollX} width={nameWidth}>
         <View className="flex-1 bg-card">
           <Touchable
             aria-label={t('setup.edit', { name: owner.firstName })}
@@ -110,7 +111,7 @@ export const GridRow = memo(function GridRow({
         {columns.map((column) => (
           <Cell
             key={column.commission.id}
-            checked={commissionIds.includes(column.commission.id)}
+            checked={joinedCommissionIds.includes(column.commission.id)}
             {...column}
             {...owner}
           />

@@ -8,13 +8,17 @@ import { Text } from '@/components/Text';
 import { useOffline } from '@/stores/connection';
 
 import { useColumns } from '../../hooks/useColumns';
+import { useRenderRange } from '../../hooks/useRenderRange';
 import { useShownRoster } from '../../hooks/useShownRoster';
 import type { Tick } from '../../hooks/useTicks';
-import { useWindow } from '../../hooks/useWindow';
 import { sizeGrid } from '../../layout';
 import { GridHeader } from './GridHeader';
 import { GridRow } from './GridRow';
 import { TextGauge } from './TextGauge';
+
+const SCREEN_HEADER_AND_FOOTER_HEIGHT = 180;
+/** Used until `children` has been measured. */
+const ESTIMATED_CHILDREN_HEIGHT = 280;
 
 interface SeatGridProps {
   /** Scrolls away above the grid, which then has the whole screen. */
@@ -25,35 +29,39 @@ interface SeatGridProps {
   onOpenMember: (memberId: string) => void;
 }
 
-/** Members by commissions. The names of both stay in view, and only what is near the view is drawn. */
+/** A virtualized grid of members by commissions, with sticky row and column headers. */
 export function SeatGrid({ children, clearance, onTick, onOpenMember }: SeatGridProps): ReactNode {
   const { t } = useTranslation();
   const roster = useShownRoster();
   const { members, commissions, seating, unsaved } = roster;
   const offline = useOffline();
   const screen = useWindowDimensions();
-  const [above, setAbove] = useState({ width: screen.width - 32, height: 0 });
+  const [childrenSize, setChildrenSize] = useState({
+    width: screen.width - 32,
+    height: ESTIMATED_CHILDREN_HEIGHT,
+  });
   const [textScale, setTextScale] = useState(1);
 
-  // By the window's height, since that of the list changes with the keyboard.
-  const sizes = sizeGrid(roster, { width: above.width, height: screen.height - 180, textScale });
+  // Derived from the window, because the scroll view's own height changes with the keyboard.
+  const viewportHeight = screen.height - SCREEN_HEADER_AND_FOOTER_HEIGHT;
+  const sizes = sizeGrid(roster, { width: childrenSize.width, height: viewportHeight, textScale });
   const { nameWidth, columnWidth, rowHeight } = sizes;
-  const columns = useColumns(commissions, above.width - nameWidth, columnWidth);
-  const [rows, scrollRows] = useWindow({
-    start: above.height,
-    inView: screen.height,
-    size: rowHeight,
-    spare: 6,
+  const columns = useColumns(commissions, childrenSize.width - nameWidth, columnWidth);
+  const [{ startIndex, endIndex }, updateRowRange] = useRenderRange({
+    firstItemOffset: childrenSize.height,
+    viewportSize: viewportHeight - sizes.headerHeight,
+    itemSize: rowHeight,
+    overscanCount: 6,
   });
 
   return (
     <FormScrollView
       stickyHeaderIndices={[1]}
-      onScroll={({ nativeEvent }) => scrollRows(nativeEvent.contentOffset.y)}
+      onScroll={({ nativeEvent }) => updateRowRange(nativeEvent.contentOffset.y)}
       style={keepFocusClear('scrollPaddingTop', sizes.headerHeight)}
       contentContainerClassName={WIDE_COLUMN}>
-      {/* A screen that is hidden under another measures nothing. */}
-      <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setAbove(layout)}>
+      {/* A screen covered by another one reports a width of 0. */}
+      <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setChildrenSize(layout)}>
         {children}
         <TextGauge onScale={setTextScale} />
       </View>
@@ -62,7 +70,7 @@ export function SeatGrid({ children, clearance, onTick, onOpenMember }: SeatGrid
       </View>
       <View className="overflow-hidden rounded-b-card bg-card">
         <Animated.ScrollView
-          ref={columns.scroller}
+          ref={columns.scrollViewRef}
           horizontal
           bounces={false}
           overScrollMode="never"
@@ -75,18 +83,18 @@ export function SeatGrid({ children, clearance, onTick, onOpenMember }: SeatGrid
             aria-label={t('setup.grid.label')}
             style={{
               height: members.length * rowHeight,
-              width: Math.max(nameWidth + commissions.length * columnWidth, above.width),
+              width: Math.max(nameWidth + commissions.length * columnWidth, childrenSize.width),
             }}>
-            {members.slice(rows.from, rows.to).map((member, at) => (
+            {members.slice(startIndex, endIndex).map((member, index) => (
               <GridRow
                 key={member.id}
                 memberId={member.id}
                 firstName={member.firstName}
-                commissionIds={seating.commissionsOf.get(member.id)}
+                joinedCommissionIds={seating.commissionsOf.get(member.id)?.join() ?? ''}
                 state={unsaved.get(member.id)}
-                columns={columns.drawn}
-                scrolled={columns.scrolled}
-                top={(rows.from + at) * rowHeight}
+                columns={columns.rendered}
+                scrollX={columns.scrollX}
+                top={(startIndex + index) * rowHeight}
                 height={rowHeight}
                 nameWidth={nameWidth}
                 disabled={offline}
