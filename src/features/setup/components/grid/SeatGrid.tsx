@@ -6,6 +6,7 @@ import { WIDE_COLUMN } from '@/components/column';
 import { FormScrollView } from '@/components/FormScrollView';
 import { Text } from '@/components/Text';
 import { useOffline } from '@/stores/connection';
+import { useFontScale } from '@/theme/fontScale';
 
 import { useColumns } from '../../hooks/useColumns';
 import { useRenderRange } from '../../hooks/useRenderRange';
@@ -14,7 +15,6 @@ import type { Tick } from '../../hooks/useTicks';
 import { sizeGrid } from '../../layout';
 import { GridHeader } from './GridHeader';
 import { GridRow } from './GridRow';
-import { TextGauge } from './TextGauge';
 
 const SCREEN_HEADER_AND_FOOTER_HEIGHT = 180;
 /** Used until `children` has been measured. */
@@ -40,7 +40,7 @@ export function SeatGrid({ children, clearance, onTick, onOpenMember }: SeatGrid
     width: screen.width - 32,
     height: ESTIMATED_CHILDREN_HEIGHT,
   });
-  const [textScale, setTextScale] = useState(1);
+  const textScale = Math.max(useFontScale(), 1);
 
   // Derived from the window, because the scroll view's own height changes with the keyboard.
   const viewportHeight = screen.height - SCREEN_HEADER_AND_FOOTER_HEIGHT;
@@ -63,7 +63,6 @@ export function SeatGrid({ children, clearance, onTick, onOpenMember }: SeatGrid
       {/* A screen covered by another one reports a width of 0. */}
       <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setChildrenSize(layout)}>
         {children}
-        <TextGauge onScale={setTextScale} />
       </View>
       <View>
         <GridHeader sizes={sizes} columns={columns} />
