@@ -1,5 +1,5 @@
 import { searchByName } from '@quorate/core';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MIN_COMMISSIONS_FOR_SEARCH } from '@/components/CommissionChecklist';
@@ -11,6 +11,8 @@ import { useShownRoster } from '@/features/setup/hooks/useShownRoster';
 
 import { CommissionRow } from './CommissionRow';
 
+const INITIAL_ROW_COUNT = 12;
+
 /** The project's commissions, with a search field when the list is long. */
 export function CommissionList(): ReactNode {
   const { t } = useTranslation();
@@ -19,6 +21,8 @@ export function CommissionList(): ReactNode {
   const [query, setQuery] = useState('');
   const hasSearchField = commissions.length >= MIN_COMMISSIONS_FOR_SEARCH || query !== '';
   const matches = searchByName(commissions, ({ name }) => name, query);
+  // The first render has only the rows that fill a screen. The rest follow at low priority.
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
 
   return (
     <>
@@ -29,7 +33,7 @@ export function CommissionList(): ReactNode {
         <Text tone="muted">{t('common.noMatch')}</Text>
       ) : (
         <RowCard>
-          {matches.map((commission) => (
+          {matches.slice(0, rowLimit).map((commission) => (
             <CommissionRow
               key={commission.id}
               commission={commission}
