@@ -18,7 +18,9 @@ test('an absence is deleted when it leaves the snapshot window', async () => {
 
   await api.pass(91 * DAY);
 
-  expect(await api.store.of(projectId).absences.endingAfter(0)).toEqual([laterAbsence]);
+  expect(await api.store.of(projectId).absences.endingAfter(0, laterAbsence.memberId)).toEqual([
+    laterAbsence,
+  ]);
 });
 
 test('a token with no name is deleted after 90 idle days', async () => {

@@ -13,6 +13,12 @@ const PASSING_TROUBLE = /^(40|53|55|57|58|25006|42P01)/;
 /** The session has ended, or a newer release's migration has outdated its prepared statements. */
 const CONNECTION_SPENT = /^(08|57P|25P03|0A000)/;
 
+/**
+ * JIT compilation costs more than any query here, and `parseUtcTimestamp` requires the ISO date style
+ * and UTC. These are not connection options, because `?options=` in the URL would replace them.
+ */
+const SESSION_SETTINGS = "set jit = off; set datestyle = 'ISO'; set timezone = 'UTC'";
+
 export function connectionTo(url: string): pg.ClientConfig {
   return {
     connectionString: url,
@@ -27,12 +33,10 @@ export function connectionTo(url: string): pg.ClientConfig {
   };
 }
 
-function instantsAsText(): pg.CustomTypesConfig {
-  const { TIMESTAMPTZ } = pg.types.builtins;
-  const toDate = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(TIMESTAMPTZ, (text) => toDate(text).toISOString());
-  return types;
+/** Converts `2027-03-02 17:00:00.25+00` to `2027-03-02T17:00:00.250Z`. The session is in UTC. */
+export function parseUtcTimestamp(text: string): string {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
 }
 
 function unavailable(cause: unknown): never {
@@ -72,18 +76,17 @@ function guarded(client: pg.PoolClient): PostgresPoolClient {
 
 /** A pool that reports every outage as `unavailable`, and never reuses a broken connection. */
 export function createPool({ url, poolSize }: DatabaseSettings): PostgresPool {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseUtcTimestamp);
+  // An `error` event with no listener ends the process. The connection's next query reports it.
+  const ignoreError = (): void => undefined;
   const pool = new pg.Pool({
     ...connectionTo(url),
     max: poolSize,
     idleTimeoutMillis: 30_000,
-    types: instantsAsText(),
-    // JIT compilation costs more than any query here, and stale statistics can trigger it.
-    // `pg` parses timestamps in the ISO date style only.
-    options: '-c jit=off -c datestyle=ISO',
+    types,
+    onConnect: (client) => client.on('error', ignoreError).query(SESSION_SETTINGS),
   });
-  // An `error` event with no listener ends the process. The connection's next query reports it.
-  const ignoreError = (): void => undefined;
   pool.on('error', ignoreError);
-  pool.on('connect', (client) => client.on('error', ignoreError));
   return { connect: () => pool.connect().then(guarded, unavailable), end: () => pool.end() };
 }

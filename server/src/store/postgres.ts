@@ -1,14 +1,18 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import { runner } from 'node-pg-migrate';
 
-import { absenceQueries, createAbsenceDirectory } from '../features/absences/queries';
-import { deviceDirectory, deviceQueries } from '../features/devices/queries';
+import { createAbsenceDirectory, createAbsenceRepository } from '../features/absences/queries';
+import { createDeviceDirectory, createDeviceRepository } from '../features/devices/queries';
 import { postgresSignals } from '../features/events/queries';
-import { meetingQueries } from '../features/meetings/queries';
-import { notificationDirectory, notificationQueries } from '../features/notifications/queries';
-import { pollDirectory, pollQueries } from '../features/polls/queries';
+import { createMeetingRepository } from '../features/meetings/queries';
+import {
+  createNotificationDirectory,
+  createNotificationRepository,
+} from '../features/notifications/queries';
+import { createPollRepository, pollDirectory } from '../features/polls/queries';
 import { projectDirectory, projectQueries } from '../features/projects/queries';
 import { rosterQueries } from '../features/roster/queries';
+import { createSnapshotRepository } from '../features/snapshots/queries';
 import { tallyQueries } from '../features/tallies/queries';
 import { MIGRATIONS } from '../paths';
 import type { DatabaseSettings } from '../settings';
@@ -17,25 +21,26 @@ import { createPool } from './pool';
 import type { Directory, Repositories, Store } from './store';
 import type { Database } from './tables';
 
-function repositories(db: Database, projectId: string): Repositories {
+function createRepositories(db: Database, projectId: string): Repositories {
   return {
     project: projectQueries(db, projectId),
-    devices: deviceQueries(db, projectId),
+    devices: createDeviceRepository(db, projectId),
     roster: rosterQueries(db, projectId),
-    meetings: meetingQueries(db, projectId),
-    absences: absenceQueries(db, projectId),
-    polls: pollQueries(db, projectId),
-    notifications: notificationQueries(db, projectId),
+    meetings: createMeetingRepository(db, projectId),
+    absences: createAbsenceRepository(db, projectId),
+    polls: createPollRepository(db, projectId),
+    notifications: createNotificationRepository(db, projectId),
+    snapshot: createSnapshotRepository(db, projectId),
   };
 }
 
 function createDirectory(db: Database): Directory {
   return {
     projects: projectDirectory(db),
-    devices: deviceDirectory(db),
+    devices: createDeviceDirectory(db),
     absences: createAbsenceDirectory(db),
     polls: pollDirectory(db),
-    notifications: notificationDirectory(db),
+    notifications: createNotificationDirectory(db),
     tallies: tallyQueries(db),
   };
 }
@@ -84,11 +89,12 @@ export async function openPostgresStore(settings: DatabaseSettings): Promise<Sto
   return {
     directory: createDirectory(db),
     signals: postgresSignals(db, settings.url),
-    of: (projectId) => repositories(db, projectId),
-    read: (projectId, work) => readTransaction.execute((tx) => work(repositories(tx, projectId))),
+    of: (projectId) => createRepositories(db, projectId),
+    read: (projectId, work) =>
+      readTransaction.execute((tx) => work(createRepositories(tx, projectId))),
     write: (projectId, work) =>
       limitWrites(projectId, () =>
-        writeTransaction.execute((tx) => work(repositories(tx, projectId)))
+        writeTransaction.execute((tx) => work(createRepositories(tx, projectId)))
       ),
     count: (keys, work) =>
       limitWrites(keys[0], () =>

@@ -9,6 +9,7 @@ import type {
 import type { PollDirectory, PollRepository } from '../features/polls/repository';
 import type { ProjectDirectory, ProjectRepository } from '../features/projects/repository';
 import type { RosterRepository } from '../features/roster/repository';
+import type { SnapshotRepository } from '../features/snapshots/repository';
 import type { TallyRepository } from '../features/tallies/repository';
 
 /** One project's rows. Nothing here can reach another project. */
@@ -20,6 +21,7 @@ export interface Repositories {
   absences: AbsenceRepository;
   polls: PollRepository;
   notifications: NotificationRepository;
+  snapshot: SnapshotRepository;
 }
 
 /** The few questions that are asked across projects. */

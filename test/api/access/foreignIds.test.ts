@@ -23,9 +23,7 @@ function readRows({ projectId }: SampleProject) {
   return api.store.read(projectId, async (data) => [
     await data.project.get(),
     await data.roster.get(),
-    await data.meetings.endingAfter(0),
-    await data.absences.endingAfter(0),
-    await data.polls.all(),
+    await data.snapshot.readJsonArrays(0),
   ]);
 }
 

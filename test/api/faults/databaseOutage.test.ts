@@ -73,3 +73,16 @@ test('a save that loses its connection mid-transaction gets 503 and can be retri
   server.proxy.resumeForwarding();
   await expect.poll(() => outcome(creator.send('POST', '/meetings', body))).toBe(201);
 });
+
+test('the server survives losing a connection while it sets up the session', async () => {
+  const server = await (await createDeployment()).startProxiedServer();
+  server.proxy.refuseConnections();
+  server.proxy.resumeForwarding();
+
+  // The scheduled jobs open the next pooled connection.
+  await server.proxy.dropPacketsFrom('set timezone');
+  server.proxy.refuseConnections();
+  server.proxy.resumeForwarding();
+
+  await expect.poll(() => outcome(send(server, 'GET', '/health'))).toBe(200);
+});

@@ -17,9 +17,9 @@ export function meetingsIn(rows: Rows): MeetingRepository {
           return spans.some((span) => overlaps(span, meetingSpan));
         })
         .slice(0, maxCount),
-    endingAfter: async (time, wanted) =>
-      endingAfter(time).filter(
-        ({ commissionIds }) => !wanted || commissionIds.some((id) => wanted.includes(id))
+    endingAfter: async (time, commissionIds) =>
+      endingAfter(time).filter((meeting) =>
+        meeting.commissionIds.some((id) => commissionIds.includes(id))
       ),
     countEndingAfter: async (time) => endingAfter(time).length,
     latestStartEndedBy: async (time) =>
@@ -41,9 +41,9 @@ export function meetingsIn(rows: Rows): MeetingRepository {
 export function absencesIn(rows: Rows): AbsenceRepository {
   return {
     get: async (id) => rows.absences.find((absence) => absence.id === id),
-    endingAfter: async (time, wanted) =>
+    endingAfter: async (time, memberId) =>
       rows.absences.filter(
-        ({ end, memberId }) => toMillis(end) > time && (!wanted || memberId === wanted)
+        (absence) => toMillis(absence.end) > time && absence.memberId === memberId
       ),
     async save(absence) {
       rows.absences = byStart(upserted(rows.absences, [absence]));
@@ -69,7 +69,6 @@ export function pollsIn(rows: Rows): PollRepository {
   }
   return {
     get: async (id) => find(id),
-    all: async () => [...rows.polls].reverse(),
     count: async () => rows.polls.length,
     async save(poll) {
       const { options = [], votes = [] } = find(poll.id) ?? {};

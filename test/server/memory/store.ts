@@ -6,8 +6,9 @@ import { notificationsIn } from './notifications';
 import { devicesIn, projectIn, rosterIn } from './people';
 import { absencesIn, meetingsIn, pollsIn } from './plans';
 import { NO_ROWS, type Rows } from './rows';
+import { createMemorySnapshotRepository } from './snapshots';
 
-function repositories(rows: Rows, projectId: string): Repositories {
+function createRepositories(rows: Rows, projectId: string): Repositories {
   return {
     project: projectIn(rows, projectId),
     devices: devicesIn(rows),
@@ -16,6 +17,7 @@ function repositories(rows: Rows, projectId: string): Repositories {
     absences: absencesIn(rows),
     polls: pollsIn(rows),
     notifications: notificationsIn(rows),
+    snapshot: createMemorySnapshotRepository(rows),
   };
 }
 
@@ -39,12 +41,12 @@ export function createMemoryStore(): Store {
         return async () => void listeners.delete(listener);
       },
     },
-    of: (projectId) => repositories(byProject.get(projectId) ?? copyOf(projectId), projectId),
-    read: (projectId, work) => work(repositories(copyOf(projectId), projectId)),
+    of: (projectId) => createRepositories(byProject.get(projectId) ?? copyOf(projectId), projectId),
+    read: (projectId, work) => work(createRepositories(copyOf(projectId), projectId)),
     write: (projectId, work) =>
       limitWrites(projectId, async () => {
         const rows = copyOf(projectId);
-        const result = await work(repositories(rows, projectId));
+        const result = await work(createRepositories(rows, projectId));
         if (rows.project) byProject.set(projectId, rows);
         else byProject.delete(projectId);
         await publish(rows.signals);

@@ -1,25 +1,32 @@
-import { toInstant } from '@quorate/core';
+import { type Absence, toInstant } from '@quorate/core';
+import { type RawBuilder, sql } from 'kysely';
 
+import { formatInstant, queryRows } from '../../store/sqlHelpers';
 import type { Database } from '../../store/tables';
 import type { AbsenceDirectory, AbsenceRepository } from './repository';
 
-export function absenceQueries(db: Database, projectId: string): AbsenceRepository {
-  const absences = () =>
-    db
-      .selectFrom('absences')
-      .select(['id', 'memberId', 'startsAt as start', 'endsAt as end'])
-      .where('projectId', '=', projectId);
-  const removing = () => db.deleteFrom('absences').where('projectId', '=', projectId);
+const COLUMNS = sql.raw(`id, member_id as "memberId",
+  ${formatInstant('starts_at')} as start, ${formatInstant('ends_at')} as "end"`);
+
+function selectAbsences(projectId: string, condition: RawBuilder<boolean>): RawBuilder<Absence> {
+  return sql`select ${COLUMNS} from absences
+    where project_id = ${projectId} and ${condition} order by starts_at, id`;
+}
+
+export function selectAbsencesEndingAfter(projectId: string, time: number): RawBuilder<Absence> {
+  return selectAbsences(projectId, sql`ends_at > ${toInstant(time)}`);
+}
+
+export function createAbsenceRepository(db: Database, projectId: string): AbsenceRepository {
+  const deleteAbsences = () => db.deleteFrom('absences').where('projectId', '=', projectId);
 
   return {
-    get: (id) => absences().where('id', '=', id).executeTakeFirst(),
-    endingAfter(time, memberId) {
-      const all = absences()
-        .where('endsAt', '>', toInstant(time))
-        .orderBy('startsAt')
-        .orderBy('id');
-      return (memberId ? all.where('memberId', '=', memberId) : all).execute();
-    },
+    get: async (id) => (await queryRows(db, selectAbsences(projectId, sql`id = ${id}`)))[0],
+    endingAfter: (time, memberId) =>
+      queryRows(
+        db,
+        selectAbsences(projectId, sql`member_id = ${memberId} and ends_at > ${toInstant(time)}`)
+      ),
     async save({ id, memberId, start: startsAt, end: endsAt }) {
       await db
         .insertInto('absences')
@@ -30,10 +37,10 @@ export function absenceQueries(db: Database, projectId: string): AbsenceReposito
         .execute();
     },
     async remove(id) {
-      await removing().where('id', '=', id).execute();
+      await deleteAbsences().where('id', '=', id).execute();
     },
     async removeAllOf(memberId) {
-      await removing().where('memberId', '=', memberId).execute();
+      await deleteAbsences().where('memberId', '=', memberId).execute();
     },
   };
 }

@@ -2,8 +2,8 @@ import type { Absence } from '@quorate/core';
 
 export interface AbsenceRepository {
   get(id: string): Promise<Absence | undefined>;
-  /** By start. With `memberId`, only that member's. */
-  endingAfter(time: number, memberId?: string): Promise<Absence[]>;
+  /** One member's absences, by start. */
+  endingAfter(time: number, memberId: string): Promise<Absence[]>;
   /** Adds or replaces. */
   save(absence: Absence): Promise<void>;
   remove(id: string): Promise<void>;

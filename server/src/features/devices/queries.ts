@@ -1,27 +1,32 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
+import { queryRows } from '../../store/sqlHelpers';
 import type { Database } from '../../store/tables';
-import type { DeviceDirectory, DeviceRepository } from './repository';
+import type { DeviceDirectory, DeviceRepository, Session } from './repository';
 
-const sessions = (db: Database) =>
-  db
-    .selectFrom('devices')
-    .innerJoin('projects', 'projects.id', 'projectId')
-    .select(['devices.id as deviceId', 'projectId', 'deletedAt as projectDeletedAt'])
-    .select(['memberId', 'nameTaken', 'endReason', 'notificationsOn', 'feedHash', 'lastSeen'])
-    .select(['claimedAt', 'revision', 'stamp', 'rosterStamp']);
+const SESSION_COLUMNS = sql.raw(`devices.id as "deviceId", project_id as "projectId",
+  deleted_at as "projectDeletedAt", member_id as "memberId", name_taken as "nameTaken",
+  end_reason as "endReason", notifications_on as "notificationsOn", feed_hash as "feedHash",
+  last_seen as "lastSeen", claimed_at as "claimedAt", revision, stamp, roster_stamp as "rosterStamp"`);
 
-export function deviceQueries(db: Database, projectId: string): DeviceRepository {
-  const devices = () => db.selectFrom('devices').where('projectId', '=', projectId);
-  const changing = () => db.updateTable('devices').where('projectId', '=', projectId);
+async function findSession(
+  db: Database,
+  condition: RawBuilder<boolean>
+): Promise<Session | undefined> {
+  const query = sql<Session>`select ${SESSION_COLUMNS}
+    from devices join projects on projects.id = project_id where ${condition}`;
+  return (await queryRows(db, query))[0];
+}
+
+export function createDeviceRepository(db: Database, projectId: string): DeviceRepository {
+  const selectDevices = () => db.selectFrom('devices').where('projectId', '=', projectId);
+  const updateDevices = () => db.updateTable('devices').where('projectId', '=', projectId);
   return {
-    session: (id) =>
-      sessions(db)
-        .where('projectId', '=', projectId)
-        .where('devices.id', '=', id)
-        .executeTakeFirst(),
+    session: (id) => findSession(db, sql`project_id = ${projectId} and devices.id = ${id}`),
     async holderOf(memberId) {
-      return (await devices().select('id').where('memberId', '=', memberId).executeTakeFirst())?.id;
+      return (
+        await selectDevices().select('id').where('memberId', '=', memberId).executeTakeFirst()
+      )?.id;
     },
     async add(device) {
       await db
@@ -30,17 +35,17 @@ export function deviceQueries(db: Database, projectId: string): DeviceRepository
         .execute();
     },
     async update(id, patch) {
-      await changing().set(patch).where('id', '=', id).execute();
+      await updateDevices().set(patch).where('id', '=', id).execute();
     },
     async endNameless(endReason) {
-      await changing()
+      await updateDevices()
         .set({ endReason })
         .where('memberId', 'is', null)
         .where('endReason', 'is', null)
         .execute();
     },
     async trimNameless(keepCount) {
-      const excessIds = devices()
+      const excessIds = selectDevices()
         .select('id')
         .where('memberId', 'is', null)
         .orderBy('claimedAt', 'desc')
@@ -55,11 +60,10 @@ export function deviceQueries(db: Database, projectId: string): DeviceRepository
   };
 }
 
-export function deviceDirectory(db: Database): DeviceDirectory {
-  const all = sessions(db);
+export function createDeviceDirectory(db: Database): DeviceDirectory {
   return {
-    withToken: (hash) => all.where('tokenHash', '=', hash).executeTakeFirst(),
-    withFeed: (hash) => all.where('feedHash', '=', hash).executeTakeFirst(),
+    withToken: (hash) => findSession(db, sql`token_hash = ${hash}`),
+    withFeed: (hash) => findSession(db, sql`feed_hash = ${hash}`),
     async deleteNamelessIdleSince(instant) {
       await db
         .deleteFrom('devices')

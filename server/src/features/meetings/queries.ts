@@ -1,29 +1,19 @@
 import { LONGEST_MEETING, type Meeting, type Span, toInstant } from '@quorate/core';
 import { type RawBuilder, sql } from 'kysely';
 
+import { formatInstant, queryRows } from '../../store/sqlHelpers';
 import { anyOf, type Database } from '../../store/tables';
 import type { MeetingRepository } from './repository';
 
-const LINKS = sql`meeting_commissions link
+const LINKS = `meeting_commissions link
   where link.meeting_id = meetings.id and link.project_id = meetings.project_id`;
 
-const COLUMNS = [
-  'id',
-  'title',
-  sql<string[]>`to_json(array(select commission_id from ${LINKS} order by position))`.as(
-    'commissionIds'
-  ),
-  'startsAt as start',
-  'endsAt as end',
-  'timezone',
-  'location',
-  'notes',
-  'status',
-  'seriesId',
-  'createdByMemberId',
-  'updatedAt',
-  'version',
-] as const;
+const COLUMNS = sql.raw(`id, title,
+  to_json(array(select commission_id from ${LINKS} order by position)) as "commissionIds",
+  ${formatInstant('starts_at')} as start, ${formatInstant('ends_at')} as "end",
+  timezone, location, notes, status, series_id as "seriesId",
+  created_by_member_id as "createdByMemberId", ${formatInstant('updated_at')} as "updatedAt",
+  version`);
 
 /** No meeting outlasts a day, so the bound on the start keeps the index out of the history. */
 function endsAfter(time: number): RawBuilder<boolean> {
@@ -68,39 +58,45 @@ function upsert(projectId: string, meetings: readonly Meeting[]): RawBuilder<unk
     from given, unnest("commissionIds") with ordinality as link (id, position)`;
 }
 
-export function meetingQueries(db: Database, projectId: string): MeetingRepository {
-  const rows = () => db.selectFrom('meetings').where('projectId', '=', projectId);
-  const meetings = () => rows().select(COLUMNS).orderBy('startsAt').orderBy('id');
+function selectMeetings(projectId: string, condition: RawBuilder<boolean>): RawBuilder<Meeting> {
+  return sql`select ${COLUMNS} from meetings
+    where project_id = ${projectId} and ${condition} order by starts_at, id`;
+}
+
+export function selectMeetingsEndingAfter(projectId: string, time: number): RawBuilder<Meeting> {
+  return selectMeetings(projectId, endsAfter(time));
+}
+
+export function createMeetingRepository(db: Database, projectId: string): MeetingRepository {
+  const selectFromMeetings = () => db.selectFrom('meetings').where('projectId', '=', projectId);
 
   return {
-    withIds: (ids) => meetings().where('id', '=', anyOf(ids)).execute(),
-    inSeries: (seriesId) => meetings().where('seriesId', '=', seriesId).execute(),
+    withIds: (ids) => queryRows(db, selectMeetings(projectId, sql`id = ${anyOf(ids)}`)),
+    inSeries: (seriesId) => queryRows(db, selectMeetings(projectId, sql`series_id = ${seriesId}`)),
     listOverlapping(spans, maxCount) {
-      // With a parameter as the limit, PostgreSQL would not reuse the generic plan.
-      const query = meetings().limit(sql.lit(maxCount));
       const [firstSpan] = spans;
-      if (!firstSpan || spans.length > 1)
-        return query.where(overlapsAny(projectId, spans)).execute();
-      return query
-        .where(endsAfter(firstSpan.from))
-        .where('startsAt', '<', toInstant(firstSpan.to))
-        .execute();
+      const condition =
+        firstSpan && spans.length === 1
+          ? sql<boolean>`${endsAfter(firstSpan.from)} and starts_at < ${toInstant(firstSpan.to)}`
+          : overlapsAny(projectId, spans);
+      // With a parameter as the limit, PostgreSQL would not reuse the generic plan.
+      const query = sql<Meeting>`${selectMeetings(projectId, condition)} limit ${sql.lit(maxCount)}`;
+      return queryRows(db, query);
     },
     endingAfter(time, commissionIds) {
-      const all = meetings().where(endsAfter(time));
-      if (!commissionIds) return all.execute();
-      const linked = sql`select from ${LINKS} and commission_id = ${anyOf(commissionIds)} offset 0`;
-      return all.where(sql<boolean>`exists (${linked})`).execute();
+      const condition = sql<boolean>`${endsAfter(time)} and exists (
+        select from ${sql.raw(LINKS)} and commission_id = ${anyOf(commissionIds)} offset 0)`;
+      return queryRows(db, selectMeetings(projectId, condition));
     },
     async countEndingAfter(time) {
-      const { count } = await rows()
+      const { count } = await selectFromMeetings()
         .select(sql<number>`count(*)::integer`.as('count'))
         .where(endsAfter(time))
         .executeTakeFirstOrThrow();
       return count;
     },
     async latestStartEndedBy(time) {
-      const latest = await rows()
+      const latest = await selectFromMeetings()
         .select('startsAt')
         .where('startsAt', '<', toInstant(time))
         .where('endsAt', '<=', toInstant(time))
@@ -109,15 +105,15 @@ export function meetingQueries(db: Database, projectId: string): MeetingReposito
         .executeTakeFirst();
       return latest?.startsAt ?? null;
     },
-    async save(given) {
-      const replaced = given.filter(({ version }) => version > 1).map(({ id }) => id);
+    async save(meetings) {
+      const replaced = meetings.filter(({ version }) => version > 1).map(({ id }) => id);
       if (replaced.length > 0)
         await db
           .deleteFrom('meetingCommissions')
           .where('projectId', '=', projectId)
           .where('meetingId', '=', anyOf(replaced))
           .execute();
-      await upsert(projectId, given).execute(db);
+      await upsert(projectId, meetings).execute(db);
     },
     async dropFromJoint(commissionId, updatedAt) {
       await sql`

@@ -6,8 +6,8 @@ export interface MeetingRepository {
   inSeries(seriesId: string): Promise<Meeting[]>;
   /** The first `maxCount` meetings that overlap any of `spans`. */
   listOverlapping(spans: readonly Span[], maxCount: number): Promise<Meeting[]>;
-  /** With `commissionIds`, only those of any of these commissions. */
-  endingAfter(time: number, commissionIds?: readonly string[]): Promise<Meeting[]>;
+  /** The meetings of any of `commissionIds` that end after `time`. */
+  endingAfter(time: number, commissionIds: readonly string[]): Promise<Meeting[]>;
   countEndingAfter(time: number): Promise<number>;
   /** The latest start among the meetings that have ended by then. */
   latestStartEndedBy(time: number): Promise<string | null>;

@@ -1,41 +1,43 @@
-import { type NotNull, type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 
-import { anyOf, type Database, type Tables, uuids } from '../../store/tables';
-import type { NotificationDirectory, NotificationRepository } from './repository';
+import { queryRows } from '../../store/sqlHelpers';
+import { anyOf, type Database, uuids } from '../../store/tables';
+import type {
+  Notification,
+  NotificationDirectory,
+  NotificationRepository,
+  SentNotification,
+} from './repository';
 
-type Rows = RawBuilder<Tables['notifications']>;
+const COLUMNS = sql.raw(`id, member_id as "memberId", type, ref_id as "refId", title, at, count,
+  due_at as "dueAt", sent_at as "sentAt"`);
 
-const EVERY_ROW: Rows = sql`notifications`;
-
-/** One index probe for each meeting or poll. `offset 0` holds the planner to that. */
-function rowsAbout(refIds: readonly string[]): Rows {
-  return sql`(
-    select hit.* from unnest(${uuids(refIds)}) as wanted (id),
-    lateral (select * from notifications where ref_id = wanted.id offset 0) hit)`;
-}
-
-export function notificationQueries(db: Database, projectId: string): NotificationRepository {
-  const log = (rows = EVERY_ROW) =>
-    db
-      .selectFrom(rows.as('log'))
-      .select(['id', 'memberId', 'type', 'refId', 'title', 'at', 'count', 'dueAt', 'sentAt'])
-      .where('projectId', '=', projectId);
-
+export function createNotificationRepository(
+  db: Database,
+  projectId: string
+): NotificationRepository {
   return {
-    recent: (refIds, since) =>
-      log(rowsAbout(refIds))
-        .where((eb) => eb('sentAt', 'is', null).or('sentAt', '>', since))
-        .execute(),
-    due: (now) => log().where('sentAt', 'is', null).where('dueAt', '<=', now).execute(),
-    sentTo: (memberId, since, limit) =>
-      log()
-        .where('memberId', '=', memberId)
-        .where('sentAt', '>=', since)
-        .orderBy('sentAt', 'desc')
-        .orderBy('position', 'desc')
-        .limit(limit)
-        .$narrowType<{ sentAt: NotNull }>()
-        .execute(),
+    recent(refIds, since) {
+      // `offset 0` forces one index probe per ref id.
+      const query = sql<Notification>`
+        select ${COLUMNS} from unnest(${uuids(refIds)}) as requested_id,
+        lateral (select * from notifications where ref_id = requested_id offset 0) as matching
+        where project_id = ${projectId} and (sent_at is null or sent_at > ${since})`;
+      return queryRows(db, query);
+    },
+    due(now) {
+      const query = sql<Notification>`
+        select ${COLUMNS} from notifications
+        where project_id = ${projectId} and sent_at is null and due_at <= ${now}`;
+      return queryRows(db, query);
+    },
+    sentTo(memberId, since, limit) {
+      const query = sql<SentNotification>`
+        select ${COLUMNS} from notifications
+        where project_id = ${projectId} and member_id = ${memberId} and sent_at >= ${since}
+        order by sent_at desc, position desc limit ${sql.lit(limit)}`;
+      return queryRows(db, query);
+    },
     async save(notifications) {
       await sql`
         insert into notifications
@@ -57,7 +59,7 @@ export function notificationQueries(db: Database, projectId: string): Notificati
   };
 }
 
-export function notificationDirectory(db: Database): NotificationDirectory {
+export function createNotificationDirectory(db: Database): NotificationDirectory {
   return {
     async projectsDue(now) {
       const rows = await db

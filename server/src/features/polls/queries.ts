@@ -1,45 +1,41 @@
+import type { Poll } from '@quorate/core';
 import { type RawBuilder, sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
+import { formatInstant, queryRows } from '../../store/sqlHelpers';
 import type { Database } from '../../store/tables';
 import type { PollDirectory, PollRepository } from './repository';
 
-/** Inside JSON an instant passes no type parser, so it is written as the API gives it. */
-function inUtc(column: string): RawBuilder<string | null> {
-  return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+const BELONGS_TO_POLL = 'project_id = polls.project_id and poll_id = polls.id';
+
+const COLUMNS = sql.raw(`id, author_member_id as "authorMemberId", question, kind,
+  multi_choice as "multiChoice", target_all as "targetAll",
+  to_json(array(
+    select commission_id from poll_targets where ${BELONGS_TO_POLL} order by position
+  )) as "commissionIds",
+  ${formatInstant('closes_at')} as "closesAt", status,
+  ${formatInstant('created_at')} as "createdAt",
+  to_json(array(select item from (
+    select id, label, ${formatInstant('slot_start')} as "slotStart",
+      ${formatInstant('slot_end')} as "slotEnd"
+    from poll_options where ${BELONGS_TO_POLL} order by position
+  ) item)) as options,
+  to_json(array(select item from (
+    select option_id as "optionId", member_id as "memberId"
+    from poll_votes where ${BELONGS_TO_POLL} order by voted_at, option_id
+  ) item)) as votes`);
+
+/** Polls with their targets, options and votes, newest first. */
+export function selectPolls(projectId: string, condition = sql<boolean>`true`): RawBuilder<Poll> {
+  return sql`select ${COLUMNS} from polls
+    where project_id = ${projectId} and ${condition} order by position desc`;
 }
 
-const OF_THIS_POLL = sql<boolean>`project_id = polls.project_id and poll_id = polls.id`;
-const TARGETS = sql<string[]>`array(
-  select commission_id::text from poll_targets where ${OF_THIS_POLL} order by position)`;
-
-function wholePolls(db: Database, projectId: string) {
-  const options = db
-    .selectFrom('pollOptions')
-    .select(['id', 'label', inUtc('slotStart').as('slotStart'), inUtc('slotEnd').as('slotEnd')])
-    .where(OF_THIS_POLL)
-    .orderBy('position');
-  const votes = db
-    .selectFrom('pollVotes')
-    .select(['optionId', 'memberId'])
-    .where(OF_THIS_POLL)
-    .orderBy('votedAt')
-    .orderBy('optionId');
-  return db
-    .selectFrom('polls')
-    .select(['id', 'authorMemberId', 'question', 'kind', 'multiChoice', 'targetAll'])
-    .select([TARGETS.as('commissionIds'), 'closesAt', 'status', 'createdAt'])
-    .select([jsonArrayFrom(options).as('options'), jsonArrayFrom(votes).as('votes')])
-    .where('projectId', '=', projectId);
-}
-
-export function pollQueries(db: Database, projectId: string): PollRepository {
-  const clearing = (table: 'pollTargets' | 'pollOptions' | 'pollVotes', pollId: string) =>
+export function createPollRepository(db: Database, projectId: string): PollRepository {
+  const deleteChildRows = (table: 'pollTargets' | 'pollOptions' | 'pollVotes', pollId: string) =>
     db.deleteFrom(table).where((eb) => eb.and({ projectId, pollId }));
 
   return {
-    get: (id) => wholePolls(db, projectId).where('id', '=', id).executeTakeFirst(),
-    all: () => wholePolls(db, projectId).orderBy('position', 'desc').execute(),
+    get: async (id) => (await queryRows(db, selectPolls(projectId, sql`id = ${id}`)))[0],
     async count() {
       const { count } = await db
         .selectFrom('polls')
@@ -54,18 +50,18 @@ export function pollQueries(db: Database, projectId: string): PollRepository {
         .values({ ...poll, projectId })
         .onConflict((conflict) => conflict.columns(['projectId', 'id']).doUpdateSet(poll))
         .execute();
-      await clearing('pollTargets', poll.id).execute();
+      await deleteChildRows('pollTargets', poll.id).execute();
       const key = { projectId, pollId: poll.id };
       const rows = commissionIds.map((id, position) => ({ ...key, commissionId: id, position }));
       if (rows.length > 0) await db.insertInto('pollTargets').values(rows).execute();
     },
     async replaceOptions(pollId, options) {
-      await clearing('pollOptions', pollId).execute();
+      await deleteChildRows('pollOptions', pollId).execute();
       const rows = options.map((option, position) => ({ ...option, projectId, pollId, position }));
       await db.insertInto('pollOptions').values(rows).execute();
     },
     async replaceVotes(pollId, memberId, optionIds) {
-      await clearing('pollVotes', pollId).where('memberId', '=', memberId).execute();
+      await deleteChildRows('pollVotes', pollId).where('memberId', '=', memberId).execute();
       const rows = optionIds.map((optionId) => ({ projectId, pollId, optionId, memberId }));
       if (rows.length > 0) await db.insertInto('pollVotes').values(rows).execute();
     },

@@ -2,8 +2,6 @@ import type { Poll, PollOption } from '@quorate/core';
 
 export interface PollRepository {
   get(id: string): Promise<Poll | undefined>;
-  /** Newest first. */
-  all(): Promise<Poll[]>;
   count(): Promise<number>;
   /** Adds or replaces the poll and its targets, and leaves its options and votes alone. */
   save(poll: Poll): Promise<void>;

@@ -4,7 +4,7 @@ import * as answers from '../../http/answers';
 import { createDocumentSender } from '../../http/documents';
 import type { Routes } from '../../http/routes';
 import { readmit } from '../devices/access';
-import { writeSnapshot } from './service';
+import { renderSnapshot } from './service';
 import { snapshotStart } from './window';
 
 export const snapshotRoutes: Routes = (api, context) => {
@@ -26,7 +26,7 @@ export const snapshotRoutes: Routes = (api, context) => {
         key: caller.projectId,
         stamp: caller.stamp,
         variant: `${since} ${context.settings.appUrl}`,
-        renderDocument: () => writeSnapshot(context, caller.projectId, since),
+        renderDocument: () => renderSnapshot(context, caller.projectId, since),
         recheckAccess: () => readmit(context.store.of(caller.projectId), caller),
       });
     }

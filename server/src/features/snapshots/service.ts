@@ -5,8 +5,8 @@ import { found } from '../../errors';
 import type { RenderedDocument } from '../../http/documents';
 import { listsOf } from '../roster/cache';
 
-/** The same for every member, and read at one moment. */
-export function writeSnapshot(
+/** Renders a `Snapshot` as JSON, from one transaction. It is the same for every member. */
+export function renderSnapshot(
   { store, settings, rosterOf }: Context,
   projectId: string,
   since: number
@@ -16,17 +16,19 @@ export function writeSnapshot(
     const { id, name, code, createdAt, creatorMemberId } = project;
     const joinUrl = `${settings.appUrl}/join/${code}`;
     const roster = await rosterOf({ ...project, projectId }, data);
-    const snapshot: Snapshot = {
+    const header: Omit<Snapshot, 'meetings' | 'absences' | 'polls'> = {
       revision: project.revision,
       project: { id, name, code, joinUrl, createdAt, creatorMemberId },
       ...listsOf(roster),
       formerCommissions: [...roster.formerCommissions.values()],
-      meetings: await data.meetings.endingAfter(since),
-      absences: await data.absences.endingAfter(since),
-      polls: await data.polls.all(),
       since: toInstant(since),
       earlier: await data.meetings.latestStartEndedBy(since),
     };
-    return { stamp: project.stamp, text: JSON.stringify(snapshot) };
+    const { meetings, absences, polls } = await data.snapshot.readJsonArrays(since);
+    const headerWithoutBraces = JSON.stringify(header).slice(1, -1);
+    return {
+      stamp: project.stamp,
+      text: `{${headerWithoutBraces},"meetings":${meetings},"absences":${absences},"polls":${polls}}`,
+    };
   });
 }
