@@ -3,16 +3,16 @@ import compress from '@fastify/compress';
 import type { Context } from './context';
 import { absenceRoutes } from './features/absences/routes';
 import { deviceRoutes } from './features/devices/routes';
-import { eventRoutes } from './features/events/routes';
-import { feedRoutes } from './features/feeds/routes';
+import { registerEventRoutes } from './features/events/routes';
+import { registerFeedRoutes } from './features/feeds/routes';
 import { healthRoutes } from './features/health/routes';
-import { meetingRoutes } from './features/meetings/routes';
+import { registerMeetingRoutes } from './features/meetings/routes';
 import { notificationRoutes } from './features/notifications/routes';
 import { pollRoutes } from './features/polls/routes';
 import { projectRoutes } from './features/projects/routes';
-import { rosterRoutes } from './features/roster/routes';
-import { seriesRoutes } from './features/series/routes';
-import { snapshotRoutes } from './features/snapshots/routes';
+import { registerRosterRoutes } from './features/roster/routes';
+import { registerSeriesRoutes } from './features/series/routes';
+import { registerSnapshotRoutes } from './features/snapshots/routes';
 import { guardAccess } from './http/access';
 import { readInput } from './http/input';
 import { describeApi } from './http/openapi';
@@ -24,15 +24,15 @@ const FEATURES = [
   healthRoutes,
   projectRoutes,
   deviceRoutes,
-  snapshotRoutes,
-  eventRoutes,
-  rosterRoutes,
-  meetingRoutes,
-  seriesRoutes,
+  registerSnapshotRoutes,
+  registerEventRoutes,
+  registerRosterRoutes,
+  registerMeetingRoutes,
+  registerSeriesRoutes,
   absenceRoutes,
   pollRoutes,
   notificationRoutes,
-  feedRoutes,
+  registerFeedRoutes,
 ];
 
 export async function serveApi(api: Api, context: Context, table: RouteEntry[]): Promise<void> {

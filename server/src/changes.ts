@@ -63,7 +63,7 @@ export function raiseRevision(
   );
 }
 
-/** The way of every write: lock, check the token again, do the work, raise the revision, notify. */
+/** Runs a write: locks the project, rechecks the token, calls `work`, raises the revision, notifies. */
 export async function applyChange<T>(
   context: Context,
   admitted: Caller,

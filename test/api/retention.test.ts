@@ -18,7 +18,7 @@ test('an absence is deleted when it leaves the snapshot window', async () => {
 
   await api.pass(91 * DAY);
 
-  expect(await api.store.of(projectId).absences.endingAfter(0, laterAbsence.memberId)).toEqual([
+  expect(await api.store.of(projectId).absences.listEndingAfter(0, laterAbsence.memberId)).toEqual([
     laterAbsence,
   ]);
 });

@@ -96,7 +96,7 @@ export function list<T>(item: ISchema<T>, min: number, max: number) {
 }
 
 /** A test for `list`: no two items have one key. Malformed items are left to their own errors. */
-export function distinct(keyOf: (item: Record<string, unknown>) => unknown) {
+export function createDistinctTest(keyOf: (item: Record<string, unknown>) => unknown) {
   return {
     name: 'distinct',
     message: problem('repeated'),
@@ -114,4 +114,4 @@ export function distinct(keyOf: (item: Record<string, unknown>) => unknown) {
 }
 
 /** For a list of ids, or of things that have one. */
-export const distinctIds = distinct((item) => item.id);
+export const distinctIds = createDistinctTest((item) => item.id);

@@ -5,7 +5,7 @@ import { POLL_KINDS } from '../model';
 import { toMillis } from '../time';
 import {
   choice,
-  distinct,
+  createDistinctTest,
   distinctIds,
   flag,
   id,
@@ -28,12 +28,12 @@ const { min, max } = LIMITS.pollOptions;
 
 const textOptions = list(option.shape({ label: line(LIMITS.optionLabel) }), min, max)
   .test(distinctIds)
-  .test(distinct((item) => item.label));
+  .test(createDistinctTest((item) => item.label));
 
 const dateOptions = list(option.shape({ slotStart: instant(), slotEnd }), min, max)
   .test(distinctIds)
   .test(
-    distinct(({ slotStart: start, slotEnd: end }) =>
+    createDistinctTest(({ slotStart: start, slotEnd: end }) =>
       typeof start === 'string' && typeof end === 'string'
         ? `${toMillis(start)} ${toMillis(end)}`
         : null

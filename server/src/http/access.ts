@@ -54,7 +54,7 @@ export async function guardAccess(api: FastifyInstance, context: Context): Promi
         message: `The limit is ${count.max} requests a minute.`,
       });
 
-    request.caller = admit(await store.directory.devices.withToken(tokenHashOf(request)), access);
+    request.caller = admit(await store.directory.devices.findByToken(tokenHashOf(request)), access);
     const { projectId, deviceId, lastSeen } = request.caller;
     if (clock.now() - toMillis(lastSeen) > DAY)
       await store.of(projectId).devices.update(deviceId, { lastSeen: toInstant(clock.now()) });

@@ -1,5 +1,4 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
-import { runner } from 'node-pg-migrate';
 
 import { createAbsenceDirectory, createAbsenceRepository } from '../features/absences/queries';
 import { createDeviceDirectory, createDeviceRepository } from '../features/devices/queries';
@@ -14,9 +13,9 @@ import { projectDirectory, projectQueries } from '../features/projects/queries';
 import { rosterQueries } from '../features/roster/queries';
 import { createSnapshotRepository } from '../features/snapshots/queries';
 import { tallyQueries } from '../features/tallies/queries';
-import { MIGRATIONS } from '../paths';
 import type { DatabaseSettings } from '../settings';
 import { createKeyedLimiter } from './keyedLimiter';
+import { runMigrations } from './migrations';
 import { createPool } from './pool';
 import type { Directory, Repositories, Store } from './store';
 import type { Database } from './tables';
@@ -45,22 +44,6 @@ function createDirectory(db: Database): Directory {
   };
 }
 
-/** Processes that start together wait for the first one to finish. */
-async function migrate(url: string): Promise<void> {
-  const quiet = (): void => undefined;
-  await runner({
-    databaseUrl: { connectionString: url, connectionTimeoutMillis: 10_000 },
-    dir: MIGRATIONS,
-    direction: 'up',
-    migrationsTable: 'migrations',
-    singleTransaction: true,
-    advisoryLockMode: 'wait',
-    logger: { info: quiet, warn: quiet, error: quiet },
-  }).catch((cause: NodeJS.ErrnoException) => {
-    throw new Error(`The database cannot be prepared: ${cause.message || cause.code}`, { cause });
-  });
-}
-
 /** SQL_ASCII stores any bytes unchanged. Every other non-UTF8 encoding rejects some names. */
 async function requireUnicodeEncoding(db: Database): Promise<void> {
   const { rows } = await sql<{ serverEncoding: string }>`show server_encoding`.execute(db);
@@ -72,7 +55,7 @@ async function requireUnicodeEncoding(db: Database): Promise<void> {
 }
 
 export async function openPostgresStore(settings: DatabaseSettings): Promise<Store> {
-  await migrate(settings.url);
+  await runMigrations(settings.url);
   const db: Database = new Kysely({
     dialect: new PostgresDialect({ pool: createPool(settings) }),
     plugins: [new CamelCasePlugin()],

@@ -8,6 +8,7 @@ import { listen } from '../../server/events';
 import { isListening } from '../../server/port';
 import { createDeployment } from '../support/deployment';
 import { planFinanceMeeting } from '../support/futureSlots';
+import { lockProject, waitForBlockedQueries } from '../support/locks';
 import { outcome, TOWN } from '../support/town';
 
 const WARNING_OR_ERROR_LINE = /"level":[456]0/;
@@ -26,9 +27,9 @@ test('SIGTERM lets a save in progress finish', async () => {
   const deployment = await createDeployment();
   const server = await deployment.startServer();
   const { creator, projectId } = await seedCouncil(server.url, TOWN);
-  const releaseLock = await deployment.lockProjects(projectId);
+  const releaseLock = await lockProject(deployment.databaseUrl, projectId);
   const save = creator.send('POST', '/meetings', creator.draft(planFinanceMeeting()));
-  await deployment.waitForBlockedQueries(1);
+  await waitForBlockedQueries(deployment.databaseUrl, 1);
 
   const exitCode = server.stop('SIGTERM');
   await expect.poll(() => isListening(server.port)).toBe(false);

@@ -4,6 +4,7 @@ import { type Device, seedCouncil } from '../../server/client';
 import { listen } from '../../server/events';
 import { createDeployment } from '../support/deployment';
 import { getFutureSlot, planFinanceMeeting, saveManyMeetings } from '../support/futureSlots';
+import { lockProject, waitForBlockedQueries } from '../support/locks';
 import { outcome, tally, times, TOWN } from '../support/town';
 
 async function setUpTwoProjects() {
@@ -20,9 +21,9 @@ function sendSave(device: Device, hourIndex: number) {
 
 test("saves queued on a locked project do not delay another project's save", async () => {
   const { deployment, busy, idle } = await setUpTwoProjects();
-  const releaseLock = await deployment.lockProjects(busy.projectId);
+  const releaseLock = await lockProject(deployment.databaseUrl, busy.projectId);
   const queuedSaves = times(20, (index) => sendSave(busy.creator, index));
-  await deployment.waitForBlockedQueries(1);
+  await waitForBlockedQueries(deployment.databaseUrl, 1);
 
   const firstResponse = await Promise.race([sendSave(idle.creator, 0), ...queuedSaves]);
 
@@ -33,7 +34,7 @@ test("saves queued on a locked project do not delay another project's save", asy
 
 test('saves that time out on a locked project get 503 and are never applied', async () => {
   const { deployment, busy } = await setUpTwoProjects();
-  const releaseLock = await deployment.lockProjects(busy.projectId);
+  const releaseLock = await lockProject(deployment.databaseUrl, busy.projectId);
 
   expect(await tally(times(20, (index) => sendSave(busy.creator, index)))).toEqual({
     unavailable: 20,
@@ -66,10 +67,10 @@ test("a delayed notification is sent before another project's lock times out", a
   const { notices } = await listen(await idle.join('Marc'));
   for (const { creator } of [busy, idle])
     await creator.cancel(await creator.schedule(planFinanceMeeting()));
-  await deployment.lockProjects(busy.projectId);
+  await lockProject(deployment.databaseUrl, busy.projectId);
 
   await deployment.expireNotificationDelay(busy.projectId);
-  await deployment.waitForBlockedQueries(1);
+  await waitForBlockedQueries(deployment.databaseUrl, 1);
   await deployment.expireNotificationDelay(idle.projectId);
 
   await expect.poll(() => notices).toHaveLength(2);

@@ -1,5 +1,4 @@
-import pg from 'pg';
-import { expect, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 
 import { createTestDatabase, executeSql } from '../../server/database';
 import { startRelease } from '../../server/release';
@@ -34,22 +33,6 @@ export async function createDeployment() {
     return { ...(await startServer({ ...env, DATABASE_URL: proxy.databaseUrl })), proxy };
   }
 
-  /** Takes the write lock of each project, and returns the function that releases them. */
-  async function lockProjects(...projectIds: string[]) {
-    const client = new pg.Client(databaseUrl);
-    await client.connect();
-    onTestFinished(() => client.end());
-    await client.query('begin');
-    await client.query('select from projects where id = any($1) for no key update', [projectIds]);
-    return () => client.query('commit');
-  }
-
-  async function waitForBlockedQueries(minCount: number) {
-    const query = `select from pg_stat_activity
-      where datname = current_database() and wait_event_type = 'Lock'`;
-    await expect.poll(async () => (await runQuery(query)).length).toBeGreaterThanOrEqual(minCount);
-  }
-
   /** Skips the minute that a second notification about one meeting has to wait. */
   async function expireNotificationDelay(projectId: string) {
     await runQuery(
@@ -64,8 +47,6 @@ export async function createDeployment() {
     startServer,
     startProxy,
     startProxiedServer,
-    lockProjects,
-    waitForBlockedQueries,
     expireNotificationDelay,
   };
 }

@@ -41,8 +41,8 @@ export function createMemoryDirectory(rowsByProject: Map<string, Rows>): Directo
         filterProjects(({ project }) => project.deletedAt && project.deletedAt <= instant),
     },
     devices: {
-      withToken: (hash) => findSession('tokenHash', hash),
-      withFeed: (hash) => findSession('feedHash', hash),
+      findByToken: (hash) => findSession('tokenHash', hash),
+      findByFeed: (hash) => findSession('feedHash', hash),
       async deleteNamelessIdleSince(instant) {
         for (const rows of listRows())
           rows.devices = rows.devices.filter(

@@ -9,12 +9,12 @@ export const dueNotifications = ({ notifications }: Rows, now: string) =>
 
 export function notificationsIn(rows: Rows): NotificationRepository {
   return {
-    recent: async (refIds, since) =>
+    listRecent: async (refIds, since) =>
       rows.notifications.filter(
         ({ refId, sentAt }) => refIds.includes(refId) && (sentAt === null || sentAt > since)
       ),
-    due: async (now) => dueNotifications(rows, now),
-    sentTo: async (memberId, since, limit) =>
+    listDue: async (now) => dueNotifications(rows, now),
+    listSentTo: async (memberId, since, limit) =>
       rows.notifications
         .filter((entry): entry is SentNotification => entry.memberId === memberId && !!entry.sentAt)
         .filter(({ sentAt }) => sentAt >= since)

@@ -49,9 +49,9 @@ export function sessionIn(rows: Rows, matches: (device: Device) => boolean): Ses
   };
 }
 
-export function devicesIn(rows: Rows): DeviceRepository {
+export function createMemoryDeviceRepository(rows: Rows): DeviceRepository {
   return {
-    session: async (deviceId) => sessionIn(rows, ({ id }) => id === deviceId),
+    findSession: async (deviceId) => sessionIn(rows, ({ id }) => id === deviceId),
     holderOf: async (memberId) => rows.devices.find((device) => device.memberId === memberId)?.id,
     async add(device) {
       rows.devices = [...rows.devices, device];

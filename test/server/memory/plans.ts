@@ -5,11 +5,11 @@ import type { MeetingRepository } from '../../../server/src/features/meetings/re
 import type { PollRepository } from '../../../server/src/features/polls/repository';
 import { byStart, jointWithout, patched, type Rows, upserted } from './rows';
 
-export function meetingsIn(rows: Rows): MeetingRepository {
-  const endingAfter = (time: number) => rows.meetings.filter(({ end }) => toMillis(end) > time);
+export function createMemoryMeetingRepository(rows: Rows): MeetingRepository {
+  const listEndingAfter = (time: number) => rows.meetings.filter(({ end }) => toMillis(end) > time);
   return {
-    withIds: async (ids) => rows.meetings.filter(({ id }) => ids.includes(id)),
-    inSeries: async (id) => rows.meetings.filter(({ seriesId }) => seriesId === id),
+    listByIds: async (ids) => rows.meetings.filter(({ id }) => ids.includes(id)),
+    listInSeries: async (id) => rows.meetings.filter(({ seriesId }) => seriesId === id),
     listOverlapping: async (spans, maxCount) =>
       rows.meetings
         .filter((meeting) => {
@@ -17,11 +17,11 @@ export function meetingsIn(rows: Rows): MeetingRepository {
           return spans.some((span) => overlaps(span, meetingSpan));
         })
         .slice(0, maxCount),
-    endingAfter: async (time, commissionIds) =>
-      endingAfter(time).filter((meeting) =>
+    listEndingAfter: async (time, commissionIds) =>
+      listEndingAfter(time).filter((meeting) =>
         meeting.commissionIds.some((id) => commissionIds.includes(id))
       ),
-    countEndingAfter: async (time) => endingAfter(time).length,
+    countEndingAfter: async (time) => listEndingAfter(time).length,
     latestStartEndedBy: async (time) =>
       rows.meetings.findLast(({ end }) => toMillis(end) <= time)?.start ?? null,
     async save(meetings) {
@@ -38,10 +38,10 @@ export function meetingsIn(rows: Rows): MeetingRepository {
   };
 }
 
-export function absencesIn(rows: Rows): AbsenceRepository {
+export function createMemoryAbsenceRepository(rows: Rows): AbsenceRepository {
   return {
     get: async (id) => rows.absences.find((absence) => absence.id === id),
-    endingAfter: async (time, memberId) =>
+    listEndingAfter: async (time, memberId) =>
       rows.absences.filter(
         (absence) => toMillis(absence.end) > time && absence.memberId === memberId
       ),
@@ -60,7 +60,7 @@ export function absencesIn(rows: Rows): AbsenceRepository {
 export const duePolls = ({ polls }: Rows, now: string) =>
   polls.filter((poll) => poll.status === 'open' && isPollClosed(poll, toMillis(now)));
 
-export function pollsIn(rows: Rows): PollRepository {
+export function createMemoryPollRepository(rows: Rows): PollRepository {
   const find = (id: string) => rows.polls.find((poll) => poll.id === id);
   function replaceVotes(id: string, memberId: string, optionIds: readonly string[]) {
     const others = find(id)!.votes.filter((vote) => vote.memberId !== memberId);

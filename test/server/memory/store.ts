@@ -3,19 +3,23 @@ import { createKeyedLimiter } from '../../../server/src/store/keyedLimiter';
 import type { Repositories, Store } from '../../../server/src/store/store';
 import { createMemoryDirectory } from './directory';
 import { notificationsIn } from './notifications';
-import { devicesIn, projectIn, rosterIn } from './people';
-import { absencesIn, meetingsIn, pollsIn } from './plans';
+import { createMemoryDeviceRepository, projectIn, rosterIn } from './people';
+import {
+  createMemoryAbsenceRepository,
+  createMemoryMeetingRepository,
+  createMemoryPollRepository,
+} from './plans';
 import { NO_ROWS, type Rows } from './rows';
 import { createMemorySnapshotRepository } from './snapshots';
 
 function createRepositories(rows: Rows, projectId: string): Repositories {
   return {
     project: projectIn(rows, projectId),
-    devices: devicesIn(rows),
+    devices: createMemoryDeviceRepository(rows),
     roster: rosterIn(rows),
-    meetings: meetingsIn(rows),
-    absences: absencesIn(rows),
-    polls: pollsIn(rows),
+    meetings: createMemoryMeetingRepository(rows),
+    absences: createMemoryAbsenceRepository(rows),
+    polls: createMemoryPollRepository(rows),
     notifications: notificationsIn(rows),
     snapshot: createMemorySnapshotRepository(rows),
   };

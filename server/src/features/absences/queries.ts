@@ -22,7 +22,7 @@ export function createAbsenceRepository(db: Database, projectId: string): Absenc
 
   return {
     get: async (id) => (await queryRows(db, selectAbsences(projectId, sql`id = ${id}`)))[0],
-    endingAfter: (time, memberId) =>
+    listEndingAfter: (time, memberId) =>
       queryRows(
         db,
         selectAbsences(projectId, sql`member_id = ${memberId} and ends_at > ${toInstant(time)}`)

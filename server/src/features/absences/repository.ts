@@ -3,7 +3,7 @@ import type { Absence } from '@quorate/core';
 export interface AbsenceRepository {
   get(id: string): Promise<Absence | undefined>;
   /** One member's absences, by start. */
-  endingAfter(time: number, memberId: string): Promise<Absence[]>;
+  listEndingAfter(time: number, memberId: string): Promise<Absence[]>;
   /** Adds or replaces. */
   save(absence: Absence): Promise<void>;
   remove(id: string): Promise<void>;

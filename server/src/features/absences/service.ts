@@ -19,7 +19,7 @@ async function saveAbsence(
 ): Promise<Absence> {
   const absence = { id, memberId: memberOf(caller), ...toSlot(toSpan(slot)) };
   const since = snapshotStart(now);
-  const stored = await data.absences.endingAfter(since, absence.memberId);
+  const stored = await data.absences.listEndingAfter(since, absence.memberId);
   const afterSave = [...stored.filter((other) => other.id !== id), absence];
   const countEndingAfter = (time: number): number =>
     afterSave.filter(({ end }) => toMillis(end) > time).length;

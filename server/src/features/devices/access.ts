@@ -32,5 +32,5 @@ export async function readmit(
   data: Repositories,
   { deviceId, access }: Pick<Caller, 'deviceId' | 'access'>
 ): Promise<Caller> {
-  return admit(await data.devices.session(deviceId), access);
+  return admit(await data.devices.findSession(deviceId), access);
 }

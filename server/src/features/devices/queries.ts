@@ -9,7 +9,7 @@ const SESSION_COLUMNS = sql.raw(`devices.id as "deviceId", project_id as "projec
   end_reason as "endReason", notifications_on as "notificationsOn", feed_hash as "feedHash",
   last_seen as "lastSeen", claimed_at as "claimedAt", revision, stamp, roster_stamp as "rosterStamp"`);
 
-async function findSession(
+async function querySession(
   db: Database,
   condition: RawBuilder<boolean>
 ): Promise<Session | undefined> {
@@ -22,7 +22,7 @@ export function createDeviceRepository(db: Database, projectId: string): DeviceR
   const selectDevices = () => db.selectFrom('devices').where('projectId', '=', projectId);
   const updateDevices = () => db.updateTable('devices').where('projectId', '=', projectId);
   return {
-    session: (id) => findSession(db, sql`project_id = ${projectId} and devices.id = ${id}`),
+    findSession: (id) => querySession(db, sql`project_id = ${projectId} and devices.id = ${id}`),
     async holderOf(memberId) {
       return (
         await selectDevices().select('id').where('memberId', '=', memberId).executeTakeFirst()
@@ -62,8 +62,8 @@ export function createDeviceRepository(db: Database, projectId: string): DeviceR
 
 export function createDeviceDirectory(db: Database): DeviceDirectory {
   return {
-    withToken: (hash) => findSession(db, sql`token_hash = ${hash}`),
-    withFeed: (hash) => findSession(db, sql`feed_hash = ${hash}`),
+    findByToken: (hash) => querySession(db, sql`token_hash = ${hash}`),
+    findByFeed: (hash) => querySession(db, sql`feed_hash = ${hash}`),
     async deleteNamelessIdleSince(instant) {
       await db
         .deleteFrom('devices')

@@ -30,7 +30,7 @@ export interface Session extends DeviceStatus, Progress {
 }
 
 export interface DeviceRepository {
-  session(deviceId: string): Promise<Session | undefined>;
+  findSession(deviceId: string): Promise<Session | undefined>;
   /** The id of the device that holds a name. */
   holderOf(memberId: string): Promise<string | undefined>;
   add(device: Device): Promise<void>;
@@ -41,8 +41,8 @@ export interface DeviceRepository {
 }
 
 export interface DeviceDirectory {
-  withToken(tokenHash: string): Promise<Session | undefined>;
-  withFeed(feedHash: string): Promise<Session | undefined>;
+  findByToken(tokenHash: string): Promise<Session | undefined>;
+  findByFeed(feedHash: string): Promise<Session | undefined>;
   /** Deletes the devices with no `memberId` whose `claimedAt` and `lastSeen` precede `instant`. */
   deleteNamelessIdleSince(instant: string): Promise<void>;
 }

@@ -18,7 +18,7 @@ async function replayNotices(store: Store, stream: Stream): Promise<void> {
   const { projectId, memberId, noticeCursor } = stream;
   const newestFirst = await store
     .of(projectId)
-    .notifications.sentTo(memberId, noticeCursor, LIMITS.notifications.listed);
+    .notifications.listSentTo(memberId, noticeCursor, LIMITS.notifications.listed);
   const missed = newestFirst.filter(({ sentAt }) => sentAt > stream.noticeCursor);
   for (const notification of missed.reverse())
     sendNotice(stream, toNotice(projectId, notification));

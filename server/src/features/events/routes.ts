@@ -28,7 +28,7 @@ function createStream(reply: FastifyReply, caller: Caller, now: number): Stream 
   };
 }
 
-export const eventRoutes: Routes = async (api, { store, clock, streams }) => {
+export const registerEventRoutes: Routes = async (api, { store, clock, streams }) => {
   await api.register(sse, { heartbeatInterval: HEARTBEAT_INTERVAL_MS });
   api.addHook('onClose', await store.signals.listen(streams));
   api.addHook('preClose', async () => {

@@ -33,7 +33,7 @@ export function sendNotice(stream: Stream, notice: Notice): void {
  * it if the device holds a name other than `stream.memberId`.
  */
 export async function resyncStream(store: Store, stream: Stream): Promise<void> {
-  const session = await store.of(stream.projectId).devices.session(stream.deviceId);
+  const session = await store.of(stream.projectId).devices.findSession(stream.deviceId);
   const { memberId, revision } = admit(session, 'member');
   stream.sendEvent('revision', { revision });
   if (memberId !== stream.memberId) stream.close();

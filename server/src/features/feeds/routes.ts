@@ -9,10 +9,10 @@ import { admit, type Caller, memberOf } from '../devices/access';
 import { snapshotStart } from '../snapshots/window';
 import { endFeed, openFeed, renderFeed } from './service';
 
-export const feedRoutes: Routes = (api, context) => {
+export const registerFeedRoutes: Routes = (api, context) => {
   const send = createDocumentSender('text/calendar; charset=utf-8', 8);
   const ownerOf = async (secret: string): Promise<Caller> =>
-    admit(found(await context.store.directory.devices.withFeed(digest(secret))), 'member');
+    admit(found(await context.store.directory.devices.findByFeed(digest(secret))), 'member');
 
   api.post(
     '/feed',

@@ -37,7 +37,7 @@ export function renderFeed(
   return store.read(projectId, async (data) => {
     const project = found(await data.project.get());
     const roster = await rosterOf({ ...project, projectId }, data);
-    const meetings = await data.meetings.endingAfter(since, commissionsOf(roster, memberId));
+    const meetings = await data.meetings.listEndingAfter(since, commissionsOf(roster, memberId));
     return { stamp: project.stamp, text: serialiseCalendar(project, meetings) };
   });
 }

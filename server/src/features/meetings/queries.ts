@@ -71,8 +71,9 @@ export function createMeetingRepository(db: Database, projectId: string): Meetin
   const selectFromMeetings = () => db.selectFrom('meetings').where('projectId', '=', projectId);
 
   return {
-    withIds: (ids) => queryRows(db, selectMeetings(projectId, sql`id = ${anyOf(ids)}`)),
-    inSeries: (seriesId) => queryRows(db, selectMeetings(projectId, sql`series_id = ${seriesId}`)),
+    listByIds: (ids) => queryRows(db, selectMeetings(projectId, sql`id = ${anyOf(ids)}`)),
+    listInSeries: (seriesId) =>
+      queryRows(db, selectMeetings(projectId, sql`series_id = ${seriesId}`)),
     listOverlapping(spans, maxCount) {
       const [firstSpan] = spans;
       const condition =
@@ -83,7 +84,7 @@ export function createMeetingRepository(db: Database, projectId: string): Meetin
       const query = sql<Meeting>`${selectMeetings(projectId, condition)} limit ${sql.lit(maxCount)}`;
       return queryRows(db, query);
     },
-    endingAfter(time, commissionIds) {
+    listEndingAfter(time, commissionIds) {
       const condition = sql<boolean>`${endsAfter(time)} and exists (
         select from ${sql.raw(LINKS)} and commission_id = ${anyOf(commissionIds)} offset 0)`;
       return queryRows(db, selectMeetings(projectId, condition));

@@ -2,12 +2,12 @@ import type { Meeting, Span } from '@quorate/core';
 
 /** Every list comes by start, and holds cancelled meetings too. */
 export interface MeetingRepository {
-  withIds(ids: readonly string[]): Promise<Meeting[]>;
-  inSeries(seriesId: string): Promise<Meeting[]>;
+  listByIds(ids: readonly string[]): Promise<Meeting[]>;
+  listInSeries(seriesId: string): Promise<Meeting[]>;
   /** The first `maxCount` meetings that overlap any of `spans`. */
   listOverlapping(spans: readonly Span[], maxCount: number): Promise<Meeting[]>;
   /** The meetings of any of `commissionIds` that end after `time`. */
-  endingAfter(time: number, commissionIds: readonly string[]): Promise<Meeting[]>;
+  listEndingAfter(time: number, commissionIds: readonly string[]): Promise<Meeting[]>;
   countEndingAfter(time: number): Promise<number>;
   /** The latest start among the meetings that have ended by then. */
   latestStartEndedBy(time: number): Promise<string | null>;

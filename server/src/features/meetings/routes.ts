@@ -20,7 +20,7 @@ import {
   readRange,
 } from './service';
 
-export const meetingRoutes: Routes = (api, context) => {
+export const registerMeetingRoutes: Routes = (api, context) => {
   api.get(
     '/projects/:id/meetings',
     {

@@ -18,7 +18,7 @@ import { cancelAll, saveDrafts, tellCancelled } from './saving';
 import { createConflictChecker, loadMeetings, loadSchedule } from './schedule';
 
 export async function findMeeting(data: Repositories, id: string): Promise<Meeting | undefined> {
-  return (await data.meetings.withIds([id]))[0];
+  return (await data.meetings.listByIds([id]))[0];
 }
 
 export async function readRange(data: Repositories, range: RangeQuery): Promise<MeetingRange> {

@@ -17,7 +17,7 @@ export function createNotificationRepository(
   projectId: string
 ): NotificationRepository {
   return {
-    recent(refIds, since) {
+    listRecent(refIds, since) {
       // `offset 0` forces one index probe per ref id.
       const query = sql<Notification>`
         select ${COLUMNS} from unnest(${uuids(refIds)}) as requested_id,
@@ -25,13 +25,13 @@ export function createNotificationRepository(
         where project_id = ${projectId} and (sent_at is null or sent_at > ${since})`;
       return queryRows(db, query);
     },
-    due(now) {
+    listDue(now) {
       const query = sql<Notification>`
         select ${COLUMNS} from notifications
         where project_id = ${projectId} and sent_at is null and due_at <= ${now}`;
       return queryRows(db, query);
     },
-    sentTo(memberId, since, limit) {
+    listSentTo(memberId, since, limit) {
       const query = sql<SentNotification>`
         select ${COLUMNS} from notifications
         where project_id = ${projectId} and member_id = ${memberId} and sent_at >= ${since}

@@ -12,11 +12,11 @@ export type SentNotification = Notification & { sentAt: string };
 
 export interface NotificationRepository {
   /** Those about the given meetings or polls that wait, or were sent after `since`. */
-  recent(refIds: readonly string[], since: string): Promise<Notification[]>;
+  listRecent(refIds: readonly string[], since: string): Promise<Notification[]>;
   /** Those whose wait is over. */
-  due(now: string): Promise<Notification[]>;
+  listDue(now: string): Promise<Notification[]>;
   /** At or after `since`, newest first. */
-  sentTo(memberId: string, since: string, limit: number): Promise<SentNotification[]>;
+  listSentTo(memberId: string, since: string, limit: number): Promise<SentNotification[]>;
   /** Adds or replaces. */
   save(notifications: readonly Notification[]): Promise<void>;
   remove(ids: readonly string[]): Promise<void>;

@@ -18,7 +18,7 @@ export const notificationRoutes: Routes = (api, { store }) => {
     },
     async ({ caller }) => {
       const { notifications } = store.of(caller.projectId);
-      const sent = await notifications.sentTo(memberOf(caller), caller.claimedAt, listed);
+      const sent = await notifications.listSentTo(memberOf(caller), caller.claimedAt, listed);
       return { notifications: sent.map((entry) => toNotice(caller.projectId, entry)) };
     }
   );

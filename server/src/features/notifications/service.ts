@@ -29,7 +29,7 @@ export async function notify(change: Change, news: readonly News[]): Promise<voi
 
   const refIds = [...new Set(owed.map(({ refId }) => refId))];
   const latest = new Map<string, Notification>();
-  for (const entry of await data.notifications.recent(refIds, toInstant(now - MINUTE)))
+  for (const entry of await data.notifications.listRecent(refIds, toInstant(now - MINUTE)))
     if (entry.sentAt === null || !latest.has(keyOf(entry))) latest.set(keyOf(entry), entry);
 
   const instant = toInstant(now);

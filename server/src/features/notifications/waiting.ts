@@ -26,13 +26,13 @@ export async function sendWaiting(context: Context, projectId: string): Promise<
   const sent = await context.store.write(projectId, async (data) => {
     const project = await data.project.lock();
     const sentAt = toInstant(context.clock.now());
-    const due = await data.notifications.due(sentAt);
+    const due = await data.notifications.listDue(sentAt);
     if (!project || due.length === 0) return [];
 
     const { seating, reachable } = await context.rosterOf({ ...project, projectId }, data);
     const isWanted = ({ memberId }: Notification): boolean =>
       !project.deletedAt && reachable.has(memberId);
-    const meetings = byId(await data.meetings.withIds(due.map(({ refId }) => refId)));
+    const meetings = byId(await data.meetings.listByIds(due.map(({ refId }) => refId)));
     const schedule = await loadSchedule(data, seating, [...meetings.values()]);
     const unwanted = due.filter((entry) => !isWanted(entry));
     const outgoing = due

@@ -56,7 +56,7 @@ export function editCommission(
 export async function deleteCommission(change: Change, id: string): Promise<void> {
   const { data, roster, now } = change;
   found(roster.commissions.get(id));
-  const unfinished = await data.meetings.endingAfter(now, [id]);
+  const unfinished = await data.meetings.listEndingAfter(now, [id]);
   const toCome = unfinished.filter((meeting) => isToCome(meeting, now));
   const cancelled = new Set(toCome.filter((meeting) => isCancelledWith(meeting, id, now)));
 

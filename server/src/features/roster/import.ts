@@ -3,7 +3,7 @@ import { type ImportOutcome, nameKey, type RosterImport, tidyLine } from '@quora
 import type { Change } from '../../changes';
 import { found, invalid, requireWithinLimit } from '../../errors';
 import { requireCommissionCapacity } from './commissions';
-import { reseat, without } from './seats';
+import { applySeatChanges, without } from './seats';
 
 /** The id that each incoming item has in the project, and the items that the project lacks. */
 function mergeByName<T extends { id: string }>(
@@ -58,7 +58,7 @@ export async function importRoster(change: Change, input: RosterImport): Promise
   const seats = without(listed, roster.memberships);
   await data.roster.saveCommissions(commissions.newItems);
   await data.roster.saveMembers(members.newItems);
-  await reseat(change, seats);
+  await applySeatChanges(change, seats);
 
   const added = {
     members: members.newItems.length,

@@ -17,7 +17,7 @@ import { importRoster } from './import';
 import { addMember, deleteMember, renameMember } from './members';
 import { changeSeats } from './seats';
 
-export const rosterRoutes: Routes = (api) => {
+export const registerRosterRoutes: Routes = (api) => {
   api.get(
     '/projects/:id/roster',
     {

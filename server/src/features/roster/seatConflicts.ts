@@ -48,7 +48,7 @@ export async function findGainedConflicts(
     recipientIds.has(memberId)
   );
   const newSeating = buildSeating({ members: [], memberships });
-  const meetings = await data.meetings.endingAfter(now, [...newSeating.membersOf.keys()]);
+  const meetings = await data.meetings.listEndingAfter(now, [...newSeating.membersOf.keys()]);
   const timeline = buildTimeline(meetings);
 
   return [...recipientIds].flatMap((memberId): News[] => {

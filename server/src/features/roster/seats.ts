@@ -15,7 +15,7 @@ export function without(seats: readonly Membership[], others: readonly Membershi
 }
 
 /** `added` holds only seats that the roster lacks. */
-export async function reseat(
+export async function applySeatChanges(
   change: Change,
   added: readonly Membership[],
   removed: readonly Membership[] = []
@@ -38,5 +38,5 @@ export async function changeSeats(
   const removed = new Set(remove.map(keyOf));
   if (add.some((seat) => removed.has(keyOf(seat))))
     throw invalid('remove', 'A seat cannot be both added and removed.');
-  await reseat(change, without(add, memberships), remove);
+  await applySeatChanges(change, without(add, memberships), remove);
 }

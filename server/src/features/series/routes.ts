@@ -11,7 +11,7 @@ import * as answers from '../../http/answers';
 import { type Routes, sendCreation } from '../../http/routes';
 import { cancelSeries, createSeries, editSeries, previewMove, previewSeries } from './service';
 
-export const seriesRoutes: Routes = (api) => {
+export const registerSeriesRoutes: Routes = (api) => {
   api.post(
     '/series/preview',
     {

@@ -39,7 +39,7 @@ async function thisAndFollowing(
   seriesId: string,
   meetingId: string
 ): Promise<[Meeting, ...Meeting[]]> {
-  const dates = await data.meetings.inSeries(seriesId);
+  const dates = await data.meetings.listInSeries(seriesId);
   const position = dates.findIndex(({ id }) => id === meetingId);
   const following = dates.slice(position + 1).filter(({ status }) => status === 'scheduled');
   return [found(dates[position]), ...following];
@@ -89,9 +89,9 @@ export async function createSeries(
   change: Change,
   { id: seriesId, occurrences, ...details }: NewSeries
 ): Promise<Creation<Series>> {
-  const stored = await change.data.meetings.inSeries(seriesId);
+  const stored = await change.data.meetings.listInSeries(seriesId);
   if (stored.length > 0) return repeated(change, { meetings: stored });
-  const taken = await change.data.meetings.withIds(occurrences.map(({ id }) => id));
+  const taken = await change.data.meetings.listByIds(occurrences.map(({ id }) => id));
   if (taken.length > 0) throw invalid('occurrences', 'A date has the id of another meeting.');
   const drafts = occurrences.map((date) => draftNew(change, { ...details, ...date }, seriesId));
   return { thing: await saveDates(change, drafts), isNew: true };
@@ -102,7 +102,7 @@ export async function editSeries(
   seriesId: string,
   { occurrences, ...details }: SeriesEdit
 ): Promise<Series> {
-  const stored = byId(await change.data.meetings.inSeries(seriesId));
+  const stored = byId(await change.data.meetings.listInSeries(seriesId));
   const drafts = occurrences.map((date) => {
     const own = found(stored.get(date.id));
     return draftEdit(change, own, { ...own, ...details, ...date });

@@ -7,7 +7,7 @@ import { readmit } from '../devices/access';
 import { renderSnapshot } from './service';
 import { snapshotStart } from './window';
 
-export const snapshotRoutes: Routes = (api, context) => {
+export const registerSnapshotRoutes: Routes = (api, context) => {
   const send = createDocumentSender('application/json; charset=utf-8', 32);
 
   api.get(
