@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
-import { useFieldGrowth } from './useFieldGrowth';
+import { MAX_LABEL_FONT_SCALE, useFieldGrowth } from './useFieldGrowth';
 
 const MIN_HEIGHT = 50;
 
@@ -41,7 +41,12 @@ export function FieldFrame({
       <View aria-hidden pointerEvents="none" className="absolute -top-4 left-3 h-8 justify-center">
         <View className="absolute inset-x-0 top-4 h-1 bg-card" />
         <View>
-          <Text variant="tiny" tone={tone} className="px-1" style={{ fontWeight: '400' }}>
+          <Text
+            variant="tiny"
+            tone={tone}
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            className="px-1"
+            style={{ fontWeight: '400' }}>
             {label}
           </Text>
         </View>

@@ -31,7 +31,7 @@ export function Segments<Value extends string>({
       role="radiogroup"
       aria-label={label}
       className={clsx(
-        'max-w-full flex-row rounded-3xl bg-primary-soft px-1',
+        'max-w-full flex-row flex-wrap rounded-3xl bg-primary-soft px-1',
         disabled && 'opacity-60'
       )}>
       {options.map((option) => {

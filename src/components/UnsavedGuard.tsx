@@ -7,17 +7,17 @@ import { DiscardDialog } from './DiscardDialog';
 interface UnsavedGuardProps {
   active: boolean;
   /** Called in place of asking, by a screen whose Back leads to an earlier step of its own. */
-  onHeld?: () => void;
+  onBlocked?: () => void;
 }
 
 /**
  * Asks before a screen with unsaved input is left. After a save, turn it off in one render and
  * leave from an effect.
  */
-export function UnsavedGuard({ active, onHeld }: UnsavedGuardProps): ReactNode {
+export function UnsavedGuard({ active, onBlocked }: UnsavedGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(active, ({ data }) => (onHeld ? onHeld() : setBlockedAction(data.action)));
+  usePreventRemove(active, ({ data }) => (onBlocked ? onBlocked() : setBlockedAction(data.action)));
 
   useEffect(() => {
     if (!active || Platform.OS !== 'web') return;

@@ -17,7 +17,7 @@ export function clockAt(minutes: number): Clock {
 }
 
 /** Chooses between the morning's reading of "6:30" and the evening's, both in minutes. */
-export type HalfOfDay = (morning: number, evening: number) => number;
+type HalfOfDay = (morning: number, evening: number) => number;
 
 /** For a start. Nobody meets before seven; later hours stay in the half that the field was in. */
 export const sameHalfAs =

@@ -1,9 +1,9 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
-export type Language = 'en' | 'fr';
+type Language = 'en' | 'fr';
 
-export interface Habits {
+interface Habits {
   language: Language;
   /** 0 is Sunday. */
   firstWeekday: number;

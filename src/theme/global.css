@@ -31,4 +31,6 @@ textarea:focus-visible {
 input::placeholder,
 textarea::placeholder {
   color: var(--placeholderTextColor, var(--muted));
+  overflow: hidden;
+  text-overflow: ellipsis;
 }

@@ -47,12 +47,11 @@ export const DayDrawing = memo(function DayDrawing({
   return (
     <View accessible role="img" aria-label={label} className="px-4 pb-2">
       <View className="rounded-lg bg-page" style={{ height: Math.max(2, lanes) * LANE + 8 }}>
-        {/* Rendered first, so that its border passes behind the bars and their labels. */}
+        {/* The border is rendered first, so that it passes behind the bars and their labels. */}
         <View
-          className="absolute -inset-y-0.5 min-w-1.5 overflow-hidden rounded-lg border-2"
-          style={{ ...across(own), borderColor: frameColor }}>
-          <View className="flex-1 opacity-10" style={{ backgroundColor: frameColor }} />
-        </View>
+          className="absolute -inset-y-0.5 min-w-1.5 rounded-lg border-2"
+          style={{ ...across(own), borderColor: frameColor }}
+        />
         {bars.map(({ item: { meeting }, lane, bar, name }, index) => {
           const commissions = commissionsIn(meeting.commissionIds);
           const tint = tints[commissions[0]?.colour ?? 'slate'];
@@ -76,6 +75,10 @@ export const DayDrawing = memo(function DayDrawing({
             </NativeText>,
           ];
         })}
+        <View
+          className="absolute -inset-y-0.5 rounded-lg opacity-15"
+          style={{ ...across(own), backgroundColor: frameColor }}
+        />
       </View>
       <View className="mt-1 h-5">
         {ticks.map(({ time, at }) => (

@@ -140,7 +140,7 @@ export function MeetingEditor({ prefill, opened }: MeetingEditorProps): ReactNod
       )}
       <UnsavedGuard
         active={(form.unsaved || reviewing) && !save.savedId}
-        onHeld={reviewing ? () => setReviewing(false) : undefined}
+        onBlocked={reviewing ? () => setReviewing(false) : undefined}
       />
     </>
   );
