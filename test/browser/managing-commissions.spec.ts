@@ -134,3 +134,15 @@ test('a commission that is gone, or never was, says so', async ({ page, server }
   await page.goto('/app/commissions/nonsense/members');
   await expect(app.text('This commission no longer exists.')).toBeVisible();
 });
+
+test('a long list of commissions can be searched', async ({ page, server }) => {
+  const districts = Array.from({ length: 12 }, (_, index) => [`District ${index + 1}`, []]);
+  const council = await seedCouncil(server.url, {
+    commissions: { ...Object.fromEntries(districts), Écoles: ['Marc'] },
+  });
+  await signIn(page, council.creator, '/app/commissions');
+
+  await page.getByRole('searchbox', { name: 'Search commissions' }).fill('eco');
+
+  await expect(page.getByRole('button', { name: /\d members?/ })).toHaveText([/Écoles/]);
+});

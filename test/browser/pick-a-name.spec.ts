@@ -183,3 +183,18 @@ test('a claim whose answer was lost is found again', async ({ page, server }) =>
   await commissions.save.click();
   await expect(agendaOf('Marc')).toBeVisible();
 });
+
+test('a failure to load the names is shown until the server recovers', async ({ page, server }) => {
+  const council = await seedCouncil(server.url, PLAN);
+  const { names } = joiningOn(page);
+  await page.goto(`/join/${council.code}`);
+  await expect(names.search).toBeVisible();
+  const error = { code: 'internal', message: 'Internal error' };
+  await page.route('**/roster', (route) => route.fulfill({ status: 500, json: { error } }));
+  await page.reload();
+  await expect(page.getByText('The list of names could not be loaded.')).toBeVisible();
+
+  await page.unroute('**/roster');
+
+  await expect(names.name('Marc')).toBeVisible();
+});

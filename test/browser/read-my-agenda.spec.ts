@@ -1,4 +1,4 @@
-import { expect, expectAccessible, signIn, test } from './fixtures';
+import { expect, expectAccessible, seedCouncil, signIn, test } from './fixtures';
 import { AgendaPage } from './pages/agenda';
 import { openAgenda, seedTown, slot } from './support/agendaCouncil';
 
@@ -139,4 +139,22 @@ test('a title that looks like markup or a template is shown as typed', async ({ 
   await expect(agenda.next).toContainText(title);
   await agenda.show('Week');
   await expect(agenda.meeting(title)).toContainText('{{name}}');
+});
+
+test('a meeting of six commissions shows four chips and counts the rest', async ({
+  page,
+  server,
+}) => {
+  const names = ['Budget', 'Culture', 'Health', 'Roads', 'Schools', 'Sports'];
+  const commissions = Object.fromEntries(names.map((name) => [name, ['Lea']]));
+  const { creator } = await seedCouncil(server.url, { commissions });
+  await creator.schedule({
+    title: 'Plenary',
+    commissions: names,
+    ...slot('01-12', '18:00', '20:00'),
+  });
+
+  await openAgenda(page, creator);
+
+  await expect(new AgendaPage(page).meeting('Plenary')).toHaveText(/BudgetCultureHealthRoads\+2$/);
 });

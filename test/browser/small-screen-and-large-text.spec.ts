@@ -1,4 +1,4 @@
-import { expect } from './fixtures';
+import { expect, seedCouncil, signIn } from './fixtures';
 import { MeetingEditorPage } from './pages/meetings';
 import { findClippedTexts, setFontScale } from './support/layout';
 import { ROUTE_NAMES, test } from './support/routes';
@@ -39,4 +39,13 @@ test('the header title grows by at most half', async ({ page, routes }) => {
   await routes.openRoute('Agenda');
 
   await expect(routes.getHeading('Agenda')).toHaveCSS('font-size', '33px');
+});
+
+test('a commission name without spaces wraps inside its chip', async ({ page, server }) => {
+  const name = 'W'.repeat(40);
+  const council = await seedCouncil(server.url, { commissions: { [name]: ['Lea'] } });
+  await signIn(page, council.creator, '/app/edit-meeting');
+  await expect(new MeetingEditorPage(page).commission(name)).toBeVisible();
+
+  expect(await findClippedTexts(page)).toEqual([]);
 });

@@ -1,18 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
-class JoiningPage {
-  constructor(readonly page: Page) {}
+import { ScreenPage } from './screen';
 
-  button(name: string): Locator {
-    return this.page.getByRole('button', { name, exact: true });
-  }
-
+class JoiningPage extends ScreenPage {
   get back(): Locator {
     return this.button('Back');
-  }
-
-  get dialog(): Locator {
-    return this.page.getByRole('dialog');
   }
 
   protected title(name: string): Locator {
@@ -21,11 +13,6 @@ class JoiningPage {
 
   protected field(name: string): Locator {
     return this.page.getByRole('textbox', { name });
-  }
-
-  protected row(title: string): Locator {
-    const has = this.page.getByText(title, { exact: true });
-    return this.page.getByRole('button').filter({ has });
   }
 }
 

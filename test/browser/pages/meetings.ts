@@ -23,7 +23,7 @@ class MeetingPage {
   }
 }
 
-export interface TypedMeeting extends TypedSlot {
+interface TypedMeeting extends TypedSlot {
   title?: string;
   commissions?: string[];
   location?: string;

@@ -1,19 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
-class PollScreen {
-  constructor(readonly page: Page) {}
+import { ScreenPage } from './screen';
 
-  button(name: string): Locator {
-    return this.page.getByRole('button', { name, exact: true });
-  }
-
+class PollScreen extends ScreenPage {
   /** Screens further back in the stack hold the same texts, hidden. */
   text(text: string | RegExp): Locator {
     return this.page.getByText(text).filter({ visible: true });
-  }
-
-  get dialog(): Locator {
-    return this.page.getByRole('dialog');
   }
 }
 

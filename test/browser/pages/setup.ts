@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import type { Council } from '../../server/client';
+import { ScreenPage } from './screen';
 
 /** Each commission's members as the server has them, in alphabetical order. */
 export async function storedSeats(council: Council): Promise<Record<string, string[]>> {
@@ -28,29 +29,13 @@ export async function holdRequests(page: Page, url: string): Promise<() => void>
   return release;
 }
 
-export class RosterPage {
-  constructor(readonly page: Page) {}
-
-  button(name: string, scope: Page | Locator = this.page): Locator {
-    return scope.getByRole('button', { name, exact: true });
-  }
-
+export class RosterPage extends ScreenPage {
   field(name: string): Locator {
     return this.page.getByRole('textbox', { name, exact: true });
   }
 
   text(text: string | RegExp): Locator {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
-  }
-
-  row(title: string): Locator {
-    return this.page
-      .getByRole('button')
-      .filter({ has: this.page.getByText(title, { exact: true }) });
-  }
-
-  get dialog(): Locator {
-    return this.page.getByRole('dialog');
   }
 
   async inDialog(name: string): Promise<void> {
