@@ -76,7 +76,7 @@ export const DayDrawing = memo(function DayDrawing({
           ];
         })}
         <View
-          className="absolute -inset-y-0.5 rounded-lg opacity-15"
+          className="absolute -inset-y-0.5 rounded-lg opacity-10"
           style={{ ...across(own), backgroundColor: frameColor }}
         />
       </View>
