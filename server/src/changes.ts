@@ -57,7 +57,7 @@ export function raiseRevision(
   const revision = project.revision + 1;
   const stamp = randomUUID();
   const rosterStamp = reach === 'roster' ? stamp : project.rosterStamp;
-  return data.project.announce(
+  return data.project.publishRevision(
     { revision, stamp, rosterStamp, freeMeetingCapacity },
     { kind: 'revision', projectId: project.id, revision, endedStreams }
   );

@@ -7,14 +7,13 @@ import { LRUCache } from 'lru-cache';
 import { digest } from '../secrets';
 import { createKeyedLimiter } from '../store/keyedLimiter';
 
-const gzip = promisify(zlib.gzip);
 const gunzip = promisify(zlib.gunzip);
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
 export interface RenderedDocument {
   /** The project's stamp in the transaction that read the content. */
   stamp: string;
-  text: string;
+  gzipped: Buffer;
 }
 
 interface DocumentVersion {
@@ -31,10 +30,17 @@ interface DocumentRequest extends DocumentVersion {
   recheckAccess(): Promise<unknown>;
 }
 
-interface CacheEntry extends DocumentVersion {
-  gzipped: Buffer;
+interface CacheEntry extends DocumentVersion, RenderedDocument {
   /** `performance.now()` at the start of the render. */
   renderStartTime: number;
+}
+
+/**
+ * Synchronous, so that `text` is garbage before the next `await`. A large string that survives one
+ * is promoted to the old generation, and under load those add up to tens of megabytes.
+ */
+export function compressDocument(text: string): Buffer {
+  return zlib.gzipSync(text, { level: 4 });
 }
 
 function computeEtag({ stamp, variant }: DocumentVersion): string {
@@ -65,8 +71,7 @@ export function createDocumentSender(
     renderDocument,
   }: DocumentRequest): Promise<CacheEntry> {
     const renderStartTime = performance.now();
-    const { stamp, text } = await renderDocument();
-    const entry = { stamp, variant, renderStartTime, gzipped: await gzip(text, { level: 4 }) };
+    const entry = { ...(await renderDocument()), variant, renderStartTime };
     cache.set(key, entry);
     return entry;
   }

@@ -19,7 +19,10 @@ const CONNECTION_SPENT = /^(08|57P|25P03|0A000)/;
  */
 const SESSION_SETTINGS = "set jit = off; set datestyle = 'ISO'; set timezone = 'UTC'";
 
-export function connectionTo(url: string): pg.ClientConfig {
+/** Client-side, for a network partition in which `statement_timeout` errors never arrive. */
+export const QUERY_TIMEOUT_MS = 7000;
+
+export function createConnectionConfig(url: string): pg.ClientConfig {
   return {
     connectionString: url,
     application_name: 'quorate',
@@ -28,8 +31,6 @@ export function connectionTo(url: string): pg.ClientConfig {
     lock_timeout: 3000,
     statement_timeout: 6000,
     idle_in_transaction_session_timeout: 10_000,
-    // For a network that swallows packets, where the database's own timeouts never arrive.
-    query_timeout: 7000,
   };
 }
 
@@ -54,23 +55,43 @@ function nameOf(text: string, values: unknown[]): string | undefined {
   return statementNames.get(text);
 }
 
-function guarded(client: pg.PoolClient): PostgresPoolClient {
-  let lost: unknown;
-  async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
-    if (lost) unavailable(lost);
+/**
+ * Replaces pg's promise API and its `query_timeout` option. Both keep each result reachable until a
+ * major garbage collection, which adds about 100 MB of dead snapshots to the heap under load.
+ */
+function runQuery(client: pg.ClientBase, config: pg.QueryConfig): Promise<pg.QueryResult> {
+  return new Promise((resolve, reject) => {
+    const timeout = setTimeout(
+      () => reject(new Error(`Query timed out after ${QUERY_TIMEOUT_MS} ms.`)),
+      QUERY_TIMEOUT_MS
+    );
+    client.query(config, (error, result) => {
+      clearTimeout(timeout);
+      if (error) reject(error);
+      else resolve(result);
+    });
+  });
+}
+
+function wrapClient(client: pg.PoolClient): PostgresPoolClient {
+  let connectionError: unknown;
+  async function executeQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    if (connectionError) unavailable(connectionError);
     try {
-      return await client.query({ name: nameOf(text, values), text, values });
+      return await runQuery(client, { name: nameOf(text, values), text, values });
     } catch (error) {
+      // Replaces the socket reader's stack frames with those of the code that made the query.
+      Error.captureStackTrace(error as Error);
       if (!(error instanceof pg.DatabaseError) || CONNECTION_SPENT.test(error.code ?? ''))
-        lost = error;
+        connectionError = error;
       else if (!PASSING_TROUBLE.test(error.code ?? '')) throw error;
       return unavailable(error);
     }
   }
-  // Kysely's other form of `query` takes a cursor, and the dialect is given none.
+  // Kysely's other overload of `query` takes a cursor, and the dialect is configured without one.
   return {
-    query: query as unknown as PostgresPoolClient['query'],
-    release: (destroy) => client.release(destroy || Boolean(lost)),
+    query: executeQuery as unknown as PostgresPoolClient['query'],
+    release: (destroy) => client.release(destroy || Boolean(connectionError)),
   };
 }
 
@@ -81,12 +102,15 @@ export function createPool({ url, poolSize }: DatabaseSettings): PostgresPool {
   // An `error` event with no listener ends the process. The connection's next query reports it.
   const ignoreError = (): void => undefined;
   const pool = new pg.Pool({
-    ...connectionTo(url),
+    ...createConnectionConfig(url),
     max: poolSize,
     idleTimeoutMillis: 30_000,
     types,
-    onConnect: (client) => client.on('error', ignoreError).query(SESSION_SETTINGS),
+    onConnect(client) {
+      client.on('error', ignoreError);
+      return runQuery(client, { text: SESSION_SETTINGS });
+    },
   });
   pool.on('error', ignoreError);
-  return { connect: () => pool.connect().then(guarded, unavailable), end: () => pool.end() };
+  return { connect: () => pool.connect().then(wrapClient, unavailable), end: () => pool.end() };
 }

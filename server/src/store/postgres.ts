@@ -9,7 +9,7 @@ import {
   createNotificationRepository,
 } from '../features/notifications/queries';
 import { createPollRepository, pollDirectory } from '../features/polls/queries';
-import { projectDirectory, projectQueries } from '../features/projects/queries';
+import { createProjectRepository, projectDirectory } from '../features/projects/queries';
 import { rosterQueries } from '../features/roster/queries';
 import { createSnapshotRepository } from '../features/snapshots/queries';
 import { tallyQueries } from '../features/tallies/queries';
@@ -22,7 +22,7 @@ import type { Database } from './tables';
 
 function createRepositories(db: Database, projectId: string): Repositories {
   return {
-    project: projectQueries(db, projectId),
+    project: createProjectRepository(db, projectId),
     devices: createDeviceRepository(db, projectId),
     roster: rosterQueries(db, projectId),
     meetings: createMeetingRepository(db, projectId),

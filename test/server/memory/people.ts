@@ -18,7 +18,7 @@ export function projectIn(rows: Rows, id: string): ProjectRepository {
     async update(patch) {
       rows.project = { ...rows.project!, ...patch };
     },
-    async announce(progress, signal) {
+    async publishRevision(progress, signal) {
       rows.project = { ...rows.project!, ...progress };
       rows.signals = [...rows.signals, signal];
     },

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import pg from 'pg';
 
-import { connectionTo } from '../../store/pool';
+import { createConnectionConfig, QUERY_TIMEOUT_MS } from '../../store/pool';
 import type { Database } from '../../store/tables';
 import type { Signal, SignalBus, SignalListener } from './repository';
 
@@ -26,7 +26,11 @@ async function listen(url: string, listener: SignalListener): Promise<() => Prom
   }
 
   function createClient(): pg.Client {
-    const client = new pg.Client({ ...connectionTo(url), application_name: 'quorate listener' });
+    const client = new pg.Client({
+      ...createConnectionConfig(url),
+      application_name: 'quorate listener',
+      query_timeout: QUERY_TIMEOUT_MS,
+    });
     client.on('error', () => replace(client));
     client.on('notification', ({ payload }) => {
       if (payload) listener.onSignal(JSON.parse(payload) as Signal);

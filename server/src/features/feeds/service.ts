@@ -3,7 +3,7 @@ import { onAgendaOf } from '@quorate/core';
 import type { Change } from '../../changes';
 import type { Context } from '../../context';
 import { found } from '../../errors';
-import type { RenderedDocument } from '../../http/documents';
+import { compressDocument, type RenderedDocument } from '../../http/documents';
 import { digest, newSecret } from '../../secrets';
 import { listsOf, type SeatedRoster } from '../roster/cache';
 import { serialiseCalendar } from './calendar';
@@ -38,6 +38,9 @@ export function renderFeed(
     const project = found(await data.project.get());
     const roster = await rosterOf({ ...project, projectId }, data);
     const meetings = await data.meetings.listEndingAfter(since, commissionsOf(roster, memberId));
-    return { stamp: project.stamp, text: serialiseCalendar(project, meetings) };
+    return {
+      stamp: project.stamp,
+      gzipped: compressDocument(serialiseCalendar(project, meetings)),
+    };
   });
 }

@@ -35,11 +35,11 @@ function overlapsAny(projectId: string, spans: readonly Span[]): RawBuilder<bool
     ) hit))`;
 }
 
-/** One statement and one parameter, for one meeting as for thousands. */
-function upsert(projectId: string, meetings: readonly Meeting[]): RawBuilder<unknown> {
+/** Upserts any number of meetings, and replaces their commission links, in one statement. */
+function upsertMeetings(projectId: string, meetings: readonly Meeting[]): RawBuilder<unknown> {
   return sql`
-    with given as (
-      select * from json_to_recordset(${JSON.stringify(meetings)}) as given (
+    with input as (
+      select * from json_to_recordset(${JSON.stringify(meetings)}) as input (
         id uuid, title text, "commissionIds" uuid[], start timestamptz, "end" timestamptz,
         timezone text, location text, notes text, status text, "seriesId" uuid,
         "createdByMemberId" uuid, "updatedAt" timestamptz, version integer)
@@ -47,15 +47,21 @@ function upsert(projectId: string, meetings: readonly Meeting[]): RawBuilder<unk
       insert into meetings (project_id, id, title, starts_at, ends_at, timezone, location, notes,
         status, series_id, created_by_member_id, updated_at, version)
       select ${projectId}, id, title, start, "end", timezone, location, notes,
-        status, "seriesId", "createdByMemberId", "updatedAt", version from given
+        status, "seriesId", "createdByMemberId", "updatedAt", version from input
       on conflict (id, project_id) do update set
         title = excluded.title, starts_at = excluded.starts_at, ends_at = excluded.ends_at,
         timezone = excluded.timezone, location = excluded.location, notes = excluded.notes,
         status = excluded.status, updated_at = excluded.updated_at, version = excluded.version
+    ), unlinked as (
+      delete from meeting_commissions
+      where project_id = ${projectId}
+      and meeting_id = any(array(select id from input where version > 1))
+      and (meeting_id, commission_id) not in (select id, unnest("commissionIds") from input)
     )
     insert into meeting_commissions (project_id, meeting_id, commission_id, position)
-    select ${projectId}, given.id, link.id, link.position
-    from given, unnest("commissionIds") with ordinality as link (id, position)`;
+    select ${projectId}, input.id, link.id, link.position
+    from input, unnest("commissionIds") with ordinality as link (id, position)
+    on conflict (meeting_id, project_id, commission_id) do update set position = excluded.position`;
 }
 
 function selectMeetings(projectId: string, condition: RawBuilder<boolean>): RawBuilder<Meeting> {
@@ -107,14 +113,7 @@ export function createMeetingRepository(db: Database, projectId: string): Meetin
       return latest?.startsAt ?? null;
     },
     async save(meetings) {
-      const replaced = meetings.filter(({ version }) => version > 1).map(({ id }) => id);
-      if (replaced.length > 0)
-        await db
-          .deleteFrom('meetingCommissions')
-          .where('projectId', '=', projectId)
-          .where('meetingId', '=', anyOf(replaced))
-          .execute();
-      await upsert(projectId, meetings).execute(db);
+      await upsertMeetings(projectId, meetings).execute(db);
     },
     async dropFromJoint(commissionId, updatedAt) {
       await sql`

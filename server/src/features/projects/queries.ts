@@ -1,14 +1,20 @@
 import { sql } from 'kysely';
 
+import { queryRows } from '../../store/sqlHelpers';
 import type { Database } from '../../store/tables';
 import { CHANNEL } from '../events/queries';
-import type { ProjectDirectory, ProjectRepository } from './repository';
+import type { ProjectDirectory, ProjectRecord, ProjectRepository } from './repository';
 
-export function projectQueries(db: Database, id: string): ProjectRepository {
-  const row = () => db.selectFrom('projects').selectAll().where('id', '=', id);
+const COLUMNS = sql.raw(`id, name, code, creator_member_id as "creatorMemberId", revision, stamp,
+  roster_stamp as "rosterStamp", free_meeting_capacity as "freeMeetingCapacity",
+  created_at as "createdAt", deleted_at as "deletedAt"`);
+
+export function createProjectRepository(db: Database, id: string): ProjectRepository {
+  const selectProject = () => sql<ProjectRecord>`select ${COLUMNS} from projects where id = ${id}`;
   return {
-    get: () => row().executeTakeFirst(),
-    lock: () => row().forNoKeyUpdate().executeTakeFirst(),
+    get: async () => (await queryRows(db, selectProject()))[0],
+    lock: async () =>
+      (await queryRows(db, sql<ProjectRecord>`${selectProject()} for no key update`))[0],
     async add(project) {
       await db
         .insertInto('projects')
@@ -18,13 +24,12 @@ export function projectQueries(db: Database, id: string): ProjectRepository {
     async update(patch) {
       await db.updateTable('projects').set(patch).where('id', '=', id).execute();
     },
-    async announce(progress, signal) {
-      await db
-        .updateTable('projects')
-        .set(progress)
-        .where('id', '=', id)
-        .returning(sql`pg_notify(${CHANNEL}, ${JSON.stringify(signal)})`.as('sent'))
-        .execute();
+    async publishRevision({ revision, stamp, rosterStamp, freeMeetingCapacity }, signal) {
+      const query = sql`
+        update projects set revision = ${revision}, stamp = ${stamp}, roster_stamp = ${rosterStamp},
+          free_meeting_capacity = ${freeMeetingCapacity}
+        where id = ${id} returning pg_notify(${CHANNEL}, ${JSON.stringify(signal)})`;
+      await queryRows(db, query);
     },
     async erase() {
       await db.deleteFrom('projects').where('id', '=', id).execute();

@@ -27,7 +27,7 @@ export interface ProjectRepository {
   add(project: Omit<ProjectRecord, 'id'>): Promise<void>;
   update(patch: Partial<Pick<ProjectRecord, 'code' | 'deletedAt' | 'rosterStamp'>>): Promise<void>;
   /** The signal goes out if and when the transaction commits. */
-  announce(
+  publishRevision(
     progress: Progress & Pick<ProjectRecord, 'freeMeetingCapacity'>,
     signal: Signal
   ): Promise<void>;

@@ -2,7 +2,7 @@ import { type Snapshot, toInstant } from '@quorate/core';
 
 import type { Context } from '../../context';
 import { found } from '../../errors';
-import type { RenderedDocument } from '../../http/documents';
+import { compressDocument, type RenderedDocument } from '../../http/documents';
 import { listsOf } from '../roster/cache';
 
 /** Renders a `Snapshot` as JSON, from one transaction. It is the same for every member. */
@@ -26,9 +26,7 @@ export function renderSnapshot(
     };
     const { meetings, absences, polls } = await data.snapshot.readJsonArrays(since);
     const headerWithoutBraces = JSON.stringify(header).slice(1, -1);
-    return {
-      stamp: project.stamp,
-      text: `{${headerWithoutBraces},"meetings":${meetings},"absences":${absences},"polls":${polls}}`,
-    };
+    const json = `{${headerWithoutBraces},"meetings":${meetings},"absences":${absences},"polls":${polls}}`;
+    return { stamp: project.stamp, gzipped: compressDocument(json) };
   });
 }
