@@ -4,13 +4,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
+import { CardSlice } from '@/components/CardSlice';
 import { COLUMN } from '@/components/column';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { Initials } from '@/components/Initials';
 import { Row } from '@/components/Row';
 import { useProject } from '@/features/project/hooks/useProject';
-import { CardSlice } from '@/features/setup/components/CardSlice';
 import { MemberDialog } from '@/features/setup/components/MemberDialog';
 import { formatNames } from '@/i18n/format';
 

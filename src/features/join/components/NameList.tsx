@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList } from 'react-native';
 
 import { Badge } from '@/components/Badge';
+import { CardSlice } from '@/components/CardSlice';
 import { COLUMN } from '@/components/column';
 import { EmptyState } from '@/components/EmptyState';
 import { Initials } from '@/components/Initials';
 import { Row } from '@/components/Row';
-import { CardSlice } from '@/features/setup/components/CardSlice';
 import { formatNames } from '@/i18n/format';
 import { usePalette } from '@/theme/usePalette';
 

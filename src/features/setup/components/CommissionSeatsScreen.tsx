@@ -6,6 +6,7 @@ import { FlatList, View } from 'react-native';
 
 import { goBack } from '@/app/navigation';
 import type { ScreenProps } from '@/app/routes';
+import { CardSlice } from '@/components/CardSlice';
 import { CheckRow } from '@/components/CheckRow';
 import { COLUMN } from '@/components/column';
 import { PillButton } from '@/components/PillButton';
@@ -17,7 +18,6 @@ import { useTints } from '@/theme/usePalette';
 
 import { useShownRoster } from '../hooks/useShownRoster';
 import { useTicks } from '../hooks/useTicks';
-import { CardSlice } from './CardSlice';
 import { ClashTray } from './ClashTray';
 import { CommissionGone } from './CommissionGone';
 import { DoneFooter } from './DoneFooter';

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
+import { CardSlice } from '@/components/CardSlice';
 import { COLUMN } from '@/components/column';
 import { Dialog } from '@/components/Dialog';
 import { FormScrollView } from '@/components/FormScrollView';
@@ -14,7 +15,6 @@ import { SeatClashes } from '@/features/conflicts/components/SeatClashes';
 
 import type { PastedList } from '../../hooks/usePastedList';
 import { type Person, respell } from '../../preview';
-import { CardSlice } from '../CardSlice';
 import { FoundCommissions } from './FoundCommissions';
 import { NameMender } from './NameMender';
 import { Problems } from './Problems';

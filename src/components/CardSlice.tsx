@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Rule } from '@/components/RowCard';
+import { Rule } from './RowCard';
 
 interface CardSliceProps {
   index: number;
