@@ -13,17 +13,20 @@ const { HOST = '0.0.0.0', PORT = '3000', APP_PORT = '8081' } = process.env;
 
 async function printAddresses(appUrl: string): Promise<void> {
   console.log(`\nIn a browser: ${appUrl}`);
-  const network = Object.values(networkInterfaces())
+  const networkInterface = Object.values(networkInterfaces())
     .flat()
-    .find((found) => found?.family === 'IPv4' && !found.internal);
-  if (!network)
+    .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
+  if (!networkInterface)
     return console.log('In Expo Go: connect this computer to your phone’s network first.\n');
-  const expoUrl = `exp://${network.address}:${APP_PORT}`;
+  const expoUrl = `exp://${networkInterface.address}:${APP_PORT}`;
   console.log(`In Expo Go, on a phone on the same network: ${expoUrl}`);
+  console.log(
+    'An iPhone needs an Expo account: "npx expo login", then "EXPO_OFFLINE=0 npm run dev".'
+  );
   console.log(await drawQrCode(expoUrl, { type: 'terminal', small: true }));
 }
 
-async function start(): Promise<void> {
+async function startDevServers(): Promise<void> {
   const DATABASE_URL = process.env.DATABASE_URL ?? (await ensureDatabase('quorate_dev'));
   const APP_URL = `http://localhost:${APP_PORT}`;
   await addPublicFiles();
@@ -37,7 +40,7 @@ async function start(): Promise<void> {
       {
         name: 'app',
         command: `expo start dev --port ${APP_PORT}`,
-        env: { ...EXPO_ENV, EXPO_PUBLIC_SERVER_PORT: PORT },
+        env: { ...EXPO_ENV, ...process.env, EXPO_PUBLIC_SERVER_PORT: PORT },
       },
     ],
     { killOthersOn: ['failure', 'success'], prefixColors: ['magenta', 'cyan'] }
@@ -45,7 +48,7 @@ async function start(): Promise<void> {
   await result.catch(() => (process.exitCode = 1));
 }
 
-start().catch((error: Error) => {
+startDevServers().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });
