@@ -46,7 +46,8 @@ export function TextField({ label, error, className, style, ...rest }: TextField
       <TextInput
         mode="outlined"
         label={<NativeText style={textSize}>{label}</NativeText>}
-        contentStyle={textSize}
+        // On iOS, a `lineHeight` moves the text of a single-line input off its vertical centre.
+        contentStyle={rest.multiline ? textSize : { fontSize: textSize.fontSize }}
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={error ? errorId : undefined}
