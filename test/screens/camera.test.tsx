@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 
-import { enterText, findHeading, pressButton } from './support/actions';
+import { findHeading, pressButton } from './support/actions';
 import { launch, seedCouncil, server } from './support/phone';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
@@ -27,10 +27,10 @@ test('scanning a join link opens Pick Name', async () => {
 test('with the camera permission denied, the code can still be typed', async () => {
   const { code } = await seedCouncil(server.url);
   await openScanner({ granted: false });
-  await screen.findByText(/camera/i);
+  await screen.findByText(/^The camera is not available/);
   expect(screen.UNSAFE_queryByType('CameraView')).toBeNull();
 
-  await enterText('Project code', code);
+  fireEvent.changeText(screen.getByLabelText('Project code'), code);
 
   expect(await findHeading('Who are you?')).toBeOnTheScreen();
 });

@@ -16,6 +16,7 @@ const NETWORK_GLOBALS = [
 module.exports = class PhoneEnvironment extends TestEnvironment {
   customExportConditions = ['require', 'react-native'];
   timers = [];
+  isTornDown = false;
 
   constructor(config, context) {
     super(config, context);
@@ -28,12 +29,15 @@ module.exports = class PhoneEnvironment extends TestEnvironment {
   }
 
   trackTimer(timer) {
-    this.timers.push(timer);
+    // A request that settles after teardown can still start a timer.
+    if (this.isTornDown) clearTimeout(timer);
+    else this.timers.push(timer);
     return timer;
   }
 
   /** The query cache and Sentry start timers that outlive an unmount and block the worker's exit. */
   async teardown() {
+    this.isTornDown = true;
     for (const timer of this.timers) clearTimeout(timer);
     await super.teardown();
   }
