@@ -19,7 +19,7 @@ import { getTextSize } from '@/theme/fontScale';
 import { usePalette } from '@/theme/usePalette';
 
 import { FieldError } from './FieldError';
-import { useFieldGrowth } from './useFieldGrowth';
+import { MAX_LABEL_FONT_SCALE, useFieldGrowth } from './useFieldGrowth';
 
 /** The default input height of Paper's outlined field. */
 const INPUT_HEIGHT = 48;
@@ -41,11 +41,16 @@ export function TextField({ label, error, className, style, ...rest }: TextField
   const height = rest.multiline ? undefined : INPUT_HEIGHT + extraHeight;
   // Not set in `style`: Paper would then scale the floating label down to a fixed 12 points.
   const textSize = getTextSize('body');
+  const labelSize = getTextSize('body', MAX_LABEL_FONT_SCALE);
   return (
     <View className={clsx('gap-1', className)} style={{ paddingTop: extraMarginTop }}>
       <TextInput
         mode="outlined"
-        label={<NativeText style={textSize}>{label}</NativeText>}
+        label={
+          <NativeText maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={labelSize}>
+            {label}
+          </NativeText>
+        }
         // On iOS, a `lineHeight` moves the text of a single-line input off its vertical centre.
         contentStyle={rest.multiline ? textSize : { fontSize: textSize.fontSize }}
         aria-label={label}
