@@ -36,7 +36,12 @@ const FEATURES = [
 ];
 
 export async function serveApi(api: Api, context: Context, table: RouteEntry[]): Promise<void> {
-  await api.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await api.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    // Covers a full notification list. At this size a stream costs more than the compression.
+    syncThreshold: 64 * 1024,
+  });
   // A browser's cache would keep a project's data after the device has left it.
   api.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');

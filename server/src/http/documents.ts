@@ -7,13 +7,15 @@ import { LRUCache } from 'lru-cache';
 import { digest } from '../secrets';
 import { createKeyedLimiter } from '../store/keyedLimiter';
 
+const gzip = promisify(zlib.gzip);
 const gunzip = promisify(zlib.gunzip);
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
 export interface RenderedDocument {
   /** The project's stamp in the transaction that read the content. */
   stamp: string;
-  gzipped: Buffer;
+  /** Not a string: one that outlives an `await` can be promoted to the heap's old generation. */
+  body: Buffer;
 }
 
 interface DocumentVersion {
@@ -30,17 +32,16 @@ interface DocumentRequest extends DocumentVersion {
   recheckAccess(): Promise<unknown>;
 }
 
-interface CacheEntry extends DocumentVersion, RenderedDocument {
+interface CacheEntry extends DocumentVersion {
+  gzipped: Buffer;
   /** `performance.now()` at the start of the render. */
   renderStartTime: number;
 }
 
-/**
- * Synchronous, so that `text` is garbage before the next `await`. A large string that survives one
- * is promoted to the old generation, and under load those add up to tens of megabytes.
- */
-export function compressDocument(text: string): Buffer {
-  return zlib.gzipSync(text, { level: 4 });
+function compressBody(body: Buffer): Promise<Buffer> {
+  // zlib takes one event loop turn per output chunk, and these documents shrink about sixfold.
+  const chunkSize = Math.max(zlib.constants.Z_DEFAULT_CHUNK, Math.ceil(body.length / 5));
+  return gzip(body, { level: 4, chunkSize });
 }
 
 function computeEtag({ stamp, variant }: DocumentVersion): string {
@@ -71,7 +72,8 @@ export function createDocumentSender(
     renderDocument,
   }: DocumentRequest): Promise<CacheEntry> {
     const renderStartTime = performance.now();
-    const entry = { ...(await renderDocument()), variant, renderStartTime };
+    const { stamp, body } = await renderDocument();
+    const entry = { stamp, variant, renderStartTime, gzipped: await compressBody(body) };
     cache.set(key, entry);
     return entry;
   }

@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 import type { Settings } from '../settings';
 
@@ -8,12 +8,12 @@ const SELF = "'self'";
 const NONE = "'none'";
 
 export async function setHeaders(app: FastifyInstance, settings: Settings): Promise<void> {
-  // On plain HTTP, as on a town hall's own network, these break the page or make browsers complain.
-  const secure = settings.publicUrl.startsWith('https:');
-  await app.register(helmet, {
-    strictTransportSecurity: secure && { includeSubDomains: false },
-    crossOriginOpenerPolicy: secure,
-    originAgentCluster: secure,
+  // Over plain HTTP, the HTTPS-only headers break the page or cause browser warnings.
+  const isHttps = settings.publicUrl.startsWith('https:');
+  const applySecurityHeaders = helmet({
+    strictTransportSecurity: isHttps && { includeSubDomains: false },
+    crossOriginOpenerPolicy: isHttps,
+    originAgentCluster: isHttps,
     referrerPolicy: { policy: 'no-referrer' },
     xFrameOptions: { action: 'deny' },
     contentSecurityPolicy: {
@@ -28,12 +28,16 @@ export async function setHeaders(app: FastifyInstance, settings: Settings): Prom
         baseUri: [NONE],
         formAction: [SELF],
         frameAncestors: [NONE],
-        ...(secure && { upgradeInsecureRequests: [] }),
+        ...(isHttps && { upgradeInsecureRequests: [] }),
       },
     },
   });
+  // @fastify/helmet would rebuild this middleware on every request.
+  app.addHook('onRequest', (request, reply, done) =>
+    applySecurityHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined))
+  );
 
-  // Only a bearer token grants anything, and another site's page cannot borrow one.
+  // Any origin is safe: authentication is by bearer token, which browsers never attach implicitly.
   await app.register(cors, {
     origin: '*',
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -3,7 +3,7 @@ import { onAgendaOf } from '@quorate/core';
 import type { Change } from '../../changes';
 import type { Context } from '../../context';
 import { found } from '../../errors';
-import { compressDocument, type RenderedDocument } from '../../http/documents';
+import type { RenderedDocument } from '../../http/documents';
 import { digest, newSecret } from '../../secrets';
 import { listsOf, type SeatedRoster } from '../roster/cache';
 import { serialiseCalendar } from './calendar';
@@ -40,7 +40,7 @@ export function renderFeed(
     const meetings = await data.meetings.listEndingAfter(since, commissionsOf(roster, memberId));
     return {
       stamp: project.stamp,
-      gzipped: compressDocument(serialiseCalendar(project, meetings)),
+      body: Buffer.from(serialiseCalendar(project, meetings)),
     };
   });
 }

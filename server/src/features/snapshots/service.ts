@@ -2,7 +2,7 @@ import { type Snapshot, toInstant } from '@quorate/core';
 
 import type { Context } from '../../context';
 import { found } from '../../errors';
-import { compressDocument, type RenderedDocument } from '../../http/documents';
+import type { RenderedDocument } from '../../http/documents';
 import { listsOf } from '../roster/cache';
 
 /** Renders a `Snapshot` as JSON, from one transaction. It is the same for every member. */
@@ -25,8 +25,17 @@ export function renderSnapshot(
       earlier: await data.meetings.latestStartEndedBy(since),
     };
     const { meetings, absences, polls } = await data.snapshot.readJsonArrays(since);
-    const headerWithoutBraces = JSON.stringify(header).slice(1, -1);
-    const json = `{${headerWithoutBraces},"meetings":${meetings},"absences":${absences},"polls":${polls}}`;
-    return { stamp: project.stamp, gzipped: compressDocument(json) };
+    const unclosedHeader = JSON.stringify(header).slice(0, -1);
+    const parts = [
+      unclosedHeader,
+      ',"meetings":',
+      meetings,
+      ',"absences":',
+      absences,
+      ',"polls":',
+      polls,
+      '}',
+    ];
+    return { stamp: project.stamp, body: Buffer.concat(parts.map((part) => Buffer.from(part))) };
   });
 }
