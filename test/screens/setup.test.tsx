@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from './support/actions';
@@ -25,6 +27,22 @@ test('a phone adds a commission and a member with the return key, and ticks the 
   const { members, memberships } = await council.creator.snapshot();
   const marc = members.find(({ firstName }) => firstName === 'Marc');
   expect(memberships).toEqual([expect.objectContaining({ memberId: marc.id })]);
+});
+
+test('a new member’s checkbox stays mounted while the member is saved', async () => {
+  const council = await seedCouncil(server.url, { commissions: { Finance: [] } });
+  await openSetup(council);
+  const input = await screen.findByLabelText('Add a member by first name');
+  fireEvent.changeText(input, 'Marc');
+  fireEvent(input, 'submitEditing');
+  const checkbox = screen.getByRole('checkbox', { name: 'Marc, Finance' });
+
+  await screen.findByRole('button', { name: 'Edit Marc', disabled: false });
+  // A later change arrives only after the snapshot that contains Marc.
+  await council.creator.call('POST', '/members', { id: randomUUID(), firstName: 'Zoé' });
+  await screen.findByText('Zoé');
+
+  expect(screen.getByRole('checkbox', { name: 'Marc, Finance' }) === checkbox).toBe(true);
 });
 
 test('a list pasted into the add field is previewed and imported', async () => {

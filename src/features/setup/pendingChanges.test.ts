@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { QueryClient } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
@@ -14,7 +16,11 @@ const tick = (memberId, seated = true) => ({
   seated,
 });
 const member = (id) => ({ kind: 'member', member: { id, firstName: id, claimed: false } });
-const settle = () => new Promise((resolve) => setTimeout(resolve));
+/** The first tick settles the requests; the second runs the query cache's notifications. */
+async function flushUpdates() {
+  await delay(0);
+  await delay(0);
+}
 const seatedIn = ({ memberships }) => memberships.map(({ memberId }) => memberId).sort();
 
 async function start() {
@@ -50,7 +56,7 @@ async function start() {
 it('sends the ticks made during a request together, after the name that they need', async () => {
   const { add, api, stored, pending } = await start();
   for (const change of [member('zoe'), tick('zoe'), tick('lea'), tick('marc')]) add([change]);
-  await settle();
+  await flushUpdates();
   expect(api.changeSeats).toHaveBeenCalledOnce();
   expect(seatedIn(stored)).toEqual(['lea', 'marc', 'zoe']);
   expect(pending()).toEqual([]);
@@ -60,7 +66,7 @@ it('keeps the other ticks when one is on a member who was deleted meanwhile', as
   const { add, stored, pending } = await start();
   stored.members.pop();
   add([tick('lea'), tick('marc')]);
-  await settle();
+  await flushUpdates();
   expect(seatedIn(stored)).toEqual(['lea']);
   expect(pending()).toEqual([]);
 });
@@ -69,11 +75,11 @@ it('holds back the ticks of a refused name, and sends them with its retry', asyn
   const { add, retry, api, stored, shown } = await start();
   api.addMember.mockRejectedValueOnce(new ApiError('limit_reached'));
   add([member('zoe'), tick('zoe'), tick('lea')]);
-  await settle();
+  await flushUpdates();
   expect(seatedIn(stored)).toEqual(['lea']);
   expect(seatedIn(shown())).toEqual(['lea', 'zoe']);
   retry();
-  await settle();
+  await flushUpdates();
   expect(seatedIn(stored)).toEqual(['lea', 'zoe']);
 });
 
@@ -81,7 +87,7 @@ it('goes on showing what was saved when the fetch after it fails', async () => {
   const { add, api, shown, pending } = await start();
   api.snapshot.mockRejectedValue(new ApiError('unreachable'));
   add([member('zoe'), tick('zoe')]);
-  await settle();
+  await flushUpdates();
   expect(pending()).toEqual([]);
   expect(seatedIn(shown())).toEqual(['zoe']);
 });
@@ -105,10 +111,10 @@ it('shows and finally stores the last tick of each seat, whatever fails on the w
         if (failure) api.changeSeats.mockRejectedValueOnce(new ApiError(failure));
         add([tick(who, seated)]);
         last[who] = seated;
-        if (pause) await settle();
+        if (pause) await flushUpdates();
         expect(seatedIn(shown())).toEqual(wanted());
       }
-      while (pending().length > 0) await settle().then(retry);
+      while (pending().length > 0) await flushUpdates().then(retry);
       expect(seatedIn(stored)).toEqual(wanted());
     }),
     { seed: 3 }

@@ -1,5 +1,5 @@
 import type { Membership } from '@quorate/core';
-import type { QueryClient } from '@tanstack/react-query';
+import { notifyManager, type QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 
 import { failedWith } from '@/services/api/ApiError';
@@ -54,16 +54,18 @@ export function createPendingChanges(
       set({ changes });
     }
 
-    async function handOverToSnapshot(batch: PendingChange[]): Promise<void> {
+    async function mergeIntoSnapshot(batch: PendingChange[]): Promise<void> {
       mark(batch, { state: 'saved' });
       await refreshProject(cache, projectId);
-      // The line may drop between a save and the fetch, and what was saved must not seem lost.
+      // If the refetch failed, apply the saved `batch` locally so that it does not appear lost.
       if (cache.getQueryState(snapshotKey)?.status === 'error')
         cache.setQueryData<TaggedSnapshot>(
           snapshotKey,
           (old) => old && { ...old, ...applyChanges(old, batch), etag: null }
         );
-      mark(batch, null);
+      // Components receive the new snapshot on a later tick. Removing `batch` before that would
+      // unmount its rows for one render and cancel a press in progress.
+      notifyManager.schedule(() => mark(batch, null));
     }
 
     async function handleFailure(batch: PendingChange[], error: unknown): Promise<void> {
@@ -90,7 +92,7 @@ export function createPendingChanges(
       while (inState('waiting').length > 0) {
         const batch = nextBatch(inState('waiting'));
         await send(api, batch).then(
-          () => void handOverToSnapshot(batch),
+          () => void mergeIntoSnapshot(batch),
           (error: unknown) => handleFailure(batch, error)
         );
       }
