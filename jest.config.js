@@ -20,4 +20,5 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   globalSetup: '<rootDir>/test/screens/support/compileStyles.js',
   testTimeout: 120_000,
+  workerIdleMemoryLimit: '512MB',
 };

@@ -30,5 +30,5 @@ test('airplane mode shows the offline banner without waiting for a request to fa
 test('reconnecting removes the offline banner', async () => {
   setNetworkState({ isConnected: false });
   setNetworkState({ isConnected: true });
-  await waitFor(() => expect(screen.queryByText(OFFLINE_BANNER)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(OFFLINE_BANNER)).not.toBeOnTheScreen());
 });

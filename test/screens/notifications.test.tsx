@@ -50,7 +50,7 @@ test('Settings asks for the permission that was never asked for', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Allow notifications' }));
 
-  await waitFor(() => expect(screen.queryByText('Allow notifications')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Allow notifications')).not.toBeOnTheScreen());
   expect(push.registered).toMatchObject([{ platform: Platform.OS }]);
 });
 

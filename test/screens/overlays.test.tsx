@@ -23,7 +23,7 @@ test('a screen reader announces a sheet when it opens', async () => {
 
 test('a screen reader cannot reach the screen behind a sheet until it closes', async () => {
   await openFilterSheet();
-  await waitFor(() => expect(screen.queryByRole('tab', { name: 'Agenda' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('tab', { name: 'Agenda' })).not.toBeOnTheScreen());
 
   await pressButton('Done');
 

@@ -22,7 +22,7 @@ test('a member opens a date poll, votes, closes it and starts a meeting from it'
   await pressButton('Close poll');
   await screen.findByText('Close this poll?');
   fireEvent.press(screen.getAllByRole('button', { name: 'Close poll' }).at(-1));
-  await waitFor(() => expect(screen.queryByText('Close this poll?')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Close this poll?')).not.toBeOnTheScreen());
   await pressButton('Create meeting from winner');
   await screen.findByDisplayValue('Budget workshop');
 });
