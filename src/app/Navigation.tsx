@@ -26,7 +26,6 @@ export function Navigation(): ReactNode {
       ref={navigationRef}
       linking={linking}
       theme={NAVIGATION_THEMES[useContext(SchemeContext)]}
-      documentTitle={{ enabled: false }}
       onReady={() => {
         setReady(true);
         setTimeout(loadLaterScreens, PREFETCH_AFTER_MS);

@@ -12,6 +12,7 @@ import { ProjectGate } from '@/features/project/components/ProjectGate';
 import { homeRoute } from './navigation';
 import { onDemand } from './onDemand';
 import type { Routes } from './routes';
+import { getScreenOptions } from './screenOptions';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -44,7 +45,7 @@ export function RootStack(): ReactNode {
     <Stack.Navigator
       initialRouteName={homeRoute()}
       screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false }}>
+      screenOptions={getScreenOptions}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="CreateProject" component={CreateProjectScreen} />
       <Stack.Screen name="Join" component={JoinScreen} />

@@ -10,6 +10,7 @@ import { PollsScreen } from '@/features/polls/components/PollsScreen';
 import { SettingsScreen } from '@/features/settings/components/SettingsScreen';
 
 import type { TabRoutes } from './routes';
+import { getScreenOptions } from './screenOptions';
 import { TabBar } from './TabBar';
 
 // Without this a browser leaves the hidden tabs within reach of the keyboard.
@@ -22,7 +23,7 @@ export function Tabs(): ReactNode {
     <AboveTabsContext value>
       <Tab.Navigator
         backBehavior="history"
-        screenOptions={{ headerShown: false }}
+        screenOptions={getScreenOptions}
         tabBar={(props) => <TabBar {...props} />}>
         <Tab.Screen name="Agenda" component={AgendaScreen} />
         <Tab.Screen name="Commissions" component={CommissionsScreen} />

@@ -17,3 +17,10 @@ test('every touch target is at least 44 points tall', async ({ page, routes }) =
     await expect.poll(() => findSmallTargets(page)).toEqual([]);
   });
 });
+
+test('the document title follows the route', async ({ page, routes }) => {
+  await routes.openRoute('Polls');
+  await expect(page).toHaveTitle('Polls · Quorate');
+  await page.getByRole('button', { name: 'New poll' }).click();
+  await expect(page).toHaveTitle('Poll · Quorate');
+});
