@@ -5,6 +5,9 @@ import { Snackbar } from 'react-native-paper';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSnackbar } from '@/stores/snackbar';
 
+/** The content width of a form, so that the snackbar does not span a wide week view. */
+const MAX_WIDTH = 648;
+
 const dismiss = (): void => useSnackbar.setState({ snack: null });
 
 /** Shows what `say` was given. Each screen has one, placed so that it covers no main button. */
@@ -20,7 +23,12 @@ export function SnackbarSlot(): ReactNode {
       action={snack.action}
       duration={snack.action ? 8000 : 4000}
       onDismiss={dismiss}
-      wrapperStyle={{ position: 'relative', paddingBottom: 0, paddingHorizontal: 0 }}
+      wrapperStyle={{
+        position: 'relative',
+        maxWidth: MAX_WIDTH,
+        paddingBottom: 0,
+        paddingHorizontal: 0,
+      }}
       style={{ margin: 0, borderRadius: 12 }}>
       {snack.text}
     </Snackbar>
