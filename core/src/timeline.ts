@@ -14,6 +14,10 @@ export type Timeline<M extends MeetingSummary = MeetingSummary> = readonly Booki
 
 export const LONGEST_MEETING = LIMITS.meetingMinutes.max * MINUTE;
 
+function compareBookings(a: Booking, b: Booking): number {
+  return a.from - b.from || (a.meeting.id < b.meeting.id ? -1 : 1);
+}
+
 /** Uses `Date.parse` on the UTC timestamps: `toSpan` would allocate two dayjs objects per meeting. */
 export function buildTimeline<M extends MeetingSummary & Pick<Meeting, 'status'>>(
   meetings: readonly M[]
@@ -21,7 +25,19 @@ export function buildTimeline<M extends MeetingSummary & Pick<Meeting, 'status'>
   return meetings
     .filter((meeting) => meeting.status === 'scheduled')
     .map((meeting) => ({ from: Date.parse(meeting.start), to: Date.parse(meeting.end), meeting }))
-    .sort((a, b) => a.from - b.from || (a.meeting.id < b.meeting.id ? -1 : 1));
+    .sort(compareBookings);
+}
+
+/** Returns a copy of `timeline` without the meetings in `removedIds`, and with `addedMeetings`. */
+export function updateTimeline(
+  timeline: Timeline,
+  removedIds: ReadonlySet<string>,
+  addedMeetings: readonly (MeetingSummary & Pick<Meeting, 'status'>)[]
+): Timeline {
+  return timeline
+    .filter(({ meeting }) => !removedIds.has(meeting.id))
+    .concat(buildTimeline(addedMeetings))
+    .sort(compareBookings);
 }
 
 function firstStartingFrom(timeline: Timeline, time: number): number {

@@ -39,6 +39,8 @@ export async function serveApi(api: Api, context: Context, table: RouteEntry[]):
   await api.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
+    // A smaller response fits TCP's initial window, so compressing it saves no round trip.
+    threshold: 8 * 1024,
     // Covers a full notification list. At this size a stream costs more than the compression.
     syncThreshold: 64 * 1024,
   });

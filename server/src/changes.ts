@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Context } from './context';
 import { Refusal } from './errors';
 import { type Caller, readmit } from './features/devices/access';
+import { type MeetingWrites, recordMeetingWrites } from './features/meetings/timelineCache';
 import { deliver } from './features/notifications/delivery';
 import type { SentNotification } from './features/notifications/repository';
 import type { ProjectRecord } from './features/projects/repository';
@@ -44,8 +45,8 @@ export function repeated<T>(change: Change, thing: T): Creation<T> {
   return { thing, isNew: false };
 }
 
-/** Tells every process, when the transaction commits, that the locked project has changed. */
-export function raiseRevision(
+/** Increments the locked project's revision, signals it on commit, and returns the new stamp. */
+export async function raiseRevision(
   data: Repositories,
   project: ProjectRecord,
   {
@@ -53,14 +54,15 @@ export function raiseRevision(
     endedStreams = [],
     freeMeetingCapacity = project.freeMeetingCapacity,
   }: Partial<Change> = {}
-): Promise<void> {
+): Promise<string> {
   const revision = project.revision + 1;
   const stamp = randomUUID();
   const rosterStamp = reach === 'roster' ? stamp : project.rosterStamp;
-  return data.project.publishRevision(
+  await data.project.publishRevision(
     { revision, stamp, rosterStamp, freeMeetingCapacity },
     { kind: 'revision', projectId: project.id, revision, endedStreams }
   );
+  return stamp;
 }
 
 /** Runs a write: locks the project, rechecks the token, calls `work`, raises the revision, notifies. */
@@ -70,16 +72,22 @@ export async function applyChange<T>(
   reach: Reach,
   work: (change: Change) => Promise<T>
 ): Promise<T> {
+  const { projectId } = admitted;
   const outgoing: SentNotification[] = [];
-  const result = await context.store.write(admitted.projectId, async (data) => {
+  const meetingWrites: MeetingWrites = {
+    changedIds: new Set(),
+    savedById: new Map(),
+    isComplete: true,
+  };
+  const { result, oldStamp, newStamp } = await context.store.write(projectId, async (data) => {
     const project = await data.project.lock();
     if (!project) throw new Refusal('unknown_token');
-    // Whatever takes a right from a token changes the stamp, so the same stamp vouches for it.
+    // Every revocation changes the stamp, so the token needs no recheck if the stamp is the same.
     const caller = project.stamp === admitted.stamp ? admitted : await readmit(data, admitted);
-    const roster = await context.rosterOf({ ...project, projectId: project.id }, data);
+    const roster = await context.rosterOf({ ...project, projectId }, data);
     const now = context.clock.now();
     const change: Change = {
-      data,
+      data: { ...data, meetings: recordMeetingWrites(data.meetings, meetingWrites) },
       project,
       caller,
       roster,
@@ -89,10 +97,12 @@ export async function applyChange<T>(
       freeMeetingCapacity: project.freeMeetingCapacity,
       outgoing,
     };
-    const outcome = await work(change);
-    if (change.reach !== 'nobody') await raiseRevision(data, project, change);
-    return outcome;
+    const result = await work(change);
+    const newStamp =
+      change.reach === 'nobody' ? project.stamp : await raiseRevision(data, project, change);
+    return { result, oldStamp: project.stamp, newStamp };
   });
-  deliver(context, admitted.projectId, outgoing);
+  context.timelines.applyWrites(projectId, oldStamp, newStamp, meetingWrites);
+  deliver(context, projectId, outgoing);
   return result;
 }

@@ -2,6 +2,7 @@ import type { PushGateway } from '@quorate/core';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { StreamRegistry } from './features/events/streamRegistry';
+import type { TimelineCache } from './features/meetings/timelineCache';
 import type { RosterCache } from './features/roster/cache';
 import type { Settings } from './settings';
 import type { Store } from './store/store';
@@ -22,6 +23,7 @@ export interface Dependencies {
 /** What routes and services work with. */
 export interface Context extends Dependencies {
   log: FastifyBaseLogger;
+  timelines: TimelineCache;
   rosterOf: RosterCache;
   streams: StreamRegistry;
 }

@@ -22,6 +22,15 @@ test('of 50 simultaneous saves for one slot, exactly one passes unwarned', async
   expect((await creator.call('GET', range)).meetings).toHaveLength(days.length);
 });
 
+test("a process's cached check sees what another process saved between its own saves", async () => {
+  const { creator } = await seedCouncil(either(0), TOWN);
+  await creator.check(urbanism('06-01'));
+  await creator.via(either(1)).schedule(finance('06-01'));
+  await creator.schedule(finance('06-02'));
+
+  expect((await creator.check(urbanism('06-01'))).conflicts).toMatchObject([{ firstName: 'Marc' }]);
+});
+
 test('of simultaneous edits of one version, one is kept', async () => {
   const { creator } = await seedCouncil(either(0), TOWN);
   const meeting = await creator.schedule(finance('06-01'));

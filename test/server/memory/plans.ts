@@ -7,16 +7,18 @@ import { byStart, jointWithout, patched, type Rows, upserted } from './rows';
 
 export function createMemoryMeetingRepository(rows: Rows): MeetingRepository {
   const listEndingAfter = (time: number) => rows.meetings.filter(({ end }) => toMillis(end) > time);
+  const listOverlapping: MeetingRepository['listOverlapping'] = async (spans, maxCount) =>
+    rows.meetings
+      .filter((meeting) => {
+        const meetingSpan = toSpan(meeting);
+        return spans.some((span) => overlaps(span, meetingSpan));
+      })
+      .slice(0, maxCount);
   return {
     listByIds: async (ids) => rows.meetings.filter(({ id }) => ids.includes(id)),
     listInSeries: async (id) => rows.meetings.filter(({ seriesId }) => seriesId === id),
-    listOverlapping: async (spans, maxCount) =>
-      rows.meetings
-        .filter((meeting) => {
-          const meetingSpan = toSpan(meeting);
-          return spans.some((span) => overlaps(span, meetingSpan));
-        })
-        .slice(0, maxCount),
+    listOverlapping,
+    listOverlappingSummaries: listOverlapping,
     listEndingAfter: async (time, commissionIds) =>
       listEndingAfter(time).filter((meeting) =>
         meeting.commissionIds.some((id) => commissionIds.includes(id))

@@ -8,12 +8,13 @@ import type { MeetingRepository } from './repository';
 const LINKS = `meeting_commissions link
   where link.meeting_id = meetings.id and link.project_id = meetings.project_id`;
 
-const COLUMNS = sql.raw(`id, title,
+const SUMMARY_COLUMNS = sql.raw(`id, title,
   to_json(array(select commission_id from ${LINKS} order by position)) as "commissionIds",
-  ${formatInstant('starts_at')} as start, ${formatInstant('ends_at')} as "end",
-  timezone, location, notes, status, series_id as "seriesId",
-  created_by_member_id as "createdByMemberId", ${formatInstant('updated_at')} as "updatedAt",
-  version`);
+  ${formatInstant('starts_at')} as start, ${formatInstant('ends_at')} as "end", status`);
+
+const COLUMNS = sql`${SUMMARY_COLUMNS}, timezone, location, notes, series_id as "seriesId",
+  created_by_member_id as "createdByMemberId",
+  ${sql.raw(formatInstant('updated_at'))} as "updatedAt", version`;
 
 /** No meeting outlasts a day, so the bound on the start keeps the index out of the history. */
 function endsAfter(time: number): RawBuilder<boolean> {
@@ -76,20 +77,32 @@ export function selectMeetingsEndingAfter(projectId: string, time: number): RawB
 export function createMeetingRepository(db: Database, projectId: string): MeetingRepository {
   const selectFromMeetings = () => db.selectFrom('meetings').where('projectId', '=', projectId);
 
+  function queryOverlapping<Row>(
+    columns: RawBuilder<unknown>,
+    spans: readonly Span[],
+    maxCount: number
+  ): Promise<Row[]> {
+    const [firstSpan] = spans;
+    const condition =
+      firstSpan && spans.length === 1
+        ? sql`${endsAfter(firstSpan.from)} and starts_at < ${toInstant(firstSpan.to)}`
+        : overlapsAny(projectId, spans);
+    // With a parameter as the limit, PostgreSQL would not reuse the generic plan.
+    const query = sql<Row>`select ${columns} from meetings
+      where project_id = ${projectId} and ${condition}
+      order by starts_at, id limit ${sql.lit(maxCount)}`;
+    return queryRows(db, query);
+  }
+
   return {
     listByIds: (ids) => queryRows(db, selectMeetings(projectId, sql`id = ${anyOf(ids)}`)),
     listInSeries: (seriesId) =>
       queryRows(db, selectMeetings(projectId, sql`series_id = ${seriesId}`)),
-    listOverlapping(spans, maxCount) {
-      const [firstSpan] = spans;
-      const condition =
-        firstSpan && spans.length === 1
-          ? sql<boolean>`${endsAfter(firstSpan.from)} and starts_at < ${toInstant(firstSpan.to)}`
-          : overlapsAny(projectId, spans);
-      // With a parameter as the limit, PostgreSQL would not reuse the generic plan.
-      const query = sql<Meeting>`${selectMeetings(projectId, condition)} limit ${sql.lit(maxCount)}`;
-      return queryRows(db, query);
-    },
+    listOverlapping: (spans, maxCount) => queryOverlapping(COLUMNS, spans, maxCount),
+
+    listOverlappingSummaries: (spans, maxCount) =>
+      queryOverlapping(SUMMARY_COLUMNS, spans, maxCount),
+
     listEndingAfter(time, commissionIds) {
       const condition = sql<boolean>`${endsAfter(time)} and exists (
         select from ${sql.raw(LINKS)} and commission_id = ${anyOf(commissionIds)} offset 0)`;

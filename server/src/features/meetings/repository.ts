@@ -1,4 +1,6 @@
-import type { Meeting, Span } from '@quorate/core';
+import type { Meeting, MeetingSummary, Span } from '@quorate/core';
+
+export type SummaryWithStatus = MeetingSummary & Pick<Meeting, 'status'>;
 
 /** Every list comes by start, and holds cancelled meetings too. */
 export interface MeetingRepository {
@@ -6,6 +8,8 @@ export interface MeetingRepository {
   listInSeries(seriesId: string): Promise<Meeting[]>;
   /** The first `maxCount` meetings that overlap any of `spans`. */
   listOverlapping(spans: readonly Span[], maxCount: number): Promise<Meeting[]>;
+  /** As `listOverlapping`, with only the fields that a conflict check reads. */
+  listOverlappingSummaries(spans: readonly Span[], maxCount: number): Promise<SummaryWithStatus[]>;
   /** The meetings of any of `commissionIds` that end after `time`. */
   listEndingAfter(time: number, commissionIds: readonly string[]): Promise<Meeting[]>;
   countEndingAfter(time: number): Promise<number>;

@@ -56,7 +56,8 @@ export const registerMeetingRoutes: Routes = (api, context) => {
         response: { 200: answers.conflictReport },
       },
     },
-    (request) => request.readProject((view) => checkSlot(view, request.body))
+    (request) =>
+      request.readProject((view) => checkSlot(context, request.caller, view, request.body))
   );
 
   api.post(

@@ -6,7 +6,6 @@ import {
   findConflicts,
   fingerprintOf,
   LIMITS,
-  type Meeting,
   type Schedule,
   type Seating,
   type Slot,
@@ -23,9 +22,12 @@ const SUMMARY_BYTES = 144;
 /** JSON length of a quoted UUID and its comma. */
 const COMMISSION_ID_BYTES = 39;
 
-/** The meetings that overlap `spans`. Past meetings have no other limit, so the count is checked. */
-export async function loadMeetings(data: Repositories, spans: readonly Span[]): Promise<Meeting[]> {
-  const meetings = await data.meetings.listOverlapping(spans, LIMITS.meetingsPerRequest + 1);
+/** Calls `listMeetings` for `spans`. Past meetings have no other limit, so the count is checked. */
+export async function loadWithinLimit<Row>(
+  listMeetings: (spans: readonly Span[], maxCount: number) => Promise<Row[]>,
+  spans: readonly Span[]
+): Promise<Row[]> {
+  const meetings = await listMeetings(spans, LIMITS.meetingsPerRequest + 1);
   requireWithinLimit('meetingsPerRequest', meetings.length);
   return meetings;
 }
@@ -36,7 +38,11 @@ export async function loadSchedule(
   seating: Seating,
   slots: readonly Slot[]
 ): Promise<Schedule> {
-  return { seating, timeline: buildTimeline(await loadMeetings(data, slots.map(toSpan))) };
+  const summaries = await loadWithinLimit(
+    data.meetings.listOverlappingSummaries,
+    slots.map(toSpan)
+  );
+  return { seating, timeline: buildTimeline(summaries) };
 }
 
 function estimateJsonBytes(conflicts: readonly Conflict[]): number {

@@ -10,12 +10,15 @@ import {
 } from '@quorate/core';
 
 import { type Change, type Creation, type ProjectView, repeated } from '../../changes';
+import type { Context } from '../../context';
 import { found, Refusal } from '../../errors';
 import type { Repositories } from '../../store/store';
+import type { Caller } from '../devices/access';
 import { requireCommissions } from '../roster/cache';
+import { snapshotStart } from '../snapshots/window';
 import { type Draft, draftEdit, draftNew, requireCurrent } from './drafts';
 import { cancelAll, saveDrafts, tellCancelled } from './saving';
-import { createConflictChecker, loadMeetings, loadSchedule } from './schedule';
+import { createConflictChecker, loadSchedule, loadWithinLimit } from './schedule';
 
 export async function findMeeting(data: Repositories, id: string): Promise<Meeting | undefined> {
   return (await data.meetings.listByIds([id]))[0];
@@ -24,20 +27,26 @@ export async function findMeeting(data: Repositories, id: string): Promise<Meeti
 export async function readRange(data: Repositories, range: RangeQuery): Promise<MeetingRange> {
   const span = { from: toMillis(range.from), to: toMillis(range.to) };
   return {
-    meetings: await loadMeetings(data, [span]),
+    meetings: await loadWithinLimit(data.meetings.listOverlapping, [span]),
     earlier: await data.meetings.latestStartEndedBy(span.from),
   };
 }
 
 export async function checkSlot(
+  { clock, timelines }: Context,
+  { projectId, stamp }: Caller,
   { data, roster }: ProjectView,
   { meetingId, ...candidate }: ConflictQuery
 ): Promise<ConflictReport> {
   const editedMeeting = meetingId ? found(await findMeeting(data, meetingId)) : undefined;
   requireCommissions(roster, candidate.commissionIds, editedMeeting?.commissionIds);
-  const checkCandidate = createConflictChecker(
-    await loadSchedule(data, roster.seating, [candidate])
-  );
+  const since = snapshotStart(clock.now());
+  const { seating } = roster;
+  const schedule =
+    toMillis(candidate.start) >= since
+      ? { seating, timeline: await timelines.getTimeline(projectId, stamp, since) }
+      : await loadSchedule(data, seating, [candidate]);
+  const checkCandidate = createConflictChecker(schedule);
   return checkCandidate({ ...candidate, replaces: meetingId ? [meetingId] : [] });
 }
 
