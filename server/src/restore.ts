@@ -21,7 +21,7 @@ async function listDeletedProjects(store: Store): Promise<string> {
   return [...deleted.map(describe), hint].join('\n');
 }
 
-async function restore(store: Store, idOrName: string): Promise<string> {
+async function restoreAndDescribe(store: Store, idOrName: string): Promise<string> {
   const matches = await store.directory.projects.withIdOrName(idOrName);
   const [match] = matches;
   if (!match) throw new Error('No project has this id or name.');
@@ -34,8 +34,8 @@ async function restore(store: Store, idOrName: string): Promise<string> {
 }
 
 runProgram(async () => {
-  const wanted = tidyLine(process.argv.slice(2).join(' '));
+  const idOrName = tidyLine(process.argv.slice(2).join(' '));
   const store = await openPostgresStore(readDatabaseSettings(process.env));
-  console.log(await (wanted ? restore(store, wanted) : listDeletedProjects(store)));
+  console.log(await (idOrName ? restoreAndDescribe(store, idOrName) : listDeletedProjects(store)));
   await store.close();
 });

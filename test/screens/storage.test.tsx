@@ -15,13 +15,13 @@ const ANDROID_ROW_LIMIT_BYTES = 2_000_000;
 test('a session that fails to read at one launch is loaded at the next', async () => {
   const town = await seedCouncil(server.url);
   const club = await seedCouncil(server.url, { name: 'Rowing Club' });
-  const read = (key) =>
+  const readOrFail = (key) =>
     key === storedAs.session(town.projectId)
       ? Promise.reject(new Error('Keystore busy'))
       : phoneVault.read(key);
   await launch({
     as: town.creator,
-    vault: { ...phoneVault, read },
+    vault: { ...phoneVault, read: readOrFail },
     link: `quorate://join/${club.code}`,
   });
   await waitFor(() => expect(keychain.get(storedAs.projectIds)).toContain(club.projectId));
