@@ -64,6 +64,11 @@ test('the fingerprint follows who clashes with what, and nothing else', () => {
   expect(check([budget], ['Urbanism'], slot).fingerprint).not.toBe(fingerprint);
 });
 
+test('the fingerprint has the value that installed apps compute', () => {
+  const conflict = { memberId: 'Marc', firstName: 'Marc', meetings: [{ ...budget, id: 'budget' }] };
+  expect(fingerprintOf([conflict])).toBe('498430d7b8ddf634');
+});
+
 test('conflicts are those found by trying every person and meeting', () => {
   const inputs = [someWorld(ORIGIN, 4, 25), someCommissions, someSlot(ORIGIN, 4)];
   const property = fc.property(...inputs, (world, commissionIds, slot) => {

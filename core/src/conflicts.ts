@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { addTo } from './collections';
 import type { Slot } from './model';
@@ -58,7 +58,8 @@ export function fingerprintOf(conflicts: readonly Conflict[]): string {
   const pairs = conflicts.flatMap(({ memberId, meetings }) =>
     meetings.map(({ id }) => memberId + id)
   );
-  return pairs.length === 0 ? NO_CONFLICTS : bytesToHex(sha256(pairs.sort().join())).slice(0, 16);
+  if (pairs.length === 0) return NO_CONFLICTS;
+  return bytesToHex(sha256(utf8ToBytes(pairs.sort().join()))).slice(0, 16);
 }
 
 export function checkConflicts(schedule: Schedule, candidate: Candidate): ConflictReport {
