@@ -52,28 +52,20 @@ export function parseRoster(
   const clues = gatherClues(known);
   const unread = findNoise(lines, clues);
   for (const line of answers.kept ?? []) unread.delete(line);
-  const whole = readLayout(
+  const reading = readLayout(
     lines.filter(({ number }) => !unread.has(number)),
     clues,
     answers
   );
 
-  // Rows are left out once the layout is read, so that the other rows keep their meaning.
-  const leftOut = new Set(answers.leftOut);
-  const entries = whole.entries.map((entry) => ({
-    ...entry,
-    people: entry.people.filter(({ line }) => !leftOut.has(line)),
-    commissions: entry.commissions.filter(({ line }) => !leftOut.has(line)),
-  }));
-  const { namesByLine, ...seats } = assignSeats({ ...whole, entries }, known, answers);
-  const problems = [...(whole.problems ?? []), ...seats.problems].sort(
+  const { namesByLine, ...seats } = assignSeats(reading, known, answers);
+  const problems = [...(reading.problems ?? []), ...seats.problems].sort(
     (a, b) => lineOf(a) - lineOf(b)
   );
 
   const reasons = new Map<number, SkipReason>(unread);
-  for (const line of whole.starts ?? []) reasons.set(line, 'noName');
-  for (const { line, reason } of whole.skipped ?? []) reasons.set(line, reason);
-  for (const line of leftOut) reasons.set(line, 'leftOut');
+  for (const line of reading.starts ?? []) reasons.set(line, 'noName');
+  for (const { line, reason } of reading.skipped ?? []) reasons.set(line, reason);
   const shown = lines.map(({ number }) => ({
     line: number,
     text: written[number - 1]?.trim() ?? '',
@@ -82,6 +74,6 @@ export function parseRoster(
     ...seats,
     ...accountForLines(shown, namesByLine, reasons),
     problems: namesByLine.size > 0 ? problems : [{ kind: 'nothingFound' }],
-    ignoredColumns: whole.ignoredColumns ?? [],
+    ignoredColumns: reading.ignoredColumns ?? [],
   };
 }

@@ -79,7 +79,7 @@ export function readGrid(
 
   const unclear = new Map<string, RosterProblem>();
   function isSeat(mark: string, line: number): boolean {
-    if (mark === '' || isNo(mark) || answers.leftOut?.includes(line)) return false;
+    if (mark === '' || isNo(mark)) return false;
     if (isYes(mark) || isRole(mark)) return true;
     const id = `mark:${mark.toLowerCase()}`;
     const answer = answers.confirmed?.[id];

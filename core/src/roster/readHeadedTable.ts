@@ -116,6 +116,6 @@ export function readHeadedTable(
     entries: filled.map((row) => toEntry(row, header, kinds, oneEach ? 'field' : 'list')),
     ignoredColumns,
     skipped,
-    problems: problems.filter(({ line }) => !answers.leftOut?.includes(line)).slice(0, 1),
+    problems: problems.slice(0, 1),
   };
 }

@@ -43,8 +43,6 @@ export interface RosterAnswers {
   renamed?: Readonly<Record<string, string>>;
   /** Yes or no to the question that a problem asks, by its `id`. */
   confirmed?: Readonly<Record<string, boolean>>;
-  /** Lines not to import. */
-  leftOut?: readonly number[];
   /** Skipped lines to read after all. */
   kept?: readonly number[];
 }
@@ -70,8 +68,7 @@ export type SkipReason =
   | 'mail'
   | 'sentence'
   | 'total'
-  | 'noName'
-  | 'leftOut';
+  | 'noName';
 
 export interface SkippedLine {
   line: number;

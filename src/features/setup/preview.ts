@@ -98,6 +98,6 @@ export function answersAfterEdit(
   let [head, tail] = [0, 0];
   while (head < length && before[head] === after[head]) head += 1;
   while (head + tail < length && before.at(-1 - tail) === after.at(-1 - tail)) tail += 1;
-  const { kept, leftOut, ...aboutNames } = answers;
+  const { kept, ...aboutNames } = answers;
   return head + tail > length * SAME_LIST ? aboutNames : {};
 }

@@ -48,7 +48,6 @@ export const paste = {
     sentence: 'a sentence',
     total: 'a total',
     noName: 'no name',
-    leftOut: 'left out',
   },
   read: 'Read',
   readLine: 'Read line {{line}}',

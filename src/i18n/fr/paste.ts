@@ -50,7 +50,6 @@ export const paste: typeof english = {
     sentence: 'une phrase',
     total: 'un total',
     noName: 'aucun nom',
-    leftOut: 'écartée',
   },
   read: 'Lire',
   readLine: 'Lire la ligne {{line}}',
