@@ -35,6 +35,21 @@ function chooseDelimiter(texts: readonly string[]): string {
   return (semicolons - commas || count(/^[^,]*;/) - count(/^[^;]*,/)) > 0 ? ';' : ',';
 }
 
+const DITTO = /^(?:idem|ditto|[〃"])$/i;
+
+/** Replaces "idem" and ditto marks with the cell above. */
+function resolveDittos(rows: readonly Row[]): Row[] {
+  const resolvedRows: Row[] = [];
+  for (const { line, cells } of rows) {
+    const cellsAbove = resolvedRows.at(-1)?.cells ?? [];
+    const resolvedCells = cells.map((cell, index) =>
+      DITTO.test(cell) ? (cellsAbove[index] ?? '') : cell
+    );
+    resolvedRows.push({ line, cells: resolvedCells });
+  }
+  return resolvedRows;
+}
+
 export interface Table {
   delimiter: string;
   rows: Row[];
@@ -55,7 +70,7 @@ export function toTable(lines: readonly Line[]): Table {
     index += cells.join('').split('\n').length;
     return { line, cells: cells.map((cell) => cell.trim()) };
   });
-  return { delimiter, rows };
+  return { delimiter, rows: resolveDittos(rows) };
 }
 
 /** The filled cells of each column. */

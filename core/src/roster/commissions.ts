@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import { nameKey } from '../names';
 import { splitCells } from './cells';
 import { type Ask, joinCutNames, splitAtAnd } from './compoundNames';
@@ -5,13 +6,15 @@ import { isRole } from './offices';
 import type { Cell } from './reading';
 import { isName, tidyName, withoutAsides } from './tidy';
 import type { RosterAnswers, RosterProblem } from './types';
+import { isEveryCommission } from './vocabulary';
 
 /** Whoever parts commissions with one of these is free to put commas in their names. */
 const STRONG_SEPARATOR = /[;\t\n|•]| [/+·] /g;
 const MEMBERS_OF = /^(?:membres de la (?=commission )|members of the (?=.* committee$))/i;
+const HEADING_SUFFIX = / (?:[-–—] \d+ memb(?:er|re)s?|\((?:continued|cont['’]d|cont\.|suite)\))$/i;
 
 function tidyCommission(text: string): string {
-  const name = tidyName(withoutAsides(text)).replace(MEMBERS_OF, '');
+  const name = tidyName(withoutAsides(text)).replace(MEMBERS_OF, '').replace(HEADING_SUFFIX, '');
   return tidyName(/^[^.]*\.$/.test(name) ? name.slice(0, -1) : name);
 }
 
@@ -26,6 +29,29 @@ function piecesRecur(texts: readonly string[]): boolean {
   const distinct = new Map(texts.map((text) => [nameKey(text), text]));
   const pieces = [...distinct.values()].flatMap((text) => text.split(',').map(nameKey));
   return new Set(pieces).size < pieces.length;
+}
+
+/** Replaces "all" with every commission in `namesByCell` and `known`, unless it is in `certainKeys`. */
+function expandEveryCommission(
+  namesByCell: Map<Cell, string[]>,
+  known: readonly string[],
+  certainKeys: ReadonlySet<string>
+): Map<Cell, string[]> {
+  const distinctNames = [...new Set([...[...namesByCell.values()].flat(), ...known])];
+  const shorthands = new Set(
+    distinctNames.filter((name) => isEveryCommission(name) && !certainKeys.has(nameKey(name)))
+  );
+  if (shorthands.size === 0) return namesByCell;
+  const namesByKey = new Map(
+    distinctNames.filter((name) => !shorthands.has(name)).map((name) => [nameKey(name), name])
+  );
+  const allNames = [...namesByKey.values()].slice(0, LIMITS.commissions);
+  return new Map(
+    [...namesByCell].map(([cell, names]) => [
+      cell,
+      names.some((name) => shorthands.has(name)) ? allNames : names,
+    ])
+  );
 }
 
 /** The commissions in each cell. The rest of the text shows whether a comma or "and" parts two. */
@@ -79,5 +105,5 @@ export function readCommissions(
   }));
   if (commasPart && !quotesNames) lists = joinCutNames(lists, certain, ask);
   for (const list of splitAtAnd(lists, certain, ask)) names.set(list.cell, list.names);
-  return { names, problems: [...questions.values()] };
+  return { names: expandEveryCommission(names, known, certain), problems: [...questions.values()] };
 }

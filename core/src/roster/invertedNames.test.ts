@@ -1,16 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
+import { parseMemberships, SAMPLE_MEMBERSHIPS } from '../../../test/rules/rosters';
 import { parseRoster } from './parseRoster';
 
 const UNSEATED = { Léa: [], Marc: [], Inès: [] };
-const SEATED = { Léa: ['Finance'], Marc: ['Finance', 'Urbanism'], Inès: ['Urbanism'] };
 const INVERTED = { confirmed: { maybeInverted: true } };
-
-function parseMemberships(text, answers = {}) {
-  const { members, problems } = parseRoster(text, {}, answers);
-  expect(problems).toEqual([]);
-  return Object.fromEntries(members.map(({ firstName, commissions }) => [firstName, commissions]));
-}
 
 describe('a recipient list', () => {
   it.each([
@@ -27,7 +21,7 @@ describe('a recipient list', () => {
       'Finance: Martin, Léa <l@t.example>; Dupont, Marc <m@t.example>',
       'Urbanism: Dupont, Marc <m@t.example>; Roy, Inès <i@t.example>',
     ].join('\n');
-    expect(parseMemberships(text)).toEqual(SEATED);
+    expect(parseMemberships(text)).toEqual(SAMPLE_MEMBERSHIPS);
   });
 
   it('names a recipient without a display name after the address', () => {
@@ -39,11 +33,14 @@ describe('a recipient list', () => {
 describe.each([
   ['Martin, Léa; Dupont, Marc; Roy, Inès.', UNSEATED],
   ['"Martin, Léa","Dupont, Marc","Roy, Inès"', UNSEATED],
-  ['Finance: Martin, Léa; Dupont, Marc\nUrbanism: Dupont, Marc; Roy, Inès', SEATED],
-  ['Finance\n- Martin, Léa, Chair\n- Dupont, Marc\n\nUrbanism\n- Dupont, Marc\n- Inès', SEATED],
+  ['Finance: Martin, Léa; Dupont, Marc\nUrbanism: Dupont, Marc; Roy, Inès', SAMPLE_MEMBERSHIPS],
+  [
+    'Finance\n- Martin, Léa, Chair\n- Dupont, Marc\n\nUrbanism\n- Dupont, Marc\n- Inès',
+    SAMPLE_MEMBERSHIPS,
+  ],
   [
     'Commission\tMember\nFinance\tMartin, Léa\nFinance\tGil, Marc\nUrbanism\tGil, Marc\nUrbanism\tRoy, Inès',
-    SEATED,
+    SAMPLE_MEMBERSHIPS,
   ],
 ])('name pairs without addresses: %j', (text, expected) => {
   it('asks whether a pair is one person', () => {
@@ -67,7 +64,7 @@ it.each([
   'Finance: Léa, Marc\nUrbanism: Marc, Inès',
   'Finance: Léa, Marc <finance@t.example>\nUrbanism: Marc, Inès <urbanism@t.example>',
 ])('reads the only two names of a commission as two people: %j', (text) => {
-  expect(parseMemberships(text)).toEqual(SEATED);
+  expect(parseMemberships(text)).toEqual(SAMPLE_MEMBERSHIPS);
 });
 
 it('does not ask about a list that was swapped to commissions', () => {

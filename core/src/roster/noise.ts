@@ -17,6 +17,7 @@ function reasonToSkip({ text }: Line, begun: boolean): SkipReason | null {
   const [label, rest] = splitAtColon(text) ?? splitAtVerb(text) ?? [];
   const [first = '', ...others] = cellsOf(text);
   if (words.isTotal(first)) return 'total';
+  if (words.isPageNumber(text)) return 'title';
   if (words.isMailFooter(text)) return 'mail';
   if (label && rest) {
     if (words.isMailLabel(label) && (label !== 'A' || rest.includes('@'))) return 'mail';

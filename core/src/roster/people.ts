@@ -17,6 +17,8 @@ interface Person {
 }
 
 const BETWEEN_PEOPLE = /(?:[,;\t\n|/•·]| (?:and|et|AND|ET|&|\+) )(?![^()]{0,60}\))/;
+/** A chat mention's "@", or an emoji used as a bullet. */
+const LEADING_SYMBOLS = /^(?:[@\u2600-\u27bf\u{1f300}-\u{1faff} ]|\ufe0f|\u200d)+/u;
 const BESIDE_A_ROLE = / [-–—] |:/;
 const REMARK = / ?\([^()]{1,60}\)\.?$/;
 const INITIAL = /[ .-](?:Ma?c|O['’]|D[ei]|[JS](?=r))?\S\.$/;
@@ -36,6 +38,7 @@ function peopleIn({ text, holds, surname = '' }: Cell): Person[] {
     .split(holds === 'name' ? ',' : BETWEEN_PEOPLE)
     .flatMap((piece) => {
       const parts = piece
+        .replace(LEADING_SYMBOLS, '')
         .split(BESIDE_A_ROLE)
         .map(tidyName)
         .filter((part) => isName(part) && !isRole(part));

@@ -1,30 +1,36 @@
 import { columnsOf, type Row } from './cells';
 import { bodyUnder, kindsOf, nameCell } from './header';
+import { areMostlyMarks, isKnownMark, isMark, readMark } from './marks';
 import { isRole } from './offices';
 import type { Clues } from './orientation';
 import type { Cell, Entry, Reading } from './reading';
 import { isName } from './tidy';
 import type { RosterAnswers, RosterProblem } from './types';
-import { isNo, isYes } from './vocabulary';
+import { isCommissionHeader } from './vocabulary';
 
-const isPlainMark = (text: string): boolean => text !== '' && (isYes(text) || isNo(text));
-const isMark = (text: string): boolean =>
-  isPlainMark(text) || isRole(text) || /^(?:\D|vp|\(x\))$/i.test(text);
-const mostlyMarks = (cells: readonly string[]): boolean =>
-  cells.filter(isMark).length * 2 >= cells.length;
+/** Columns of attributes are nearly full, whereas most cells of a grid of seats are empty. */
+const MAX_FILL_RATIO = 0.75;
 
-/** The nearest row above the first mark that has a name in that mark's column. */
-function findHeader(rows: readonly Row[]): Row | undefined {
-  const markIn = ({ cells }: Row): number =>
-    cells.findIndex((cell, at) => at > 0 && (isPlainMark(cell) || isRole(cell)));
-  const marked = rows.slice(1).find((row) => markIn(row) > 0);
-  if (!marked) return undefined;
-  const at = markIn(marked);
+const isTitle = (text: string): boolean => isName(text) && !isMark(text);
+
+/** Ranks a candidate header by its number of column titles, and then by its first cell. */
+function scoreHeader({ cells: [corner = '', ...titles] }: Row): number {
+  const titleCount = titles.filter((text) => isTitle(text) && !isCommissionHeader(text)).length;
+  if (corner === '') return titleCount + 0.25;
+  return kindsOf([corner])[0] === 'unknown' ? titleCount : titleCount + 0.5;
+}
+
+/** Of the rows above the first mark that have a title in its column, the best and then the nearest. */
+function findHeader(rows: readonly Row[], matchesMark: (text: string) => boolean): Row | undefined {
+  const findMarkIndex = ({ cells }: Row): number =>
+    cells.findIndex((cell, index) => index > 0 && matchesMark(cell));
+  const markedRow = rows.slice(1).find((row) => findMarkIndex(row) > 0);
+  if (!markedRow) return undefined;
+  const markIndex = findMarkIndex(markedRow);
   return rows
-    .filter(
-      ({ line, cells: { [at]: text = '' } }) => line < marked.line && isName(text) && !isMark(text)
-    )
-    .pop();
+    .filter(({ line, cells }) => line < markedRow.line && isTitle(cells[markIndex] ?? ''))
+    .map((row) => ({ row, score: scoreHeader(row) }))
+    .sort((a, b) => b.score - a.score || b.row.line - a.row.line)[0]?.row;
 }
 
 /** A table of marks, with names down its side and across its top. */
@@ -33,7 +39,7 @@ export function readGrid(
   clues: Clues,
   answers: RosterAnswers
 ): Reading | null {
-  const header = findHeader(rows);
+  const header = findHeader(rows, isKnownMark) ?? findHeader(rows, isMark);
   if (!header) return null;
   const { body, skipped } = bodyUnder(header, rows);
   const kinds = kindsOf(header.cells);
@@ -47,7 +53,7 @@ export function readGrid(
   const lostCorner =
     kinds[0] === 'unknown' &&
     columns.length === kinds.length + 1 &&
-    mostlyMarks(columns[kinds.length] ?? []);
+    areMostlyMarks(columns[kinds.length] ?? []);
   const titles = lostCorner ? ['', ...header.cells] : header.cells;
   if (lostCorner) kinds.unshift('unknown');
 
@@ -58,7 +64,7 @@ export function readGrid(
     const isSeats =
       kinds[at] !== 'unrelated' &&
       !isRole(text) &&
-      (mostlyMarks(columns[at] ?? []) || (kinds[at] === 'unknown' && clues.isCommission(text)));
+      (areMostlyMarks(columns[at] ?? []) || (kinds[at] === 'unknown' && clues.isCommission(text)));
     if (isSeats) across.set(at, { line: header.line, text, holds: 'name' });
     else ignoredColumns.push(text);
   });
@@ -72,15 +78,24 @@ export function readGrid(
   const hasCorner = !titles[side] || kinds[side] !== 'unknown';
   const marks = [...across.keys()]
     .map((at) => columns[at] ?? [])
-    .filter(mostlyMarks)
+    .filter(areMostlyMarks)
     .flat();
-  if (side < 0 || listsSeats || !marks.some((mark) => isYes(mark) || (hasCorner && isRole(mark))))
-    return null;
+  // A column of single letters may hold initials or sizes, so unknown marks need more evidence.
+  const freeTitles = titles.filter((_, index) => across.has(index) && kinds[index] === 'unknown');
+  const isSparse = marks.length < body.length * across.size * MAX_FILL_RATIO;
+  const hasSeatColumns = freeTitles.some(clues.isCommission) || (freeTitles.length > 1 && isSparse);
+  const isGrid = marks.some((mark) => {
+    const meaning = readMark(mark);
+    if (meaning === 'role') return hasCorner;
+    if (meaning === 'unknown') return hasCorner && hasSeatColumns;
+    return meaning === 'yes';
+  });
+  if (side < 0 || listsSeats || !isGrid) return null;
 
   const unclear = new Map<string, RosterProblem>();
   function isSeat(mark: string, line: number): boolean {
-    if (mark === '' || isNo(mark)) return false;
-    if (isYes(mark) || isRole(mark)) return true;
+    const meaning = readMark(mark);
+    if (meaning !== 'unknown') return meaning !== 'no';
     const id = `mark:${mark.toLowerCase()}`;
     const answer = answers.confirmed?.[id];
     if (answer === undefined && !unclear.has(id))

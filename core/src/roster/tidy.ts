@@ -6,7 +6,7 @@ import { isNothing } from './vocabulary';
 const ADDRESS = /.@.+\.|:\/\//;
 const PHONE = /\+?\(?\d(?:[ .()-]{0,2}\d){8,14}/g;
 const BRACKETED = /[([]([^()[\]]*)[)\]]/g;
-const EDGE = ' -–—*,;:…';
+const EDGE = ' -–—*_`,;:…';
 const LETTER = /\p{Letter}/u;
 const TIMESTAMP = /^\d[\d\s/.:+TZh-]*(?:[ap]m)?$/i;
 

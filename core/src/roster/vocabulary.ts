@@ -98,6 +98,7 @@ export const isNoteLabel = exactly(
   'notes?|nb|n b|ps|p s|source|updated|mise? a jour|lieu|venue',
   'votes?|pour|contre|abstentions?|quorum|(?:deliberation|resolution|item|point) .*\\d.*'
 );
+export const isPageNumber = exactly('page \\d+(?: ?(?:/|of|sur) ?\\d+)?');
 export const isTotal = startingWith(
   '(?:sub ?|sous |grand )?(?:totals?|totaux)|nombre de|number of'
 );
@@ -114,6 +115,7 @@ export const isNo = exactly('|n|no|non|false|faux|0|0[ ,]0+|n/a|[☐□❌–—
 export const isEveryone = exactly(
   'every(?:one|body)|all(?: members| councill?ors)?|tous(?: les [a-z]+)?|tout le monde'
 );
+export const isEveryCommission = exactly(`(?:all|toutes|tous)(?: (?:the |les )?${BODY}s)?`);
 export const isNothing = exactly(
   'none|nobody|aucune?|neant|personne|n/a|#n/a|null|tb[acd]|vacante?|vacancy|a (?:pourvoir|definir)|etc'
 );
