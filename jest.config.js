@@ -1,5 +1,5 @@
 const UNTRANSPILED_PACKAGES =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@sentry|@gorhom|nativewind|color|standard-navigation|uuid|yoga-layout';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@sentry|@gorhom|@noble|nativewind|color|standard-navigation|uuid|yoga-layout';
 
 const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,

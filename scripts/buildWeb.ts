@@ -16,8 +16,7 @@ async function addServiceWorker(): Promise<void> {
   const { warnings } = await generateSW({
     swDest: join(OUT, 'sw.js'),
     globDirectory: OUT,
-    globPatterns: ['index.html', 'icons/*', '_expo/**/*.{js,css}', 'assets/**/*.ttf'],
-    // This replaces the default, which would skip the icon font for being under node_modules.
+    globPatterns: ['index.html', 'icons/*', '_expo/**/*.{js,css}'],
     globIgnores: ['**/sentryReporter-*'],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
@@ -50,7 +49,7 @@ async function buildWeb(): Promise<void> {
   const files = await readdir(OUT, { recursive: true });
   await Promise.all(
     files
-      .filter((file) => /\.(js|css|html|ttf|wasm)$/.test(file))
+      .filter((file) => /\.(js|css|html|wasm)$/.test(file))
       .map((file) => compress(join(OUT, file)))
   );
 }

@@ -1,6 +1,7 @@
 import { copyFile, writeFile } from 'node:fs/promises';
 
 import { PALETTES } from '../src/theme/tokens';
+import { writeIconFont } from './iconFont';
 
 const { brandDeep, page } = PALETTES.light;
 
@@ -34,4 +35,5 @@ export async function addPublicFiles(): Promise<void> {
     'public/zxing_reader.wasm'
   );
   await addManifest();
+  await writeIconFont();
 }

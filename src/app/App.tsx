@@ -11,6 +11,7 @@ import { type Services, ServicesContext } from '@/services/services';
 import { configureListRendering } from './listRendering';
 import { Look } from './Look';
 import { Navigation } from './Navigation';
+import { preloadIconFont } from './preloadIconFont';
 import { useStartup } from './useStartup';
 
 function Started(): ReactNode {
@@ -27,6 +28,7 @@ function Started(): ReactNode {
 /** Creates the root component, with the `services` that the entry point provides. */
 export function createApp(services: Services): ComponentType {
   configureListRendering();
+  preloadIconFont();
   return function App(): ReactNode {
     const [cache] = useState(createCache);
     return (

@@ -2,11 +2,12 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { ICON_NAMES } from '@/theme/iconNames';
 import { usePalette } from '@/theme/usePalette';
 
 import type { Tone } from './Text';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = (typeof ICON_NAMES)[number];
 
 interface IconProps {
   name: IconName;
