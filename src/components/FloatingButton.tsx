@@ -28,12 +28,7 @@ export function FloatingButton({
   const palette = usePalette();
   const fontScale = useFontScale();
   const showsLabel = !compact && fontScale <= MAX_LABEL_FONT_SCALE;
-  const colors = {
-    primaryContainer: palette.primary,
-    onPrimaryContainer: palette.onPrimary,
-    surfaceDisabled: palette.line,
-    onSurfaceDisabled: palette.muted,
-  };
+  const colors = { primaryContainer: palette.primary, onPrimaryContainer: palette.onPrimary };
   return (
     <FAB
       icon="plus"

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as PaperTheme, type MD3Theme } from 'react-native-paper';
 
 import { getTextSize } from './fontScale';
 import { type Palette, PALETTES } from './tokens';
@@ -17,13 +17,19 @@ const fonts = {
   labelLarge: { ...baseFonts.labelLarge, ...getTextSize('small') },
 };
 
-function forPaper(base: MD3Theme, palette: Palette, inverse: Palette): MD3Theme {
+// Both schemes extend Paper's default theme. Its Babel plugin cannot rewrite an import of
+// `MD3LightTheme` or `MD3DarkTheme`, which would add every Paper component to the bundle.
+function createPaperTheme(scheme: keyof typeof PALETTES): MD3Theme {
+  const isDark = scheme === 'dark';
+  const palette = PALETTES[scheme];
+  const inverse = isDark ? PALETTES.light : PALETTES.dark;
   const { card } = palette;
   return {
-    ...base,
+    ...PaperTheme,
+    dark: isDark,
     fonts,
     colors: {
-      ...base.colors,
+      ...PaperTheme.colors,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
       primaryContainer: palette.primarySoft,
@@ -38,6 +44,8 @@ function forPaper(base: MD3Theme, palette: Palette, inverse: Palette): MD3Theme 
       onSurface: palette.ink,
       surfaceVariant: palette.primarySoft,
       onSurfaceVariant: palette.muted,
+      surfaceDisabled: palette.line,
+      onSurfaceDisabled: palette.muted,
       outline: palette.outline,
       outlineVariant: palette.line,
       error: palette.danger,
@@ -58,17 +66,17 @@ function forPaper(base: MD3Theme, palette: Palette, inverse: Palette): MD3Theme 
   };
 }
 
-function forNavigation(base: Theme, palette: Palette): Theme {
+function createNavigationTheme(base: Theme, palette: Palette): Theme {
   const { primary, page: background, card, ink: text, line: border, alarm: notification } = palette;
   return { ...base, colors: { primary, background, card, text, border, notification } };
 }
 
 export const PAPER_THEMES = {
-  light: forPaper(MD3LightTheme, PALETTES.light, PALETTES.dark),
-  dark: forPaper(MD3DarkTheme, PALETTES.dark, PALETTES.light),
+  light: createPaperTheme('light'),
+  dark: createPaperTheme('dark'),
 };
 
 export const NAVIGATION_THEMES = {
-  light: forNavigation(DefaultTheme, PALETTES.light),
-  dark: forNavigation(DarkTheme, PALETTES.dark),
+  light: createNavigationTheme(DefaultTheme, PALETTES.light),
+  dark: createNavigationTheme(DarkTheme, PALETTES.dark),
 };
