@@ -4,8 +4,11 @@ import type { Span } from '../time';
 
 /** A day in device time, which lasts 23 or 25 hours when the clocks change. */
 export function dayAround(moment: number, daysAhead = 0): Span {
-  const noon = dayjs(moment).hour(12).add(daysAhead, 'day');
-  return { from: +noon.startOf('day'), to: +noon.add(1, 'day').startOf('day') };
+  // The agenda calls this once per listed day, and dayjs's `add` and `startOf` clone at each step.
+  const day = dayjs(moment);
+  const getMidnight = (dayOffset: number): number =>
+    new Date(day.year(), day.month(), day.date() + dayOffset).getTime();
+  return { from: getMidnight(daysAhead), to: getMidnight(daysAhead + 1) };
 }
 
 /** A moment's week in device time, or one further on. Sunday is weekday 0. */
