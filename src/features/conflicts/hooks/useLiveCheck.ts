@@ -1,5 +1,5 @@
 import { type Candidate, checkConflicts, type ConflictReport, NO_CONFLICTS } from '@quorate/core';
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { replaceEqualDeep, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 
@@ -33,7 +33,7 @@ export function useLiveCheck(input: Candidate | null): LiveCheck {
   const candidate = useSteady(input);
   const [settled] = useDebounce(candidate, PAUSE_MS);
 
-  const own = useMemo(
+  const localReport = useMemo(
     () => (candidate ? checkConflicts(schedule, candidate) : ALL_CLEAR),
     [schedule, candidate]
   );
@@ -43,10 +43,13 @@ export function useLiveCheck(input: Candidate | null): LiveCheck {
   const queryKey = cacheKeys.conflicts(id, { candidate, revision: snapshot.revision });
   // The route sets one stored meeting aside. Several dates of a series have their own preview.
   const askable = (candidate?.replaces?.length ?? 0) <= 1;
-  const { data: answer } = useQuery({
+  const { data: serverReport } = useQuery({
     queryKey,
     queryFn: candidate ? () => askServer(api, candidate) : skipToken,
     enabled: askable && settled === candidate && !offline,
+    // A response equal to `localReport` leaves `data` undefined, so it causes no render.
+    select: (report) =>
+      replaceEqualDeep(localReport, report) === localReport ? undefined : report,
     staleTime: Infinity,
     gcTime: 0,
   });
@@ -60,5 +63,5 @@ export function useLiveCheck(input: Candidate | null): LiveCheck {
     return report;
   }
 
-  return { candidate, report: answer ?? own, adopt };
+  return { candidate, report: serverReport ?? localReport, adopt };
 }
