@@ -8,9 +8,9 @@ import { useServices } from '@/services/services';
 import { NAVIGATION_THEMES } from '@/theme/libraryThemes';
 import { SchemeContext } from '@/theme/usePalette';
 
+import { screensBundle } from './bundles';
 import { createLinkingOptions } from './linking';
 import { navigationRef } from './navigation';
-import { loadLaterScreens } from './onDemand';
 import { RootStack } from './RootStack';
 
 /** Long enough for the first screen's own calls to have a slow line to themselves. */
@@ -28,7 +28,7 @@ export function Navigation(): ReactNode {
       theme={NAVIGATION_THEMES[useContext(SchemeContext)]}
       onReady={() => {
         setReady(true);
-        setTimeout(loadLaterScreens, PREFETCH_AFTER_MS);
+        setTimeout(screensBundle.load, PREFETCH_AFTER_MS);
       }}>
       <OverlayHost>
         <RootStack />

@@ -9,27 +9,28 @@ import { PickNameScreen } from '@/features/join/components/PickNameScreen';
 import { WelcomeScreen } from '@/features/join/components/WelcomeScreen';
 import { ProjectGate } from '@/features/project/components/ProjectGate';
 
+import { screensBundle } from './bundles';
 import { homeRoute } from './navigation';
-import { onDemand } from './onDemand';
 import type { Routes } from './routes';
 import { getScreenOptions } from './screenOptions';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-const AbsenceEditor = onDemand((screens) => screens.AbsenceEditorScreen);
-const Absences = onDemand((screens) => screens.AbsencesScreen);
-const CalendarFeed = onDemand((screens) => screens.CalendarFeedScreen);
-const CommissionDetail = onDemand((screens) => screens.CommissionDetailScreen);
-const CommissionSeats = onDemand((screens) => screens.CommissionSeatsScreen);
-const Conflicts = onDemand((screens) => screens.ConflictsScreen);
-const MeetingDetail = onDemand((screens) => screens.MeetingDetailScreen);
-const MeetingEditor = onDemand((screens) => screens.MeetingEditorScreen);
-const PasteRoster = onDemand((screens) => screens.PasteRosterScreen);
-const PollDetail = onDemand((screens) => screens.PollDetailScreen);
-const PollEditor = onDemand((screens) => screens.PollEditorScreen);
-const ProjectSetup = onDemand((screens) => screens.ProjectSetupScreen);
-const ShareCode = onDemand((screens) => screens.ShareCodeScreen);
-const Tabs = onDemand((screens) => screens.Tabs);
+const { createComponent } = screensBundle;
+const AbsenceEditor = createComponent((screens) => screens.AbsenceEditorScreen);
+const Absences = createComponent((screens) => screens.AbsencesScreen);
+const CalendarFeed = createComponent((screens) => screens.CalendarFeedScreen);
+const CommissionDetail = createComponent((screens) => screens.CommissionDetailScreen);
+const CommissionSeats = createComponent((screens) => screens.CommissionSeatsScreen);
+const Conflicts = createComponent((screens) => screens.ConflictsScreen);
+const MeetingDetail = createComponent((screens) => screens.MeetingDetailScreen);
+const MeetingEditor = createComponent((screens) => screens.MeetingEditorScreen);
+const PasteRoster = createComponent((screens) => screens.PasteRosterScreen);
+const PollDetail = createComponent((screens) => screens.PollDetailScreen);
+const PollEditor = createComponent((screens) => screens.PollEditorScreen);
+const ProjectSetup = createComponent((screens) => screens.ProjectSetupScreen);
+const ShareCode = createComponent((screens) => screens.ShareCodeScreen);
+const Tabs = createComponent((screens) => screens.Tabs);
 
 function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
   return <OverlayHost>{children}</OverlayHost>;

@@ -1,6 +1,6 @@
 import { HOUR } from '@quorate/core';
 
-import { whenLaterScreensLoad } from './onDemand';
+import { gesturesBundle } from './bundles';
 import { reloadWhenIdle } from './reloadWhenIdle';
 
 const isDialogOpen = (): boolean => document.querySelector('[role="dialog"]') !== null;
@@ -26,5 +26,7 @@ export function keepAppInstalled(): void {
     installed = true;
   });
   // By then the scripts are in the HTTP cache, so precaching does not download them again.
-  whenLaterScreensLoad(() => void install(workers).catch(() => 'tried again at the next visit'));
+  gesturesBundle.addLoadListener(
+    () => void install(workers).catch(() => 'tried again at the next visit')
+  );
 }

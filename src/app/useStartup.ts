@@ -9,7 +9,7 @@ import { recordInstallation } from '@/stores/installation';
 import { hasName, useSessions } from '@/stores/sessions';
 import { keepSessions, loadSessions } from '@/stores/sessionStorage';
 
-import { loadLaterScreens } from './onDemand';
+import { screensBundle } from './bundles';
 
 /** Reads what the device has stored, then starts the watchers. True once screens can show. */
 export function useStartup(): boolean {
@@ -24,7 +24,7 @@ export function useStartup(): boolean {
       if (platform === 'ios') await recordInstallation(vault);
       await loadSessions(vault);
       const named = useSessions.getState().sessions.filter(hasName);
-      if (named.length > 0) loadLaterScreens();
+      if (named.length > 0) screensBundle.load();
       await Promise.all(named.map(({ projectId }) => restoreCopy(cache, projectId)));
       return [
         keepSessions(vault, crashes.reportCrash),

@@ -1,4 +1,5 @@
-// Loaded now, so that no test's patience is spent on compiling it.
+// Imported up front, so that compiling the lazy bundles does not count against a test's timeout.
+import '@/app/gestureComponents';
 import '@/app/laterScreens';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';

@@ -4,6 +4,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { gesturesBundle } from '@/app/bundles';
 import { WIDE_COLUMN } from '@/components/column';
 import { IconButton } from '@/components/IconButton';
 import { PillButton } from '@/components/PillButton';
@@ -25,7 +26,8 @@ import { HistoryFailure } from '../HistoryFailure';
 import { NothingShown } from '../NothingShown';
 import { ViewBar } from '../ViewBar';
 import { DaySheet } from './DaySheet';
-import { WeekGrid } from './WeekGrid';
+
+const WeekGrid = gesturesBundle.createComponent((components) => components.WeekGrid);
 
 /** A fixed width keeps the "Next week" button at the same position for every week. */
 const TITLE_WIDTH = 168;

@@ -42,8 +42,8 @@ interface SheetProps {
   onDismiss: () => void;
 }
 
-/** Open for as long as it is rendered. It is as tall as its content, which scrolls past the window. */
-export function Sheet({ title, children, dismissLabel, onDismiss }: SheetProps): ReactNode {
+/** The implementation of `Sheet`. Importing it directly adds its libraries to the importer's bundle. */
+export function SheetOverlay({ title, children, dismissLabel, onDismiss }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
