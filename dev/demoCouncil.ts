@@ -29,7 +29,7 @@ export interface DemoMeeting {
   notes?: string;
 }
 
-export const ALL_COMMISSIONS = Object.keys(DEMO_COUNCIL.commissions) as CommissionName[];
+const ALL_COMMISSIONS = Object.keys(DEMO_COUNCIL.commissions) as CommissionName[];
 
 /** A commission's regular sitting: its weekday (Monday is 1) and the week of the month it starts in. */
 type Sitting = [

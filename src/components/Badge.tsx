@@ -9,7 +9,6 @@ const KINDS = {
   conflict: { ground: 'bg-alarm', tone: 'onBrand' },
   neutral: { ground: 'bg-line', tone: 'muted' },
   primary: { ground: 'bg-primary-soft', tone: 'primary' },
-  free: { ground: 'bg-free-soft', tone: 'free' },
 } as const;
 
 export function Badge({

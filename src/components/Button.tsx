@@ -12,7 +12,6 @@ const KINDS = {
   primary: { tone: 'onPrimary', ground: 'primary' },
   danger: { tone: 'onBrand', ground: 'alarm' },
   outline: { tone: 'primary', border: 'primaryLine' },
-  dangerOutline: { tone: 'danger', border: 'danger' },
   text: { tone: 'primary' },
   dangerText: { tone: 'danger' },
 } as const;

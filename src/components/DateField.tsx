@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { capitalised, formatShortDay } from '@/i18n/format';
@@ -16,11 +15,9 @@ import { Touchable } from './Touchable';
 
 interface DateFieldProps {
   label: string;
-  /** The empty string while no day is chosen. */
   value: CalendarDay;
   onChange: (day: CalendarDay) => void;
   min?: CalendarDay;
-  max?: CalendarDay;
   error?: string | null;
   className?: string;
 }
@@ -31,13 +28,11 @@ export function DateField({
   value,
   onChange,
   min = EARLIEST_DAY,
-  max = LATEST_DAY,
   error,
   className,
 }: DateFieldProps): ReactNode {
-  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const shown = value ? capitalised(formatShortDay(value)) : t('meetings.fields.chooseDay');
+  const shown = capitalised(formatShortDay(value));
 
   return (
     <View className={clsx('gap-1', className)}>
@@ -49,9 +44,7 @@ export function DateField({
             Keyboard.dismiss();
             setOpen(true);
           }}>
-          <Text tone={value ? 'ink' : 'muted'} className="shrink">
-            {shown}
-          </Text>
+          <Text className="shrink">{shown}</Text>
           <Icon name="calendar-blank-outline" size={20} />
         </Touchable>
       </FieldFrame>
@@ -61,7 +54,7 @@ export function DateField({
           <MonthGrid
             value={value}
             min={min}
-            max={max}
+            max={LATEST_DAY}
             onPick={(day) => {
               setOpen(false);
               onChange(day);

@@ -44,7 +44,7 @@ export function MonthGrid({ value, min, max, onPick }: MonthGridProps): ReactNod
   const { t } = useTranslation();
   const today = dayOf(Date.now());
   const within = (day: CalendarDay): CalendarDay => (day < min ? min : day > max ? max : day);
-  const [cursor, setCursor] = useState({ day: within(value || today), byKey: false });
+  const [cursor, setCursor] = useState({ day: within(value), byKey: false });
   const cursorCell = useRef<View>(null);
   const weeks = weeksAround(cursor.day, habits.firstWeekday);
   const inMonth = (day: CalendarDay): boolean => dayjs(day).isSame(cursor.day, 'month');

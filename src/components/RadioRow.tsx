@@ -9,7 +9,6 @@ interface RadioRowProps {
   label: string;
   detail?: string;
   checked: boolean;
-  disabled?: boolean;
   onPress: () => void;
 }
 

@@ -12,7 +12,6 @@ interface SegmentsProps<Value> {
   options: { value: Value; label: string; icon?: IconName }[];
   value: Value;
   onChange: (value: Value) => void;
-  disabled?: boolean;
   /** Set it inside a row: on phones, options that grow would take the row's entire width. */
   fitContent?: boolean;
 }
@@ -23,17 +22,13 @@ export function Segments<Value extends string>({
   options,
   value,
   onChange,
-  disabled,
   fitContent,
 }: SegmentsProps<Value>): ReactNode {
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className={clsx(
-        'max-w-full flex-row flex-wrap rounded-3xl bg-primary-soft px-1',
-        disabled && 'opacity-60'
-      )}>
+      className="max-w-full flex-row flex-wrap rounded-3xl bg-primary-soft px-1">
       {options.map((option) => {
         const isSelected = option.value === value;
         const tone = isSelected ? 'primary' : 'muted';
@@ -43,7 +38,6 @@ export function Segments<Value extends string>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            disabled={disabled}
             className={clsx('shrink rounded-3xl py-1', !fitContent && 'grow')}
             onPress={() => onChange(option.value)}>
             <View

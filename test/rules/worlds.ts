@@ -2,7 +2,7 @@ import { buildSeating, buildTimeline, MINUTE, toSlot } from '@quorate/core';
 import fc from 'fast-check';
 
 export const PEOPLE = ['Hugo', 'Ines', 'Lea', 'Marc', 'Nadia'];
-export const COMMISSIONS = ['Culture', 'Finance', 'Sports', 'Urbanism'];
+const COMMISSIONS = ['Culture', 'Finance', 'Sports', 'Urbanism'];
 export const STEP = 5 * MINUTE;
 
 export const everySeat = PEOPLE.flatMap((memberId) =>

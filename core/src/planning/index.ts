@@ -1,4 +1,4 @@
-export { absentDuring, type Engagement, engagementsDuring } from './engagements';
+export { absentDuring, engagementsDuring } from './engagements';
 export * from './groups';
 export * from './seatClashes';
 export * from './suggestSlots';

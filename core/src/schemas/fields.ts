@@ -15,7 +15,7 @@ const UNSTORABLE = /[\p{Control}\p{Surrogate}]|\p{Mark}{31}/u;
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
 /** A string that `judge` finds no problem with. Nothing is coerced: 12 is not "12". */
-export function judged(judge: (value: string) => string | null) {
+function judged(judge: (value: string) => string | null) {
   return string()
     .strict()
     .typeError(WRONG_TYPE)

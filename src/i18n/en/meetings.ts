@@ -12,7 +12,6 @@ export const meetings = {
     pickTime: 'Pick a time: {{label}}',
     hour: 'Hour',
     minutes: 'Minutes',
-    chooseDay: 'Choose a day',
     today: 'today',
     chosen: 'selected',
     previousYear: 'Previous year',

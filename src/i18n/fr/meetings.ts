@@ -14,7 +14,6 @@ export const meetings: typeof english = {
     pickTime: 'Choisir une heure\u00a0: {{label}}',
     hour: 'Heure',
     minutes: 'Minutes',
-    chooseDay: 'Choisir un jour',
     today: 'aujourd’hui',
     chosen: 'sélectionné',
     previousYear: 'Année précédente',
