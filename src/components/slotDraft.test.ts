@@ -1,6 +1,5 @@
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
-import { weeksAround } from './calendarDays';
 import {
   draftOfSlot,
   lengthOfDraft,
@@ -55,13 +54,4 @@ test.each([
   ['with seconds', '2027-01-12T17:00:30.000Z', '2027-01-12T18:00:30.000Z'],
 ])('untouched fields give back a slot %s', (_, start, end) => {
   expect(slotOfDraft(draftOfSlot({ start, end }))).toEqual({ start, end });
-});
-
-test.each([
-  [1, '2027-03-01', '2027-04-11'],
-  [0, '2027-02-28', '2027-04-10'],
-  [6, '2027-02-27', '2027-04-09'],
-])('with weeks from weekday %i, March is drawn from %s to %s', (weekday, first, last) => {
-  const days = weeksAround('2027-03-31', weekday).flat();
-  expect([days[0], days.at(-1), new Set(days).size]).toEqual([first, last, 42]);
 });

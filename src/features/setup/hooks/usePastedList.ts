@@ -10,8 +10,9 @@ import { useDebounce } from 'use-debounce';
 
 import { newId } from '@/services/ids';
 
+import { answersAfterEdit } from '../answers';
 import { namesIn } from '../names';
-import { answersAfterEdit, type Preview, previewImport } from '../preview';
+import { type Preview, previewImport } from '../preview';
 import { useShownRoster } from './useShownRoster';
 
 interface Draft {

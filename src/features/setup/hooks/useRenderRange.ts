@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { getRenderRange, type RenderRange, type ScrollAxis } from '../layout';
+import { getRenderRange, type RenderRange, type ScrollAxis } from '../renderRange';
 
 /** Returns the items to render on one axis, and a callback that takes each new scroll offset. */
 export function useRenderRange(axis: ScrollAxis): [RenderRange, (scrollOffset: number) => void] {

@@ -13,8 +13,9 @@ import { Initials } from '@/components/Initials';
 import { Row } from '@/components/Row';
 import { SeatClashes } from '@/features/conflicts/components/SeatClashes';
 
+import { respell } from '../../answers';
 import type { PastedList } from '../../hooks/usePastedList';
-import { type Person, respell } from '../../preview';
+import type { Person } from '../../preview';
 import { FoundCommissions } from './FoundCommissions';
 import { NameMender } from './NameMender';
 import { Problems } from './Problems';
