@@ -1,5 +1,5 @@
-import { readProblem } from '@quorate/core';
-import { type AnySchema, ArraySchema, object, ObjectSchema, type ValidationError } from 'yup';
+import { findProblem, readProblem } from '@quorate/core';
+import { type AnySchema, ArraySchema, object, ObjectSchema } from 'yup';
 
 /** Schemas that the reference names instead of expanding. */
 export type TypeNames = ReadonlyMap<unknown, string>;
@@ -14,13 +14,8 @@ const FORMAT_SAMPLES = {
 
 /** Returns the validation message for `value`, or null if `schema` accepts it. */
 function validateValue(schema: AnySchema, value: string): string | null {
-  try {
-    // Some field tests read sibling fields, so the value needs a parent object.
-    object({ value: schema }).validateSync({ value }, { strict: true });
-    return null;
-  } catch (error) {
-    return (error as ValidationError).message;
-  }
+  // Some field tests read sibling fields, so the value needs a parent object.
+  return findProblem(object({ value: schema }).strict(), { value });
 }
 
 /** String constraints are custom tests, which yup cannot describe, so samples detect them. */

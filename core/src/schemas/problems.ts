@@ -1,3 +1,5 @@
+import { type AnySchema, ValidationError } from 'yup';
+
 /** What can be wrong with a field, in the English that the API answers in and the app translates. */
 export const FIELD_PROBLEMS = {
   required: 'This is required.',
@@ -37,4 +39,15 @@ export function readProblem(message: string): { key: FieldProblem; limit: string
 export function describeProblem(message: string): string {
   const { key, limit } = readProblem(message) ?? { key: 'wrongType', limit: '' };
   return FIELD_PROBLEMS[key].replace('{{limit}}', limit);
+}
+
+/** Returns the first message that `schema` has for `value`, or null if `value` is valid. */
+export function findProblem(schema: AnySchema, value: unknown): string | null {
+  try {
+    schema.validateSync(value);
+    return null;
+  } catch (error) {
+    if (ValidationError.isError(error)) return error.message;
+    throw error;
+  }
 }

@@ -1,6 +1,5 @@
-import { absenceSchema, type Slot } from '@quorate/core';
+import { absenceSchema, findProblem, type Slot } from '@quorate/core';
 import dayjs from 'dayjs';
-import { ValidationError } from 'yup';
 
 import { type CalendarDay, dayOf } from '@/components/calendarDays';
 import type { Clock } from '@/components/clock';
@@ -48,13 +47,7 @@ export function slotOfAbsence({
 
 /** The schema's message, if the server would refuse the slot. */
 export function problemOfAbsence(slot: Slot): string | null {
-  try {
-    absenceSchema.validateSync(slot);
-    return null;
-  } catch (error) {
-    if (ValidationError.isError(error)) return error.message;
-    throw error;
-  }
+  return findProblem(absenceSchema, slot);
 }
 
 export function countDays({ firstDay, lastDay }: AbsenceDraft): number {

@@ -1,11 +1,12 @@
 import {
   commissionSchema,
+  findProblem,
   memberSchema,
   type NameRole,
   type Roster,
   sameName,
 } from '@quorate/core';
-import { type StringSchema, ValidationError } from 'yup';
+import type { StringSchema } from 'yup';
 
 import { i18n } from '@/i18n/i18n';
 
@@ -32,11 +33,5 @@ export function nameRule(role: NameRole, taken: readonly string[]): StringSchema
 }
 
 export function judgeName(role: NameRole, name: string, taken: readonly string[]): string | null {
-  try {
-    nameRule(role, taken).validateSync(name);
-    return null;
-  } catch (error) {
-    if (error instanceof ValidationError) return error.message;
-    throw error;
-  }
+  return findProblem(nameRule(role, taken), name);
 }
