@@ -1,4 +1,5 @@
 import { copyFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 
 import { PALETTES } from '../src/theme/tokens';
 import { writeIconFont } from './iconFont';
@@ -27,13 +28,16 @@ async function addManifest(): Promise<void> {
   await writeFile('public/manifest.webmanifest', JSON.stringify(manifest));
 }
 
+/** Serves barcode-detector's own version of the decoder, which it would fetch from a CDN. */
+async function addQrDecoder(): Promise<void> {
+  const requireFromDetector = createRequire(require.resolve('barcode-detector'));
+  const decoderPath = requireFromDetector.resolve('zxing-wasm/reader/zxing_reader.wasm');
+  await copyFile(decoderPath, 'public/zxing_reader.wasm');
+}
+
 /** Adds to public/ the files that are made rather than kept in git. */
 export async function addPublicFiles(): Promise<void> {
-  // The QR decoder is served from here, or the camera would fetch it from a CDN.
-  await copyFile(
-    require.resolve('zxing-wasm/reader/zxing_reader.wasm'),
-    'public/zxing_reader.wasm'
-  );
+  await addQrDecoder();
   await addManifest();
   await writeIconFont();
 }
