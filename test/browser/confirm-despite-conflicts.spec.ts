@@ -83,5 +83,6 @@ test('a plain Confirm that loses the race opens the dialog instead of saving', a
   await expect(dialog.rows).toHaveText([/Ines.*New.*Pool hours/]);
   await dialog.back.click();
   await expect(new ConflictPanel(page).list).toContainText('Ines');
+  await expect(page.getByRole('button', { name: 'Confirm anyway' })).toBeEnabled();
   expect(await titlesIn(council)).not.toContain('Station plan');
 });

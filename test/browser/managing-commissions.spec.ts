@@ -1,5 +1,6 @@
 import { expect, expectAccessible, seedCouncil, signIn, test } from './fixtures';
-import { ChecklistPage, RosterPage, SetupPage, storedNames, storedSeats } from './pages/setup';
+import { ChecklistPage, RosterPage, SetupPage } from './pages/setup';
+import { storedNames, storedSeats } from './support/storedRoster';
 
 const commissions = { Finance: ['Lea', 'Marc'], Urbanism: ['Marc'] };
 const on = (day: string) => ({ start: `${day}T17:00:00Z`, end: `${day}T18:00:00Z` });

@@ -1,5 +1,6 @@
 import { expect } from './fixtures';
-import { at, loseNextAnswer, openAs, storedMeetings, test } from './support/planning';
+import { loseNextAnswer } from './support/network';
+import { at, openAs, storedMeetings, test } from './support/planning';
 
 const NO_ANSWER = 'The server did not answer. Check your connection and try again.';
 

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, expectAccessible, seedCouncil, signIn, test } from './fixtures';
 import { CreateProjectPage, ShareCodePage, WelcomePage } from './pages/joining';
-import { holdRequests, PasteListPage, SetupPage, storedNames, storedSeats } from './pages/setup';
+import { PasteListPage, SetupPage } from './pages/setup';
+import { holdRequests } from './support/network';
+import { storedNames, storedSeats } from './support/storedRoster';
 
 const PEOPLE =
   `Léa Marc Inès Hugo Nadia Fabien Amina Élodie Zoé Bruno Camille David Emma Farid Gaëlle

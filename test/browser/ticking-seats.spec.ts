@@ -1,5 +1,7 @@
 import { expect, expectAccessible, seedCouncil, signIn, test } from './fixtures';
-import { ChecklistPage, holdRequests, PasteListPage, SetupPage, storedSeats } from './pages/setup';
+import { ChecklistPage, PasteListPage, SetupPage } from './pages/setup';
+import { holdRequests } from './support/network';
+import { storedSeats } from './support/storedRoster';
 
 const numbered = (word: string, count: number) =>
   Array.from({ length: count }, (_, at) => `${word} ${at + 1}`);

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, seedCouncil, signIn, test } from './fixtures';
 import { PollDetailPage, PollsPage } from './pages/polls';
+import { holdRequests } from './support/network';
 
 const commissions = { Finance: ['Lea', 'Marc'], Urbanism: ['Ines'] };
 const options = ['Oak', 'Lime', 'Elm'];
@@ -28,9 +29,7 @@ test('of quick taps on a slow line, the last choice stands', async ({ server, pa
   const { creator } = await seedCouncil(server.url, { commissions });
   const poll = await creator.openPoll({ options, multiChoice: true });
   await signIn(page, creator, `/app/polls/${poll.id}`);
-  let release;
-  const held = new Promise((resolve) => (release = resolve));
-  await page.route('**/votes', (route) => held.then(() => route.continue()));
+  const release = await holdRequests(page, '**/votes');
 
   const detail = new PollDetailPage(page);
   for (const label of ['Oak', 'Lime', 'Elm', 'Oak']) await detail.choice(label).click();

@@ -1,6 +1,7 @@
 import { expect, expectAccessible, seedCouncil, signIn, test } from './fixtures';
 import { chooseCommissions, pickDay } from './pages/fields';
 import { PollDetailPage, PollEditorPage, PollsPage } from './pages/polls';
+import { loseNextAnswer } from './support/network';
 
 const commissions = { Finance: ['Lea', 'Marc'] };
 const YEAR = new Date().getFullYear() + 1;
@@ -93,8 +94,7 @@ test('a closing date that has passed is refused', async ({ server, page }) => {
 test('a second try after a lost answer makes one poll, as last typed', async ({ server, page }) => {
   const { creator } = await seedCouncil(server.url);
   await signIn(page, creator, '/app/edit-poll');
-  const loseAnswer = (route) => route.fetch().then(() => route.abort());
-  await page.route(`${server.url}/polls`, loseAnswer, { times: 1 });
+  await loseNextAnswer(page, '/polls');
   const editor = new PollEditorPage(page);
   await fillIn(editor, 'Which tre?');
   await editor.create.click();

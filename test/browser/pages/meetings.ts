@@ -1,20 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { chooseCommissions, pickDay, setSlot, type TypedSlot } from './fields';
+import { ScreenPage } from './screen';
 
-class MeetingPage {
-  constructor(readonly page: Page) {}
-
-  button(name: string, scope: Page | Locator = this.page.getByRole('main')): Locator {
+class MeetingPage extends ScreenPage {
+  override button(name: string, scope: Page | Locator = this.page.getByRole('main')): Locator {
     return scope.getByRole('button', { name, exact: true });
   }
 
   text(text: string): Locator {
     return this.page.getByRole('main').getByText(text, { exact: true });
-  }
-
-  get dialog(): Locator {
-    return this.page.getByRole('dialog');
   }
 
   /** Taps one of the open dialog's buttons. */

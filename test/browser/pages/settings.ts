@@ -1,8 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
-export class SettingsPage {
-  constructor(readonly page: Page) {}
+import { ScreenPage } from './screen';
 
+export class SettingsPage extends ScreenPage {
   get notifications(): Locator {
     return this.page.getByRole('switch', { name: 'Notifications' });
   }
@@ -11,11 +11,7 @@ export class SettingsPage {
     return this.page.getByText('Notifications are off in system settings', { exact: true });
   }
 
-  get dialog(): Locator {
-    return this.page.getByRole('dialog');
-  }
-
-  row(name: string): Locator {
+  override row(name: string): Locator {
     return this.page.getByRole('main').getByRole('button', { name });
   }
 

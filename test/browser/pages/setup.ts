@@ -1,33 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
-import type { Council } from '../../server/client';
 import { ScreenPage } from './screen';
-
-/** Each commission's members as the server has them, in alphabetical order. */
-export async function storedSeats(council: Council): Promise<Record<string, string[]>> {
-  const { members, commissions, memberships } = await council.creator.snapshot();
-  const names = new Map(members.map(({ id, firstName }) => [id, firstName]));
-  return Object.fromEntries(
-    commissions.map(({ id, name }) => [
-      name,
-      memberships
-        .flatMap((seat) => (seat.commissionId === id ? names.get(seat.memberId)! : []))
-        .sort(),
-    ])
-  );
-}
-
-export async function storedNames(council: Council): Promise<string[]> {
-  return (await council.creator.snapshot()).members.map(({ firstName }) => firstName).sort();
-}
-
-/** Keeps requests from leaving, as a slow line would, until the returned function is called. */
-export async function holdRequests(page: Page, url: string): Promise<() => void> {
-  let release = () => {};
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route(url, (route) => released.then(() => route.continue()));
-  return release;
-}
 
 export class RosterPage extends ScreenPage {
   field(name: string): Locator {

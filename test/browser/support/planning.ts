@@ -19,18 +19,6 @@ export async function openAs(page: Page, device: Device, path: string): Promise<
   await signIn(page, device, path);
 }
 
-/** The next matching call reaches the server, and its answer is lost on the way back. */
-export function loseNextAnswer(page: Page, url: string): Promise<unknown> {
-  return page.route(
-    url,
-    async (route) => {
-      await route.fetch();
-      await route.abort('timedout');
-    },
-    { times: 1 }
-  );
-}
-
 export async function storedMeetings(council: Council) {
   return (await council.creator.snapshot()).meetings;
 }
