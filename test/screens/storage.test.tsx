@@ -84,6 +84,6 @@ describePlatform('android', () => {
   test('a short value replaces a long one entirely', async () => {
     await writeChunkedItem('copy', 'a'.repeat(1_500_000));
     await writeChunkedItem('copy', 'short');
-    expect(await readChunkedItem('copy')).toBe('short');
+    expect(await readStoredValues()).toEqual(['short']);
   });
 });

@@ -15,11 +15,18 @@ function splitIntoChunks(value: string): string[] {
   return [value.slice(0, end), ...splitIntoChunks(value.slice(end))];
 }
 
+/** Removes the chunks of `key`, from `firstIndex` to the last. */
+export async function removeChunks(key: string, firstIndex = 0): Promise<void> {
+  const storedKeys = await AsyncStorage.getAllKeys();
+  for (let index = firstIndex; storedKeys.includes(getChunkKey(key, index)); index += 1)
+    await AsyncStorage.removeItem(getChunkKey(key, index));
+}
+
 /** Stores a `value` of any length in one transaction, under keys that start with `key`. */
-export function writeChunkedItem(key: string, value: string): Promise<void> {
-  return AsyncStorage.multiSet(
-    splitIntoChunks(value).map((chunk, index) => [getChunkKey(key, index), chunk])
-  );
+export async function writeChunkedItem(key: string, value: string): Promise<void> {
+  const chunks = splitIntoChunks(value);
+  await AsyncStorage.multiSet(chunks.map((chunk, index) => [getChunkKey(key, index), chunk]));
+  await removeChunks(key, chunks.length);
 }
 
 export async function readChunkedItem(key: string): Promise<string | null> {

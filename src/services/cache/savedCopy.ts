@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { partialMatchKey, type QueryClient } from '@tanstack/react-query';
 import {
@@ -11,7 +10,7 @@ import {
 import { storedAs } from '@/stores/keys';
 
 import type { TaggedSnapshot } from '../api/types';
-import { readChunkedItem, writeChunkedItem } from './chunkedStorage';
+import { readChunkedItem, removeChunks, writeChunkedItem } from './chunkedStorage';
 import { cacheKeys } from './keys';
 import { indexOf } from './snapshotIndex';
 
@@ -47,7 +46,7 @@ function createPersister(projectId: string, isActive = (): boolean => true): Per
     retry: ({ persistedClient }) => lightened(persistedClient),
     storage: {
       getItem: readChunkedItem,
-      removeItem: (key) => AsyncStorage.removeItem(key),
+      removeItem: removeChunks,
       setItem: (key, value) => isActive() && writeChunkedItem(key, value),
     },
   });
