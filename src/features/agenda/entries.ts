@@ -1,4 +1,11 @@
-import { type Meeting, onAgendaOf, overlappingPairs, type Span, toSpan } from '@quorate/core';
+import {
+  type Meeting,
+  memoizeByReference,
+  onAgendaOf,
+  overlappingPairs,
+  type Span,
+  toSpan,
+} from '@quorate/core';
 
 import type { OpenProject } from '@/features/project/types';
 
@@ -18,7 +25,7 @@ export function toEntries(project: OpenProject, meetings: readonly Meeting[]): E
   }));
 }
 
-function build(project: OpenProject): Entry[] {
+function buildEntries(project: OpenProject): Entry[] {
   const { snapshot, schedule, me } = project;
   const isMine = onAgendaOf(snapshot, me.id);
   const cancelled = snapshot.meetings.filter(({ status }) => status === 'cancelled');
@@ -28,17 +35,11 @@ function build(project: OpenProject): Entry[] {
     .concat(toEntries(project, cancelled));
 }
 
-const built = new WeakMap<OpenProject, Entry[]>();
+const getEntries = memoizeByReference(buildEntries);
 
 /** Every meeting in the projects' snapshots, by time. An entry lasts as long as its snapshot. */
 export function entriesOf(projects: readonly OpenProject[]): Entry[] {
-  return projects
-    .flatMap((project) => {
-      const entries = built.get(project) ?? build(project);
-      built.set(project, entries);
-      return entries;
-    })
-    .sort(byTime);
+  return projects.flatMap(getEntries).sort(byTime);
 }
 
 /** The meetings that hold my time, as the conflict rules count them. */

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { beforeAll, expect, test, vi } from 'vitest';
 
 import { someSlot, wall } from '../../../test/rules/worlds';
-import { dayAround, layOutDay } from './dayLayout';
+import { getDrawingSpan, layOutDay } from './dayLayout';
 
 beforeAll(() => void vi.stubEnv('TZ', 'Europe/Paris'));
 
@@ -37,7 +37,7 @@ test('on a crowded day, a meeting that clashes is drawn before those that do not
 test('no two names collide, and nothing leaves the drawing', () => {
   const someSpan = someSlot(Date.UTC(2027, 9, 30), 2, 8).map(toSpan);
   const property = fc.property(someSpan, fc.array(someSpan), (own, all) => {
-    const others = all.filter((other) => overlaps(other, dayAround(own)));
+    const others = all.filter((other) => overlaps(other, getDrawingSpan(own)));
     const { bars } = layOutDay(own, others);
     for (const one of bars) {
       expect(one.name.from).toBeGreaterThanOrEqual(0);

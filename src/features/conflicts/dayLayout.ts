@@ -1,5 +1,4 @@
-import { HOUR, overlaps, type Span } from '@quorate/core';
-import dayjs from 'dayjs';
+import { dayAround, HOUR, overlaps, type Span } from '@quorate/core';
 
 const FEWEST_HOURS = 6;
 const MOST_STEPS = 6;
@@ -18,9 +17,9 @@ export interface DayLayout<T> {
 }
 
 /** The device's calendar day on which a meeting starts, and on to its end if it runs past midnight. */
-export function dayAround({ from, to }: Span): Span {
-  const day = dayjs(from).startOf('day');
-  return { from: +day, to: Math.max(to, +day.add(1, 'day').startOf('day')) };
+export function getDrawingSpan({ from, to }: Span): Span {
+  const day = dayAround(from);
+  return { from: day.from, to: Math.max(to, day.to) };
 }
 
 /** Whole hours, in equal steps, that hold the spans as far as they lie within the day. */
@@ -44,7 +43,7 @@ function roomForName({ from, to }: Span): Span {
 
 /** Lays a day's other meetings out in lanes around one's own. Those that clash get lanes first. */
 export function layOutDay<T extends Span>(own: Span, others: readonly T[]): DayLayout<T> {
-  const { from, to, step } = frame([own, ...others], dayAround(own));
+  const { from, to, step } = frame([own, ...others], getDrawingSpan(own));
   const share = (time: number): number => Math.min(1, Math.max(0, (time - from) / (to - from)));
   const place = (span: Span): Span => ({ from: share(span.from), to: share(span.to) });
 

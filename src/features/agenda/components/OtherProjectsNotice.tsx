@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Text } from '@/components/Text';
-import { useProject } from '@/features/project/hooks/useProject';
+import { useBookedElsewhere } from '@/features/conflicts/hooks/useBookedElsewhere';
 import { formatSlot } from '@/i18n/format';
 
 import { keyOf } from '../entries';
-import { useBusyElsewhere } from '../hooks/useBusyElsewhere';
 
 const MOST_SHOWN = 3;
 
@@ -21,12 +20,9 @@ interface OtherProjectsNoticeProps {
 /** Warns me when a meeting that I would attend overlaps one of mine in another project. */
 export function OtherProjectsNotice({ slots, commissionIds }: OtherProjectsNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const { myCommissionIds } = useProject();
-  const busy = useBusyElsewhere();
-  if (!commissionIds.some((id) => myCommissionIds.includes(id))) return null;
-
+  const bookings = useBookedElsewhere(commissionIds);
   const spans = slots.map(toSpan);
-  const clashing = busy.filter((entry) => spans.some((span) => overlaps(span, entry)));
+  const clashing = bookings.filter((entry) => spans.some((span) => overlaps(span, entry)));
   if (clashing.length === 0) return null;
 
   return (

@@ -10,7 +10,7 @@ import { formatAs, formatTimes } from '@/i18n/format';
 import { habits } from '@/i18n/habits';
 import { usePalette, useTints } from '@/theme/usePalette';
 
-import { dayAround, layOutDay } from '../dayLayout';
+import { getDrawingSpan, layOutDay } from '../dayLayout';
 
 const LANE = 24;
 const MARGIN = 6;
@@ -36,7 +36,7 @@ export const DayDrawing = memo(function DayDrawing({
   const palette = usePalette();
   const tints = useTints();
   const span = toSpan(candidate);
-  const otherMeetings = engagementsDuring(schedule, candidate, dayAround(span));
+  const otherMeetings = engagementsDuring(schedule, candidate, getDrawingSpan(span));
   const { own, bars, lanes, ticks, leftOut } = layOutDay(span, otherMeetings);
   const frameColor = clashing ? palette.danger : palette.primary;
   const label = [

@@ -12,7 +12,7 @@ import { openMeeting } from '../../navigation';
 import type { Agenda, Entry } from '../../types';
 import { DayBlocks } from './DayBlocks';
 import { DayHead } from './DayHead';
-import { FreeSlots } from './FreeSlots';
+import { GridTapLayer } from './GridTapLayer';
 import { HourLines } from './HourLines';
 import { BUTTON_ROOM, GUTTER, HEAD_HEIGHT, POINTS_PER_MINUTE } from './measures';
 import { WeekPages } from './WeekPages';
@@ -80,7 +80,7 @@ export function WeekGrid({
           <HourLines />
           <GestureDetector gesture={gesture} touchAction="pan-y">
             <View collapsable={false} style={{ flex: 1, marginLeft: GUTTER, overflow: 'hidden' }}>
-              <FreeSlots columns={columns} onPress={onSlotPress} />
+              <GridTapLayer columns={columns} onPress={onSlotPress} />
               <Animated.View pointerEvents="box-none" style={pagesStyle}>
                 <WeekPages
                   {...layoutInput}

@@ -7,13 +7,13 @@ import { POINTS_PER_MINUTE } from './measures';
 
 const STEP_MINUTES = 30;
 
-interface FreeSlotsProps {
+interface GridTapLayerProps {
   columns: readonly DayColumn<unknown>[];
   onPress: (start: number) => void;
 }
 
 /** Lies behind the blocks, and tells which half hour a tap beside them fell on. */
-export function FreeSlots({ columns, onPress }: FreeSlotsProps): ReactNode {
+export function GridTapLayer({ columns, onPress }: GridTapLayerProps): ReactNode {
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(8)
