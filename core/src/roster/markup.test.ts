@@ -49,3 +49,8 @@ it.each(['- Léa\n• Marc\n- Inès\n- Hugo', '- Léa\n– Marc\n- Inès\n– Hu
     expect(parseMemberships(text)).toEqual({ Léa: [], Marc: [], Inès: [], Hugo: [] });
   }
 );
+
+it('does not take the distinct bullet of each chair for a heading', () => {
+  const text = 'Finance\n• Léa\n- Marc\nUrbanism\n• Marc\n- Inès';
+  expect(parseMemberships(text)).toEqual(SAMPLE_MEMBERSHIPS);
+});

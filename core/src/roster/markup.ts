@@ -46,18 +46,18 @@ function getBullet(text: string): string | undefined {
 }
 
 /**
- * A copied list often loses its indentation. Its first bullet still marks headings if it recurs,
- * and each time is followed by an item of another style.
+ * A copied list often loses its indentation. Its first bullet still marks headings if it recurs
+ * within one unbroken list, and each time is followed by an item of another style.
  */
 export function findHeadingBullet(texts: readonly string[]): string | undefined {
   const firstBullet = getBullet(texts.find(isListItem) ?? '');
   if (firstBullet === undefined) return undefined;
-  const nextTexts = texts.flatMap((text, index) =>
-    getBullet(text) === firstBullet ? [texts[index + 1] ?? ''] : []
-  );
-  const isOtherStyle = (text: string): boolean =>
-    isListItem(text) && getBullet(text) !== firstBullet;
-  return nextTexts.length > 1 && nextTexts.every(isOtherStyle) ? firstBullet : undefined;
+  const indexes = texts.flatMap((text, index) => (getBullet(text) === firstBullet ? [index] : []));
+  const isOneList = texts.slice(indexes[0], indexes.at(-1)).every(isListItem);
+  const hasSubitems = indexes
+    .map((index) => texts[index + 1] ?? '')
+    .every((text) => isListItem(text) && getBullet(text) !== firstBullet);
+  return indexes.length > 1 && isOneList && hasSubitems ? firstBullet : undefined;
 }
 
 function getMarkerDepth(text: string, headingBullet: string | undefined): number {

@@ -25,9 +25,15 @@ function matcher(before: string, after: string, words: string[]): (text: string)
 const exactly = (...words: string[]) => matcher('^', '$', words);
 const startingWith = (...words: string[]) => matcher('^', '\\b', words);
 const containing = (...words: string[]) => matcher('\\b', '\\b', words);
-/** Also "Commission 2", "2nd committee" and "Name (required)". */
+/** The responses to an online form have its questions as headers. */
+const FORM_PROMPT = '(?:(?:what is|what are|quel est|quelles sont) )?(?:your|votre|vos|ton|tes)';
+/** Also "Commission 2", "2nd committee", "Name (required)" and "What is your name?". */
 const header = (...words: string[]) =>
-  matcher('^(?:\\d[a-z]{0,3} )?', '(?: ?(?:n° ?|#)?\\d+)?(?: ?\\(.*\\))?$', words);
+  matcher(
+    `^(?:(?:\\d[a-z]{0,3}|${FORM_PROMPT}) )?`,
+    '(?: ?(?:n° ?|#)?\\d+| ?\\?)?(?: ?\\(.*\\))?$',
+    words
+  );
 
 const BODY = '(?:sub ?|sous )?(?:commission|committee|comite)';
 const UNSEATED = `(?:no|sans|aucune) ${BODY}|unassigned`;
@@ -42,6 +48,7 @@ export const isPeopleHeader = header(
   '(?:(?:other|autres?|council|committee) )?(?:members?|membres?)(?: titulaires| suppleants)?',
   'names|noms|people|persons?|personnes?|who|qui|elue?s?|councill?ors?|conseill(?:er|ere)s?',
   'participante?s?|attendees|volunteer|benevole|titulaires|suppleante?s|substitutes',
+  'players?|joueu(?:r|se)s?|adherente?s?|licenciee?s?',
   '(?:etaient |also )?(?:presente?s?|absente?s?|excusee?s?)|apologies',
   UNSEATED
 );
@@ -49,13 +56,15 @@ export const isUnseatedLabel = header(UNSEATED);
 export const isCommissionHeader = header(
   `(?:(?:nom de la|liste des|list of|les|the) )?${BODY}s?(?: name| municipales?| assignments?)?`,
   '(?:working )?groups?|groupes?(?: de travail)?|teams?|equipes?|boards|body|instances?',
-  'member of|membre de|sits on'
+  'member of|membre de|sits on|squads?',
+  `(?:[a-z]+ )?(?:which|quelles?) ${BODY}s?\\b.*`
 );
 export const isUnrelatedHeader = header(
   '(?:adresse )?(?:e ?)?mail(?: address)?|courriel|(?:tele)?phone(?: number)?|tel|mobile|portable',
   'add?resse?|contact|roles?|fonctions?|qualite|position|title|titre|civilite|statu[st]|party|parti',
   'notes?|comments?|commentaires?|remarques?|remarks?|observations?|ward|district|age|sexe?|gender',
-  'totals?|totaux|count|nombre|nb|#|n°|no|id|numero|number|date.*|since|depuis|active|actif'
+  'totals?|totaux|count|nombre|nb|#|n°|no|id|numero|number|date.*|since|depuis|active|actif',
+  'timestamp|horodateur'
 );
 
 /** "Commission 2" may head a column, but it may as well be a name. */
