@@ -4,6 +4,7 @@ import { splitCells } from './cells';
 import { type Ask, joinCutNames, splitAtAnd } from './compoundNames';
 import { isRole } from './offices';
 import type { Cell } from './reading';
+import { createComplement, findExceptions } from './shorthand';
 import { isName, tidyName, withoutAsides } from './tidy';
 import type { RosterAnswers, RosterProblem } from './types';
 import { isEveryCommission } from './vocabulary';
@@ -31,35 +32,19 @@ function piecesRecur(texts: readonly string[]): boolean {
   return new Set(pieces).size < pieces.length;
 }
 
-/** Replaces "all" with every commission in `namesByCell` and `known`, unless it is in `certainKeys`. */
-function expandEveryCommission(
-  namesByCell: Map<Cell, string[]>,
-  known: readonly string[],
-  certainKeys: ReadonlySet<string>
-): Map<Cell, string[]> {
-  const distinctNames = [...new Set([...[...namesByCell.values()].flat(), ...known])];
-  const shorthands = new Set(
-    distinctNames.filter((name) => isEveryCommission(name) && !certainKeys.has(nameKey(name)))
-  );
-  if (shorthands.size === 0) return namesByCell;
-  const namesByKey = new Map(
-    distinctNames.filter((name) => !shorthands.has(name)).map((name) => [nameKey(name), name])
-  );
-  const allNames = [...namesByKey.values()].slice(0, LIMITS.commissions);
-  return new Map(
-    [...namesByCell].map(([cell, names]) => [
-      cell,
-      names.some((name) => shorthands.has(name)) ? allNames : names,
-    ])
-  );
+const isWhole = ({ holds }: Cell): boolean => holds === 'name' || holds === 'label';
+
+interface CommissionNames {
+  names: Map<Cell, string[]>;
+  problems: RosterProblem[];
 }
 
 /** The commissions in each cell. The rest of the text shows whether a comma or "and" parts two. */
-export function readCommissions(
+function readListedNames(
   cells: readonly Cell[],
   known: readonly string[],
   answers: RosterAnswers
-): { names: Map<Cell, string[]>; problems: RosterProblem[] } {
+): CommissionNames {
   const questions = new Map<string, RosterProblem>();
   const ask: Ask = (line, name, parts, guess) => {
     const id = `whole:${nameKey(name)}`;
@@ -69,7 +54,6 @@ export function readCommissions(
     return answer ?? guess;
   };
 
-  const isWhole = ({ holds }: Cell): boolean => holds === 'name' || holds === 'label';
   const names = new Map(
     cells.map((cell) => [
       cell,
@@ -105,5 +89,40 @@ export function readCommissions(
   }));
   if (commasPart && !quotesNames) lists = joinCutNames(lists, certain, ask);
   for (const list of splitAtAnd(lists, certain, ask)) names.set(list.cell, list.names);
-  return { names: expandEveryCommission(names, known, certain), problems: [...questions.values()] };
+  return { names, problems: [...questions.values()] };
+}
+
+/** Reads each cell, and expands "all" and "all except…" from the other cells and `known`. */
+export function readCommissions(
+  cells: readonly Cell[],
+  known: readonly string[],
+  answers: RosterAnswers
+): CommissionNames {
+  const certainKeys = new Set(
+    [...known, ...cells.filter(isWhole).map(({ text }) => text)].map(nameKey)
+  );
+  const isAll = (text: string): boolean =>
+    isEveryCommission(text) && !certainKeys.has(nameKey(text));
+  const exceptionsByCell = new Map(
+    cells.map((cell) => [
+      cell,
+      isAll(cell.text) ? { ...cell, text: '' } : findExceptions(cell, isAll),
+    ])
+  );
+  const listed = readListedNames(
+    cells.map((cell) => exceptionsByCell.get(cell) ?? cell),
+    known,
+    answers
+  );
+  const listAllExcept = createComplement(
+    [...listed.names.values(), known].flat(),
+    LIMITS.commissions
+  );
+  const names = new Map(
+    [...exceptionsByCell].map(([cell, exceptions]) => {
+      const listedNames = listed.names.get(exceptions ?? cell) ?? [];
+      return [cell, exceptions ? listAllExcept(listedNames) : listedNames];
+    })
+  );
+  return { names, problems: listed.problems };
 }

@@ -4,6 +4,7 @@ import { isNo, isYes } from './vocabulary';
 type MarkMeaning = 'yes' | 'no' | 'role' | 'unknown';
 
 const SHORT_MARK = /^(?:\D\ufe0f?|vp|\(x\))$/iu;
+const YEAR = /^(?:19|20)\d\d$/;
 const TRAILING_REMARK = /^(.+?) ?\(([^()]+)\)$/;
 
 /** What a cell of a grid says about a seat. An empty cell is a "no", and "x (chair)" a "yes". */
@@ -21,9 +22,18 @@ export function isKnownMark(text: string): boolean {
   return text !== '' && readMark(text) !== 'unknown';
 }
 
-/** Also true for a single letter or symbol, whose meaning the user must give. */
+export function isYear(text: string): boolean {
+  return YEAR.test(text);
+}
+
+/** Also true for a single letter, a symbol or a year, whose meaning the user must give. */
 export function isMark(text: string): boolean {
-  return isKnownMark(text) || SHORT_MARK.test(text);
+  return isKnownMark(text) || SHORT_MARK.test(text) || isYear(text);
+}
+
+/** Marks with the same id share one question to the user. All years have the same id. */
+export function getMarkId(mark: string): string {
+  return `mark:${isYear(mark) ? 'year' : mark.toLowerCase()}`;
 }
 
 export function areMostlyMarks(cells: readonly string[]): boolean {

@@ -17,6 +17,7 @@ it.each([
     'HTML',
     '| Commission | Members |\n|-|-|\n| <b>Finance</b>&nbsp; | Léa<br>Marc |\n| Urbanism | Marc<br/>Inès |',
   ],
+  ['footnote references', 'Finance¹: Léa², Marc [3]\nUrbanism: Marc, Inès†'],
   ['chat mentions', 'Finance: @Léa, @Marc\nUrbanism: Marc, Inès'],
   ['task lists', 'Finance\n- [ ] Léa\n- [x] Marc\nUrbanism\n☐ Marc\n✓ Inès'],
   ['symbol bullets', 'Finance\n❖ Léa\n➤ Marc\nUrbanism\n▶️ Marc\n§\tInès'],

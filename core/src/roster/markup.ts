@@ -1,6 +1,7 @@
 const CODE_FENCE = /^\s*(?:```|~~~)[\w-]*\s*$/;
 const QUOTED_REPLY = /^(?: ?>)+ ?/;
 const MARKDOWN_LINK = /\[([^[\]]+)\]\((?:https?|mailto):[^()\s]*\)/g;
+const FOOTNOTE_REFERENCE = /(\p{Letter}) ?(?:[¹²³⁰⁴-⁹†‡]+|\[\d{1,2}\])/gu;
 const HTML_LINE_BREAK = /<br ?\/?>/gi;
 const HTML_EMPHASIS = /<(b|i|u|em|strong)>([^<]*)<\/\1>/gi;
 
@@ -15,13 +16,14 @@ const NUMBER =
   /^\s*(?:\(?\d{1,3}(?:\.\d{1,2})*(?:[.)°/]+(?!\d)| ?[-–] )|[a-z]\)|[IVX]{1,4}\.\s)\s*/;
 const HEADING = /^#{1,6} +(?=[^\t,;|])|^\*{1,2}(?=[^*]+\*{1,2}\s*$)/;
 
-/** Removes the Markdown, HTML and email syntax that does not affect a line's depth. */
+/** Removes the Markdown, HTML, email and footnote syntax that does not affect a line's depth. */
 export function removeInlineMarkup(text: string): string {
   return text
     .replace(QUOTED_REPLY, '')
     .replace(CODE_FENCE, '')
     .replace(MARKDOWN_LINK, '$1')
     .replaceAll('mailto:', '')
+    .replace(FOOTNOTE_REFERENCE, '$1')
     .replace(HTML_EMPHASIS, '$2')
     .replace(HTML_LINE_BREAK, ';')
     .replaceAll('&nbsp;', ' ')

@@ -3,6 +3,7 @@ import { LIMITS } from '../limits';
 import { nameKey } from '../names';
 import { isRole, splitTitle } from './offices';
 import type { Cell } from './reading';
+import { createComplement, findExceptions } from './shorthand';
 import { isName, tidyName, withoutAsides } from './tidy';
 import { isEveryone } from './vocabulary';
 
@@ -114,14 +115,23 @@ function tellNamesakesApart(people: readonly Person[]): void {
 
 /** The names in each cell, without roles, honorifics or contact details. */
 export function readPeople(cells: readonly Cell[], known: readonly string[]): Map<Cell, string[]> {
-  const found = cells.map((cell) => [cell, isEveryone(cell.text) ? null : peopleIn(cell)] as const);
-  const everyone = found.flatMap(([, people]) => people ?? []);
-  dropFullStops(everyone, known);
-  tellNamesakesApart(everyone);
-  const names = [...everyone.map(({ name }) => name), ...known];
-  const all = [...new Map(names.map((name) => [nameKey(name), name])).values()].slice(
-    0,
+  const results = cells.map((cell) => {
+    const exceptions = findExceptions(cell, isEveryone);
+    const isComplement = exceptions !== undefined || isEveryone(cell.text);
+    const people = isEveryone(cell.text) ? [] : peopleIn(exceptions ?? cell);
+    return { cell, isComplement, people };
+  });
+  const allPeople = results.flatMap(({ people }) => people);
+  dropFullStops(allPeople, known);
+  tellNamesakesApart(allPeople);
+  const listAllExcept = createComplement(
+    [...allPeople.map(({ name }) => name), ...known],
     LIMITS.members
   );
-  return new Map(found.map(([cell, people]) => [cell, people?.map(({ name }) => name) ?? all]));
+  return new Map(
+    results.map(({ cell, isComplement, people }) => {
+      const names = people.map(({ name }) => name);
+      return [cell, isComplement ? listAllExcept(names) : names];
+    })
+  );
 }

@@ -49,3 +49,23 @@ it.each([
 ])('reads a two-row header with %s', (_, headerRows) => {
   expect(parseMemberships(`${headerRows}\n${writeRows('x')}`)).toEqual(SAMPLE_MEMBERSHIPS);
 });
+
+describe('a grid of the years in which members joined', () => {
+  const text = `${HEADER}\nLéa\t2020\t\nMarc\t2014\t2020\nInès\t\t2026`;
+
+  it('asks one question for all years', () => {
+    expect(parseRoster(text).problems).toMatchObject([{ kind: 'unclearMark', mark: '2020' }]);
+  });
+
+  it('gives the seats once the years are confirmed', () => {
+    const [{ id }] = parseRoster(text).problems;
+    expect(parseMemberships(text, { confirmed: { [id]: true } })).toEqual(SAMPLE_MEMBERSHIPS);
+  });
+});
+
+it.each([
+  ['Name,Born,Elected\nLéa,1970,2020\nMarc,1984,2026', { Léa: [], Marc: [] }],
+  ['Name,Elected,Finance\nLéa,2020,x\nMarc,2026,', { Léa: ['Finance'], Marc: [] }],
+])('does not read the years of %j as marks', (text, expected) => {
+  expect(parseMemberships(text)).toEqual(expected);
+});

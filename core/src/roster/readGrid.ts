@@ -1,6 +1,6 @@
 import { columnsOf, type Row } from './cells';
 import { bodyUnder, kindsOf, nameCell } from './header';
-import { areMostlyMarks, isKnownMark, isMark, readMark } from './marks';
+import { areMostlyMarks, getMarkId, isKnownMark, isMark, isYear, readMark } from './marks';
 import { isRole } from './offices';
 import type { Clues } from './orientation';
 import type { Cell, Entry, Reading } from './reading';
@@ -57,6 +57,11 @@ export function readGrid(
   const titles = lostCorner ? ['', ...header.cells] : header.cells;
   if (lostCorner) kinds.unshift('unknown');
 
+  // Beside a column of other marks, a column of years is an attribute, such as the year of birth.
+  const hasYesMarks = columns.flat().some((text) => readMark(text) === 'yes');
+  const isMarkColumn = (cells: readonly string[]): boolean =>
+    areMostlyMarks(cells) && !(hasYesMarks && cells.length > 0 && cells.every(isYear));
+
   const across = new Map<number, Cell>();
   const ignoredColumns: string[] = [];
   titles.forEach((text, at) => {
@@ -64,7 +69,7 @@ export function readGrid(
     const isSeats =
       kinds[at] !== 'unrelated' &&
       !isRole(text) &&
-      (areMostlyMarks(columns[at] ?? []) || (kinds[at] === 'unknown' && clues.isCommission(text)));
+      (isMarkColumn(columns[at] ?? []) || (kinds[at] === 'unknown' && clues.isCommission(text)));
     if (isSeats) across.set(at, { line: header.line, text, holds: 'name' });
     else ignoredColumns.push(text);
   });
@@ -96,7 +101,7 @@ export function readGrid(
   function isSeat(mark: string, line: number): boolean {
     const meaning = readMark(mark);
     if (meaning !== 'unknown') return meaning !== 'no';
-    const id = `mark:${mark.toLowerCase()}`;
+    const id = getMarkId(mark);
     const answer = answers.confirmed?.[id];
     if (answer === undefined && !unclear.has(id))
       unclear.set(id, { kind: 'unclearMark', id, line, mark });

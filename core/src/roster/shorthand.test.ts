@@ -26,3 +26,19 @@ it.each(['idem', 'Ditto', '〃', '""""'])('reads the cell %j as the cell above',
   const text = `Commission\tName\nFinance\tLéa\n${ditto}\tMarc\nUrbanism\t${ditto}\n${ditto}\tInès`;
   expect(parseMemberships(text)).toEqual(SAMPLE_MEMBERSHIPS);
 });
+
+it.each([
+  ['Everyone except Inès', 'everyone but Léa'],
+  ['Tous sauf Inès.', 'Tous les élus (sauf Léa)'],
+])('seats all members but the exceptions in %j', (financeMembers, urbanismMembers) => {
+  const text = `Finance: ${financeMembers}\nUrbanism: ${urbanismMembers}`;
+  expect(parseMemberships(text, {}, { members: ['Marc'] })).toEqual(SAMPLE_MEMBERSHIPS);
+});
+
+it.each(['All except Finance and Roads', 'toutes sauf Finance, Roads'])(
+  'gives all commissions but the exceptions in %j',
+  (shorthand) => {
+    const text = `Name;Commissions\nLéa;${shorthand}\nMarc;Finance, Roads\nInès;Urbanism`;
+    expect(parseMemberships(text).Léa).toEqual(['Urbanism']);
+  }
+);
