@@ -21,7 +21,7 @@ export * from './schemas/polls';
 export * from './schemas/problems';
 export * from './schemas/projects';
 export * from './schemas/roster';
-export { judgeMeetingSlot } from './schemas/timeFields';
+export { isZone, judgeMeetingSlot } from './schemas/timeFields';
 export * from './seating';
 export * from './text';
 export * from './time';

@@ -35,7 +35,7 @@ const knownZones = new Set<string>();
 /** `Intl` accepts three-letter ids that IANA does not define, and reads "BST" as Asia/Dhaka. */
 const NON_IANA_ABBREVIATION = /^(?!CET|EET|EST|GMT|HST|MET|MST|PRC|ROC|ROK|UCT|UTC|WET)...$/i;
 
-function isZone(zone: string): boolean {
+export function isZone(zone: string): boolean {
   const key = zone.toLowerCase();
   if (!/^[a-z][\w+/-]{0,63}$/i.test(zone) || NON_IANA_ABBREVIATION.test(zone)) return false;
   if (knownZones.has(key)) return true;

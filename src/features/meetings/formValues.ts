@@ -16,7 +16,7 @@ import { draftOfSlot, slotOfDraft } from '@/components/slotDraft';
 
 import type { Details, MeetingValues } from './types';
 import { changedDetails, sameSlot } from './utils';
-import { deviceZone } from './zones';
+import { getDeviceZone } from './zones';
 
 export type Prefill = NonNullable<Routes['MeetingEditor']>;
 
@@ -79,7 +79,7 @@ export function detailsOf(values: MeetingValues, slot: Slot, before?: Meeting): 
   return {
     title: tidyLine(values.title),
     commissionIds: values.commissionIds,
-    timezone: keepsZone ? before.timezone : deviceZone(),
+    timezone: keepsZone ? before.timezone : getDeviceZone(),
     location: tidyLine(values.location) || null,
     notes: tidyLines(values.notes) || null,
   };

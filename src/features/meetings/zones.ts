@@ -1,7 +1,12 @@
-import type { Meeting, Slot } from '@quorate/core';
+import { isZone, type Meeting, type Slot } from '@quorate/core';
 
-export function deviceZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+/** Returns the device's IANA time zone or, if it reports none, the nearest fixed-offset zone. */
+export function getDeviceZone(): string {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  if (timeZone && isZone(timeZone)) return timeZone;
+  // Both `getTimezoneOffset` and the Etc/GMT zones count westwards as positive.
+  const offsetHours = Math.round(new Date().getTimezoneOffset() / 60);
+  return `Etc/GMT${offsetHours < 0 ? '' : '+'}${offsetHours}`;
 }
 
 function wallTime(instant: string, timeZone: string): string {
@@ -28,7 +33,7 @@ export function slotInOwnZone({
 }: Slot & Pick<Meeting, 'timezone'>): Slot | null {
   try {
     const there = { start: wallTime(start, timezone), end: wallTime(end, timezone) };
-    return there.start === wallTime(start, deviceZone()) ? null : there;
+    return there.start === wallTime(start, getDeviceZone()) ? null : there;
   } catch {
     // An older phone may not know a zone that the server does.
     return null;
