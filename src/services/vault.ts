@@ -1,5 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 
+import { storedAs } from '@/stores/keys';
+
 /** Where the device keeps its secrets. Keys hold only letters, digits, ".", "-" and "_". */
 export interface Vault {
   read(key: string): Promise<string | null>;
@@ -21,10 +23,26 @@ export const phoneVault: Vault = {
   erase: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN),
 };
 
+/**
+ * Each tab keeps its own value of this key in `sessionStorage`, so that a reload stays in the same
+ * project. The value in `localStorage` is the one that a new tab starts with.
+ */
+const PER_TAB_KEY = storedAs.activeProjectId;
+
 export const browserVault: Vault = {
-  read: async (key) => localStorage.getItem(key),
-  write: async (key, value) => localStorage.setItem(key, value),
-  erase: async (key) => localStorage.removeItem(key),
+  async read(key) {
+    const value = sessionStorage.getItem(key) ?? localStorage.getItem(key);
+    if (key === PER_TAB_KEY && value !== null) sessionStorage.setItem(key, value);
+    return value;
+  },
+  async write(key, value) {
+    if (key === PER_TAB_KEY) sessionStorage.setItem(key, value);
+    localStorage.setItem(key, value);
+  },
+  async erase(key) {
+    sessionStorage.removeItem(key);
+    localStorage.removeItem(key);
+  },
   watch(listener) {
     const onStorage = ({ key }: StorageEvent): void => listener(key ?? '');
     addEventListener('storage', onStorage);

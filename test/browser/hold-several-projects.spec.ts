@@ -1,4 +1,5 @@
 import { expect, expectAccessible, seedCouncil, signIn, test } from './fixtures';
+import { AgendaPage } from './pages/agenda';
 import { joiningOn } from './pages/joining';
 
 const TOWN = { commissions: { Finance: ['Marc'] } };
@@ -92,4 +93,24 @@ test('a half-joined project is removed from Welcome, and its name is freed', asy
   }
   const { members } = await town.creator.snapshot();
   expect(members).toContainEqual({ id: town.memberId('Marc'), firstName: 'Marc', claimed: false });
+});
+
+test('a reloaded tab keeps its project after another tab switches', async ({
+  page,
+  context,
+  server,
+}) => {
+  const town = await seedCouncil(server.url, TOWN);
+  const club = await seedCouncil(server.url, CLUB);
+  const firstTab = new AgendaPage(page);
+  const secondTab = new AgendaPage(await context.newPage());
+  await signIn(page, [town.creator, club.creator]);
+  await expect(firstTab.switcher).toContainText('Town Council');
+  await secondTab.page.goto('/');
+  await secondTab.switchTo('Rowing Club');
+  await expect(secondTab.switcher).toContainText('Rowing Club');
+
+  await page.reload();
+
+  await expect(firstTab.switcher).toContainText('Town Council');
 });
