@@ -1,4 +1,7 @@
+import type { Route } from '@playwright/test';
+
 import { expect, expectAccessible, seedCouncil, signIn, test } from './fixtures';
+import { AbsencesPage } from './pages/absences';
 import { MeetingDetailPage, MeetingEditorPage } from './pages/meetings';
 import { NoticeBanner, SystemTray } from './pages/notifications';
 import { PollDetailPage } from './pages/polls';
@@ -176,3 +179,27 @@ for (const [hindrance, script] of Object.entries(HINDRANCES)) {
     await expect(new PollDetailPage(page).question('Which tree?')).toBeVisible();
   });
 }
+
+test('a save that finishes behind an opened notification leaves it open', async ({
+  server,
+  page,
+}) => {
+  const council = await seedCouncil(server.url, { commissions });
+  const tray = await SystemTray.allow(page);
+  const absences = new AbsencesPage(page);
+  const pollDetail = new PollDetailPage(page);
+  const pausedSave = new Promise<Route>((resolve) => page.route('**/absences', resolve));
+  await signIn(page, await council.join('Marc'), '/app/unavailable');
+  await absences.add.click();
+  await absences.save.click();
+  await ask(council, 'Which tree?');
+  await expect.poll(tray.titles).toHaveLength(1);
+  await tray.tapLatest();
+
+  await (await pausedSave).continue();
+  await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
+
+  await expect(pollDetail.question('Which tree?')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(absences.add).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { type Absence, type Slot, toMillis } from '@quorate/core';
-import { type ReactNode, useEffect, useId, useState } from 'react';
+import { type ReactNode, useId, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
@@ -15,6 +15,7 @@ import { Text } from '@/components/Text';
 import { UnsavedGuard } from '@/components/UnsavedGuard';
 import { WriteNotice } from '@/components/WriteNotice';
 import { useProject } from '@/features/project/hooks/useProject';
+import { useLeaveWhenDone } from '@/hooks/useLeaveWhenDone';
 import { useNow } from '@/hooks/useNow';
 import { formatSlot, formatTime } from '@/i18n/format';
 import { i18n } from '@/i18n/i18n';
@@ -54,9 +55,7 @@ export function AbsenceForm({ stored }: { stored?: Absence }): ReactNode {
   const error = lasting ? problem : null;
   const missed = slot && !problem ? meetingsMissed(project, slot, now) : [];
 
-  useEffect(() => {
-    if (save.isSuccess) goBack();
-  }, [save.isSuccess]);
+  useLeaveWhenDone(save.isSuccess, goBack);
 
   return (
     <Screen

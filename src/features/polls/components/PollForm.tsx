@@ -1,6 +1,6 @@
 import type { Poll } from '@quorate/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +15,7 @@ import { Text } from '@/components/Text';
 import { UnsavedGuard } from '@/components/UnsavedGuard';
 import { WriteNotice } from '@/components/WriteNotice';
 import { useProject } from '@/features/project/hooks/useProject';
+import { useLeaveWhenDone } from '@/hooks/useLeaveWhenDone';
 import { useOffline } from '@/stores/connection';
 
 import { blankDraft, draftOfPoll, frozenParts, inputOfDraft } from '../draft';
@@ -38,10 +39,10 @@ export function PollForm({ poll }: { poll?: Poll }): ReactNode {
   const savedId = save.data?.id;
   const frozen = frozenParts(poll);
 
-  useEffect(() => {
-    // With no detail screen behind it, as for a new poll, this takes the editor's place.
-    if (savedId) navigation.dispatch(StackActions.popTo('PollDetail', { pollId: savedId }));
-  }, [navigation, savedId]);
+  // If the stack has no PollDetail, as for a new poll, `popTo` replaces the editor.
+  useLeaveWhenDone(save.isSuccess, () =>
+    navigation.dispatch(StackActions.popTo('PollDetail', { pollId: savedId }))
+  );
 
   const submit = form.handleSubmit((values) => save.mutate(inputOfDraft(values, poll)));
 

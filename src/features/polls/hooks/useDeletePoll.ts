@@ -11,7 +11,8 @@ export function useDeletePoll(pollId: string): UseMutationResult<unknown, Error,
   const navigation = useNavigation();
   return useProjectWrite((api) => api.deletePoll(pollId), {
     onSuccess() {
-      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Polls' }));
+      if (navigation.isFocused())
+        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Polls' }));
       say(t('polls.deletion.done'));
     },
   });

@@ -7,6 +7,8 @@ import { useProjectWrite } from '@/features/project/hooks/useProjectWrite';
 export function useRegenerateCode(): UseMutationResult<{ code: string }, Error, void> {
   const navigation = useNavigation();
   return useProjectWrite((api) => api.regenerateCode(), {
-    onSuccess: () => navigation.navigate('ShareCode'),
+    onSuccess() {
+      if (navigation.isFocused()) navigation.navigate('ShareCode');
+    },
   });
 }

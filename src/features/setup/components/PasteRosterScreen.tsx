@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { UnsavedGuard } from '@/components/UnsavedGuard';
 import { WriteNotice } from '@/components/WriteNotice';
+import { useLeaveWhenDone } from '@/hooks/useLeaveWhenDone';
 import { useOffline } from '@/stores/connection';
 import { say } from '@/stores/snackbar';
 
@@ -27,8 +28,8 @@ export function PasteRosterScreen(): ReactNode {
     if (!outcome) return;
     const what = describeAdditions({ ...outcome, seats: outcome.memberships });
     say(what ? t('setup.paste.imported', { what }) : t('setup.paste.nothingNew'));
-    goBack();
   }, [outcome, t]);
+  useLeaveWhenDone(outcome !== undefined, goBack);
 
   const understood = list.parsed.rows.length > 0;
   const open = list.parsed.problems.length;
