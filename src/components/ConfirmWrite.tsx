@@ -1,10 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { useOffline } from '@/stores/connection';
-
-import { Dialog } from './Dialog';
-import { WriteNotice } from './WriteNotice';
+import { WriteDialog } from './WriteDialog';
 
 interface ConfirmWriteProps {
   title: string;
@@ -23,25 +20,21 @@ export function ConfirmWrite({
   onDismiss,
   ...texts
 }: ConfirmWriteProps): ReactNode {
-  const offline = useOffline();
-
   function dismiss(): void {
     write.reset();
     onDismiss();
   }
 
   return (
-    <Dialog
+    <WriteDialog
       {...texts}
+      write={write}
       confirm={{
         kind,
         label,
-        busy: write.isPending,
-        disabled: offline,
         onPress: () => write.mutate(undefined, { onSuccess: onDismiss }),
       }}
-      onDismiss={dismiss}>
-      <WriteNotice error={write.error} />
-    </Dialog>
+      onDismiss={dismiss}
+    />
   );
 }

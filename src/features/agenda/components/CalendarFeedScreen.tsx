@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { RowCard } from '@/components/RowCard';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { WriteDialog } from '@/components/WriteDialog';
 import { WriteNotice } from '@/components/WriteNotice';
 import { useProject } from '@/features/project/hooks/useProject';
 import { useOffline } from '@/stores/connection';
@@ -26,26 +26,23 @@ const FACTS = [
 
 function RevokeDialog({ onDismiss }: { onDismiss: () => void }): ReactNode {
   const { t } = useTranslation();
-  const offline = useOffline();
-  const { mutate, isPending, error } = useChangeFeed();
+  const revocation = useChangeFeed();
   const onSuccess = (): void => {
     onDismiss();
     say(t('agenda.feed.revoked'));
   };
   return (
-    <Dialog
+    <WriteDialog
       title={t('agenda.feed.revokeTitle')}
       message={t('agenda.feed.revokeMessage')}
+      write={revocation}
       confirm={{
         kind: 'danger',
         label: t('agenda.feed.revokeConfirm'),
-        busy: isPending,
-        disabled: offline,
-        onPress: () => mutate('revoke', { onSuccess }),
+        onPress: () => revocation.mutate('revoke', { onSuccess }),
       }}
-      onDismiss={onDismiss}>
-      <WriteNotice error={error} />
-    </Dialog>
+      onDismiss={onDismiss}
+    />
   );
 }
 

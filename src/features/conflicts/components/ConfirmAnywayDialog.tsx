@@ -12,13 +12,10 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
-import { Dialog } from '@/components/Dialog';
 import { PillButton } from '@/components/PillButton';
 import { Text } from '@/components/Text';
-import { WriteNotice } from '@/components/WriteNotice';
+import { WriteDialog } from '@/components/WriteDialog';
 import { capitalised, formatNames, formatSlot } from '@/i18n/format';
-import { failedWith } from '@/services/api/ApiError';
-import { useOffline } from '@/stores/connection';
 
 import { isCut } from '../utils';
 
@@ -58,8 +55,8 @@ interface ConfirmAnywayDialogProps {
   conflicts: readonly Conflict[];
   /** When the server's list differed: the one that the user had confirmed. */
   seen?: readonly Conflict[];
-  busy?: boolean;
-  error?: unknown;
+  busy: boolean;
+  error: unknown;
   onConfirm: () => void;
   onDismiss: () => void;
 }
@@ -73,7 +70,6 @@ export function ConfirmAnywayDialog({
   onDismiss,
 }: ConfirmAnywayDialogProps): ReactNode {
   const { t } = useTranslation();
-  const offline = useOffline();
   const [most, setMost] = useState(BRIEF);
   const { fresh, known } = splitBySeen(conflicts, seen ?? conflicts);
   const rows = [
@@ -91,13 +87,12 @@ export function ConfirmAnywayDialog({
   }, [fingerprint]);
 
   return (
-    <Dialog
+    <WriteDialog
       title={title}
+      write={{ isPending: busy, error }}
       confirm={{
         kind: clear ? 'primary' : 'danger',
         label: t(clear ? 'conflicts.confirm.plain' : 'conflicts.confirm.anyway'),
-        busy,
-        disabled: offline,
         onPress() {
           impactAsync().catch(ignore);
           onConfirm();
@@ -121,7 +116,6 @@ export function ConfirmAnywayDialog({
           onPress={() => setMost(IN_FULL)}
         />
       )}
-      <WriteNotice error={failedWith(error, 'conflicts_changed') ? null : error} />
-    </Dialog>
+    </WriteDialog>
   );
 }

@@ -4,14 +4,12 @@ import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/Dialog';
 import { FormField } from '@/components/FormField';
 import { PillButton } from '@/components/PillButton';
-import { WriteNotice } from '@/components/WriteNotice';
+import { WriteDialog } from '@/components/WriteDialog';
 import { capitalised } from '@/i18n/format';
 import { failedWith } from '@/services/api/ApiError';
 import { newId } from '@/services/ids';
-import { useOffline } from '@/stores/connection';
 
 import type { NameStep } from '../hooks/useNameStep';
 
@@ -32,7 +30,6 @@ export function AddMeDialog({
   onDismiss,
 }: AddMeDialogProps): ReactNode {
   const { t } = useTranslation();
-  const offline = useOffline();
   const [id] = useState(newId);
   const [failure, setFailure] = useState<Error | null>(null);
   const { control, handleSubmit, setError, formState } = useForm<MemberInput>({
@@ -54,13 +51,12 @@ export function AddMeDialog({
   });
 
   return (
-    <Dialog
+    <WriteDialog
       title={t('join.name.addTitle')}
       message={t('join.name.addMessage')}
+      write={{ isPending: step.pending !== null, error: failure }}
       confirm={{
         label: t('join.name.add'),
-        busy: step.pending !== null,
-        disabled: offline,
         onPress: submit,
       }}
       onDismiss={onDismiss}>
@@ -83,7 +79,6 @@ export function AddMeDialog({
           onPress={() => onPick(namesake)}
         />
       )}
-      <WriteNotice error={failure} />
-    </Dialog>
+    </WriteDialog>
   );
 }

@@ -28,6 +28,7 @@ export function RemoveProject({ session }: { session: Session }): ReactNode {
         <Dialog
           title={t('join.welcome.removeTitle', { project })}
           message={t('join.welcome.removeMessage')}
+          notice={needsServer && <WriteNotice error={leave.error} />}
           confirm={{
             kind: 'danger',
             label: t('join.welcome.remove'),
@@ -35,9 +36,8 @@ export function RemoveProject({ session }: { session: Session }): ReactNode {
             disabled: needsServer && offline,
             onPress: leave.mutate,
           }}
-          onDismiss={() => setAsking(false)}>
-          {needsServer && <WriteNotice error={leave.error} />}
-        </Dialog>
+          onDismiss={() => setAsking(false)}
+        />
       )}
     </>
   );

@@ -2,9 +2,7 @@ import type { Member } from '@quorate/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/Dialog';
-import { WriteNotice } from '@/components/WriteNotice';
-import { useOffline } from '@/stores/connection';
+import { WriteDialog } from '@/components/WriteDialog';
 
 import type { NameStep } from '../hooks/useNameStep';
 
@@ -23,22 +21,19 @@ export function TakeOverDialog({
   onDismiss,
 }: TakeOverDialogProps): ReactNode {
   const { t } = useTranslation();
-  const offline = useOffline();
   const [error, setError] = useState<Error | null>(null);
   const name = member.firstName;
   return (
-    <Dialog
+    <WriteDialog
       title={t(justTaken ? 'join.name.justTakenTitle' : 'join.name.inUseTitle', { name })}
       message={t('join.name.takeOverMessage', { name })}
+      write={{ isPending: step.pending !== null, error }}
       confirm={{
         label: t('join.name.takeOver'),
-        busy: step.pending !== null,
-        disabled: offline,
         onPress: () => step.choose({ ...member, how: 'takeOver' }, setError),
       }}
       dismissLabel={t('join.name.pickAnother')}
-      onDismiss={onDismiss}>
-      <WriteNotice error={error} />
-    </Dialog>
+      onDismiss={onDismiss}
+    />
   );
 }

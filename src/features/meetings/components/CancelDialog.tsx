@@ -3,13 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Dialog } from '@/components/Dialog';
 import { RadioRow } from '@/components/RadioRow';
 import { Text } from '@/components/Text';
-import { WriteNotice } from '@/components/WriteNotice';
+import { WriteDialog } from '@/components/WriteDialog';
 import { capitalised, formatDayOfMonth, formatSlot } from '@/i18n/format';
 import { failedWith } from '@/services/api/ApiError';
-import { useOffline } from '@/stores/connection';
 import { say } from '@/stores/snackbar';
 
 import { useCancelMeeting } from '../hooks/useCancelMeeting';
@@ -26,7 +24,6 @@ export function CancelDialog({
   onDismiss,
 }: CancelDialogProps): ReactNode {
   const { t } = useTranslation();
-  const offline = useOffline();
   const cancellation = useCancelMeeting();
   // The user decides on what they read, so a change made meanwhile is told and asked about again.
   const [meeting, setMeeting] = useState(opened);
@@ -49,13 +46,12 @@ export function CancelDialog({
     );
 
   return (
-    <Dialog
+    <WriteDialog
       title={t('meetings.cancel.title')}
+      write={cancellation}
       confirm={{
         kind: 'danger',
         label: t('meetings.cancel.confirm', { count }),
-        busy: cancellation.isPending,
-        disabled: offline,
         onPress: cancel,
       }}
       dismissLabel={t('meetings.keep')}
@@ -85,7 +81,6 @@ export function CancelDialog({
           />
         </View>
       )}
-      <WriteNotice error={cancellation.error} />
-    </Dialog>
+    </WriteDialog>
   );
 }

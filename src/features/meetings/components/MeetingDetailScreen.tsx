@@ -6,11 +6,11 @@ import { goBack } from '@/app/navigation';
 import type { ScreenProps } from '@/app/routes';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { RowCard } from '@/components/RowCard';
 import { Screen } from '@/components/Screen';
+import { WriteDialog } from '@/components/WriteDialog';
 import { WriteNotice } from '@/components/WriteNotice';
 import { OtherProjectsNotice } from '@/features/agenda/components/OtherProjectsNotice';
 import { MeetingConflicts } from '@/features/conflicts/components/MeetingConflicts';
@@ -122,7 +122,7 @@ export function MeetingDetailScreen({
         <CancelDialog meeting={meeting} following={following} onDismiss={closeDialog} />
       )}
       {openDialog === 'delete' && (
-        <Dialog
+        <WriteDialog
           title={t('meetings.delete.title')}
           message={[
             t('meetings.delete.message'),
@@ -131,17 +131,15 @@ export function MeetingDetailScreen({
           ]
             .filter(Boolean)
             .join(' ')}
+          write={deletion}
           confirm={{
             kind: 'danger',
             label: t('common.delete'),
-            busy: deletion.isPending,
-            disabled: offline,
             onPress: () => deletion.mutate(meeting.id),
           }}
           dismissLabel={t('meetings.keep')}
-          onDismiss={closeDialog}>
-          <WriteNotice error={deletion.error} />
-        </Dialog>
+          onDismiss={closeDialog}
+        />
       )}
     </Screen>
   );

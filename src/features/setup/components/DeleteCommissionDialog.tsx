@@ -3,14 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Dialog } from '@/components/Dialog';
 import { PillButton } from '@/components/PillButton';
 import { Text } from '@/components/Text';
-import { WriteNotice } from '@/components/WriteNotice';
+import { WriteDialog } from '@/components/WriteDialog';
 import { useProject } from '@/features/project/hooks/useProject';
 import { useNow } from '@/hooks/useNow';
 import { capitalised, formatSlot } from '@/i18n/format';
-import { useOffline } from '@/stores/connection';
 import { say } from '@/stores/snackbar';
 
 import { useDeleteCommission } from '../hooks/useRosterEdits';
@@ -31,7 +29,6 @@ export function DeleteCommissionDialog({
   const { t } = useTranslation();
   const { meetings } = useProject().snapshot;
   const now = useNow();
-  const offline = useOffline();
   const [most, setMost] = useState(FIRST_FEW);
   const removal = useDeleteCommission(id, () => {
     onDeleted?.();
@@ -43,18 +40,17 @@ export function DeleteCommissionDialog({
   const joint = toCome.length - cancelled.length;
 
   return (
-    <Dialog
+    <WriteDialog
       title={t('setup.deleteTitle', { name })}
       message={
         cancelled.length > 0
           ? t('commissions.delete.cancels', { count: cancelled.length })
           : t('commissions.delete.cancelsNone')
       }
+      write={removal}
       confirm={{
         kind: 'danger',
         label: t('common.delete'),
-        busy: removal.isPending,
-        disabled: offline,
         onPress: () => removal.mutate(),
       }}
       onDismiss={onDismiss}>
@@ -78,7 +74,6 @@ export function DeleteCommissionDialog({
         </View>
       )}
       {joint > 0 && <Text tone="muted">{t('commissions.delete.joint', { count: joint })}</Text>}
-      <WriteNotice error={removal.error} />
-    </Dialog>
+    </WriteDialog>
   );
 }

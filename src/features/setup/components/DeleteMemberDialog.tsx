@@ -3,12 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
-import { Dialog } from '@/components/Dialog';
 import { Text } from '@/components/Text';
-import { WriteNotice } from '@/components/WriteNotice';
+import { WriteDialog } from '@/components/WriteDialog';
 import { useProject } from '@/features/project/hooks/useProject';
 import { formatNames } from '@/i18n/format';
-import { useOffline } from '@/stores/connection';
 import { say } from '@/stores/snackbar';
 
 import { useDeleteMember } from '../hooks/useRosterEdits';
@@ -24,7 +22,6 @@ export function DeleteMemberDialog({
   const { t } = useTranslation();
   const { me, snapshot } = useProject();
   const { commissions, isSeated } = useShownRoster();
-  const offline = useOffline();
   const removal = useDeleteMember(id, () => say(t('setup.deleted', { name })));
 
   const isTheirs = ({ memberId }: { memberId: string }): boolean => memberId === id;
@@ -39,14 +36,13 @@ export function DeleteMemberDialog({
   const losses = counts.filter(([, count]) => count > 0);
 
   return (
-    <Dialog
+    <WriteDialog
       title={t('setup.deleteTitle', { name })}
       message={t(losses.length > 0 ? 'setup.member.losses' : 'setup.member.noLosses')}
+      write={removal}
       confirm={{
         kind: 'danger',
         label: t('common.delete'),
-        busy: removal.isPending,
-        disabled: offline,
         onPress: () => removal.mutate(),
       }}
       onDismiss={onDismiss}>
@@ -56,7 +52,6 @@ export function DeleteMemberDialog({
       {claimed && (
         <Banner text={t(id === me.id ? 'setup.member.isYou' : 'setup.member.joined', { name })} />
       )}
-      <WriteNotice error={removal.error} />
-    </Dialog>
+    </WriteDialog>
   );
 }

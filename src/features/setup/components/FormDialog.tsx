@@ -1,17 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/Dialog';
 import { DiscardDialog } from '@/components/DiscardDialog';
 import { UnsavedGuard } from '@/components/UnsavedGuard';
-import { WriteNotice } from '@/components/WriteNotice';
-import { useOffline } from '@/stores/connection';
+import { WriteDialog, type WriteStatus } from '@/components/WriteDialog';
 
 interface FormDialogProps {
   title: string;
   children: ReactNode;
   changed: boolean;
-  write: { isPending: boolean; error: unknown };
+  write: WriteStatus;
   onSave: () => void;
   onClose: () => void;
 }
@@ -26,7 +24,6 @@ export function FormDialog({
   onClose,
 }: FormDialogProps): ReactNode {
   const { t } = useTranslation();
-  const offline = useOffline();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   return (
@@ -34,18 +31,16 @@ export function FormDialog({
       {isConfirmingDiscard ? (
         <DiscardDialog onDiscard={onClose} onDismiss={() => setIsConfirmingDiscard(false)} />
       ) : (
-        <Dialog
+        <WriteDialog
           title={title}
+          write={write}
           confirm={{
             label: t('common.save'),
-            busy: write.isPending,
-            disabled: offline,
             onPress: onSave,
           }}
           onDismiss={() => (changed ? setIsConfirmingDiscard(true) : onClose())}>
           {children}
-          <WriteNotice error={write.error} />
-        </Dialog>
+        </WriteDialog>
       )}
       <UnsavedGuard active={changed} />
     </>
