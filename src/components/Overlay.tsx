@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, useContext, useEffect, useLayoutEffect } from 'react';
+import { type ReactNode, useContext, useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard, Modal, Platform, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -7,6 +7,7 @@ import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { OverlayHostContext } from './OverlayHost';
+import { MaxFontScaleContext } from './PinnedArea';
 
 interface OverlayProps {
   label: string;
@@ -38,9 +39,14 @@ function BrowserOverlay({ label, onDismiss, children }: OverlayProps): ReactNode
   const navigation = useContext(NavigationContext);
   useEffect(() => navigation?.addListener('blur', onDismiss), [navigation, onDismiss]);
 
+  // `Modal` reads the active element after mounting, by which time an `autoFocus` input has taken it.
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  useEffect(() => () => opener?.focus(), [opener]);
+
   return (
     <Modal transparent aria-label={label} onRequestClose={onDismiss}>
-      {children}
+      {/* An overlay that a pinned area opens must not inherit its font scale limit. */}
+      <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
     </Modal>
   );
 }
