@@ -13,6 +13,11 @@ label:has(:focus-visible) {
   outline-offset: -2px;
 }
 
+/* Scrolls a focused control clear of a sheet's sticky header and of floating buttons and notices. */
+:focus-visible {
+  scroll-margin-block: 56px 112px;
+}
+
 /* A second ring separates the outline from the background of a filled button. */
 button:focus-visible {
   box-shadow: inset 0 0 0 4px var(--card);

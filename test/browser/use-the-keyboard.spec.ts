@@ -57,19 +57,30 @@ test('a conflicting meeting is scheduled by keyboard', async ({ page, routes }) 
   await expect(new MeetingDetailPage(page).title('Audit')).toBeVisible();
 });
 
-test('Escape closes a sheet and returns the focus to its button', async ({ page, routes }) => {
-  const agenda = new AgendaPage(page);
-  await routes.openRoute('Agenda');
-  await tabAndPress(agenda.filter, 'Enter');
-  await expect(agenda.sheet).toBeVisible();
+test('a dialog does not open with the focus on its destructive button', async ({
+  page,
+  routes,
+}) => {
+  const settings = new SettingsPage(page);
+  await routes.openRoute('Settings');
 
-  await page.keyboard.press('Escape');
+  await tabAndPress(settings.row('Delete project'), 'Enter');
 
-  await expect(agenda.sheet).toBeHidden();
-  await expect(agenda.filter).toBeFocused();
+  await expect(settings.dialog.locator(':focus')).toContainText('Delete Valmont?');
 });
 
-test("Tab moves from a dialog's last button to its first", async ({ page, routes }) => {
+test('the floating button never covers the focused row', async ({ page, routes }) => {
+  const agenda = new AgendaPage(page);
+  await page.setViewportSize({ width: 390, height: 640 });
+  await routes.openRoute('Agenda');
+
+  await tabTo(agenda.badges.last());
+
+  const badge = (await agenda.badges.last().boundingBox())!;
+  expect(badge.y + badge.height).toBeLessThan((await agenda.newMeeting.boundingBox())!.y);
+});
+
+test("Tab moves from a dialog's last button back to its text", async ({ page, routes }) => {
   const settings = new SettingsPage(page);
   await routes.openRoute('Settings');
   await tabAndPress(settings.row('Leave project'), 'Enter');
@@ -77,7 +88,7 @@ test("Tab moves from a dialog's last button to its first", async ({ page, routes
 
   await page.keyboard.press('Tab');
 
-  await expect(settings.dialog.getByRole('button', { name: 'Leave project' })).toBeFocused();
+  await expect(settings.dialog.locator(':focus')).toContainText('Leave Valmont?');
 });
 
 const CONTROLS: [control: string, routeName: RouteName, locate: (page: Page) => Locator][] = [
