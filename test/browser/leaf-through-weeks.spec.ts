@@ -26,7 +26,8 @@ test('the grid shows overlaps side by side, late meetings, my absences and now',
   const right = (await week.meeting('Station').boundingBox())!;
   expect(left.x + left.width).toBeLessThanOrEqual(right.x);
   expect(await week.hoursOf(week.meeting('Count', week.column('Friday')))).toEqual([21, 24]);
-  expect(await week.hoursOf(week.meeting('Count', week.column('Saturday')))).toEqual([0, 0.5]);
+  const visibleBox = week.meeting('Count', week.column('Saturday')).locator('> div');
+  expect(await week.hoursOf(visibleBox)).toEqual([0, 0.5]);
   expect(await week.hoursOf(page.getByRole('img', { name: /^Unavailable/ }))).toEqual([13, 19]);
   await expect(week.column('Tuesday').getByRole('img', { name: /^Now, 16:/ })).toBeAttached();
   await expectAccessible(page);

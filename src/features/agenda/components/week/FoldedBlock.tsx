@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
 import { usePalette } from '@/theme/usePalette';
 
 import type { Agenda, Entry } from '../../types';
+import { BlockButton } from './BlockButton';
 import { GridText } from './GridText';
 import { frameOf, lineHeightOf } from './measures';
 
@@ -23,10 +23,9 @@ interface FoldedBlockProps {
 export function FoldedBlock({ block, pieces, agenda, onPress }: FoldedBlockProps): ReactNode {
   const palette = usePalette();
   const { t } = useTranslation();
-  const { left, width } = block;
   const frame = frameOf(block);
   const count = pieces.length;
-  const alone = left === 0;
+  const alone = block.left === 0;
   const clashing = pieces.some(({ item }) => agenda.rivals.has(item));
   const meetings = pieces.map(({ item }) => item.meeting);
   const listed = alone
@@ -34,18 +33,19 @@ export function FoldedBlock({ block, pieces, agenda, onPress }: FoldedBlockProps
     : [];
 
   return (
-    <Touchable
-      aria-label={[
+    <BlockButton
+      block={block}
+      label={[
         t(alone ? 'agenda.meetings' : 'agenda.week.folded', { count }),
         ...(clashing ? [t('agenda.card.conflict')] : []),
         ...meetings.map(({ title }) => title),
       ].join(', ')}
       className={clsx(
-        'absolute overflow-hidden rounded-md border bg-primary-soft py-0.5',
+        'border bg-primary-soft',
         alone && 'pl-0.5',
         clashing ? 'border-danger' : 'border-primary-line'
       )}
-      style={{ ...frame, left, width: width - 1 }}
+
       onPress={onPress}>
       <View className="flex-row flex-wrap items-center justify-center gap-x-0.5">
         <GridText bold size={alone ? 12 : 11} color={palette.primary}>
@@ -58,6 +58,6 @@ export function FoldedBlock({ block, pieces, agenda, onPress }: FoldedBlockProps
           {title}
         </GridText>
       ))}
-    </Touchable>
+    </BlockButton>
   );
 }

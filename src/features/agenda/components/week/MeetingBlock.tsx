@@ -2,13 +2,13 @@ import type { Block, Piece } from '@quorate/core';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 
-import { Touchable } from '@/components/Touchable';
 import { formatTime, formatTimes } from '@/i18n/format';
 import { i18n } from '@/i18n/i18n';
 import { usePalette, useTints } from '@/theme/usePalette';
 
 import type { Agenda, Entry } from '../../types';
 import { describeEntry } from '../../wording';
+import { BlockButton } from './BlockButton';
 import { BlockText } from './BlockText';
 import { frameOf, lettersIn, ROOMY } from './measures';
 
@@ -31,8 +31,7 @@ export function MeetingBlock({ block, piece, agenda, onPress }: MeetingBlockProp
     : own;
   const clashing = agenda.rivals.has(entry);
 
-  const { left, width } = block;
-  const frame = frameOf(block);
+  const { width } = block;
   const times = formatTimes(meeting);
   const details =
     width < ROOMY
@@ -45,20 +44,14 @@ export function MeetingBlock({ block, piece, agenda, onPress }: MeetingBlockProp
         ].filter((line) => typeof line === 'string');
 
   return (
-    <Touchable
-      aria-label={describeEntry(entry, agenda.across, [
+    <BlockButton
+      block={block}
+      label={describeEntry(entry, agenda.across, [
         clashing && i18n.t('agenda.card.conflict'),
         continued && i18n.t('agenda.week.continued'),
       ])}
-      className={clsx(
-        'absolute overflow-hidden rounded-md py-0.5',
-        width >= ROOMY ? 'pl-1' : 'pl-0.5',
-        continued && 'rounded-t-none'
-      )}
+      className={clsx(width >= ROOMY ? 'pl-1' : 'pl-0.5', continued && 'rounded-t-none')}
       style={{
-        ...frame,
-        left,
-        width: width - 1,
         backgroundColor: tint.soft,
         borderWidth: clashing ? 1 : 0,
         borderColor: palette.danger,
@@ -73,8 +66,8 @@ export function MeetingBlock({ block, piece, agenda, onPress }: MeetingBlockProp
         struck={cancelled}
         clashing={clashing}
         width={width}
-        height={frame.height}
+        height={frameOf(block).height}
       />
-    </Touchable>
+    </BlockButton>
   );
 }
