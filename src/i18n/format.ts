@@ -29,6 +29,11 @@ export function formatTimes({ start, end }: Slot): string {
   return `${formatTime(start)}–${formatTime(end)}`;
 }
 
+/** Keeps the time ranges in `text` on one line, with a word joiner and no-break spaces. */
+export function preventRangeBreaks(text: string): string {
+  return text.replaceAll('–', '–\u2060').replace(/ (?=[AP]M)/g, '\u00a0');
+}
+
 /** "12 January" */
 export function formatDayOfMonth(moment: ConfigType): string {
   return formatDate(moment, 'MMMM');
@@ -55,7 +60,7 @@ export function formatDays(first: ConfigType, last: ConfigType): string {
 
 /** "Tue 12 Jan, 18:00–19:30" */
 export function formatSlot(slot: Slot): string {
-  return `${formatShortDay(slot.start)}, ${formatTimes(slot)}`;
+  return `${formatShortDay(slot.start)}, ${preventRangeBreaks(formatTimes(slot))}`;
 }
 
 /** French writes days and months in lower case, except where they begin a line. */

@@ -25,7 +25,8 @@ export class AgendaPage {
     this.next = this.button(/^(Next|Now), /);
     this.conflicts = this.button(/^(No|\d+) conflicts?$/);
     this.badges = this.button(/^Conflict: /);
-    this.meetings = this.button(/, \d+:\d\d( [AP]M)?–\d+:\d\d/);
+    // A word joiner follows the dash of a time range that comes after other text.
+    this.meetings = this.button(/, \d+:\d\d(\s[AP]M)?–.\d+:\d\d/);
     this.days = page.getByRole('heading', { level: 2 });
     this.earlier = this.button('Earlier meetings');
     this.filter = this.button(/^Filter by commission/);

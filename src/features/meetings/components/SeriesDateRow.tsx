@@ -1,4 +1,5 @@
 import { absentDuring, attendeesOf, groupByMeeting, type Slot, type Span } from '@quorate/core';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,11 +12,19 @@ import { Tickable } from '@/components/Tickable';
 import { MoveChoices } from '@/features/conflicts/components/MoveChoices';
 import { timesBeside } from '@/features/conflicts/utils';
 import { useProject } from '@/features/project/hooks/useProject';
-import { capitalised, formatNames, formatShortDay, formatTime, formatTimes } from '@/i18n/format';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import {
+  capitalised,
+  formatNames,
+  formatShortDay,
+  formatTime,
+  formatTimes,
+  preventRangeBreaks,
+} from '@/i18n/format';
 
 import type { DateChoices, ReviewedDate } from '../types';
 
-const MOST_NAMES = 6;
+const MAX_NAME_COUNT = 6;
 
 interface SeriesDateRowProps {
   date: ReviewedDate;
@@ -38,6 +47,7 @@ export function SeriesDateRow({
 }: SeriesDateRowProps): ReactNode {
   const { t } = useTranslation();
   const { schedule, snapshot, membersIn } = useProject();
+  const isCompact = useIsCompactLayout();
   const { start, end, commissionIds, planned, skipped, moved } = date;
   const shown = skipped ? (stored ?? date) : date;
   const day = capitalised(formatShortDay(shown.start));
@@ -79,12 +89,16 @@ export function SeriesDateRow({
         </View>
       </Tickable>
       {!skipped && (hindered || moved) && (
-        <View className="-mt-3 ml-[54px] gap-0.5 pb-2 pr-4">
+        <View className={clsx('-mt-3 gap-1.5 pb-2 pr-4', isCompact ? 'ml-4' : 'ml-[54px]')}>
           {groupByMeeting(date.conflicts).map(({ meeting, people }) => (
-            <Text key={meeting.id} variant="small" tone="danger">
-              {formatNames([...people.values()], MOST_NAMES)} · {meeting.title},{' '}
-              {timesBeside(meeting, start)}
-            </Text>
+            <View key={meeting.id} accessible>
+              <Text variant="label" tone="danger">
+                {formatNames([...people.values()], MAX_NAME_COUNT)}
+              </Text>
+              <Text variant="small" tone="muted">
+                {meeting.title} · {preventRangeBreaks(timesBeside(meeting, start))}
+              </Text>
+            </View>
           ))}
           {absent.length > 0 && (
             <Text variant="small" tone="notice">
@@ -92,14 +106,14 @@ export function SeriesDateRow({
                 count: absent.length,
                 names: formatNames(
                   absent.map(({ firstName }) => firstName),
-                  MOST_NAMES
+                  MAX_NAME_COUNT
                 ),
               })}
             </Text>
           )}
           {moved && (
-            <View className="flex-row items-center gap-2">
-              <Text variant="small" tone="muted" className="flex-1">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text variant="small" tone="muted" className="shrink">
                 {dayOf(planned.start) === dayOf(start)
                   ? t('meetings.series.movedFromTime', { time: formatTime(planned.start) })
                   : t('meetings.series.movedFromDay', { day: formatShortDay(planned.start) })}
