@@ -66,15 +66,15 @@ export function MoveSheet({ meeting, onDismiss }: MoveSheetProps): ReactNode {
           {capitalised(formatSlot(meeting))}
         </Text>
       </View>
-      <FreeSlots candidate={candidate} disabled={offline || move.isPending} onPick={pick} />
-      <Text variant="small" tone="muted">
-        {t(meeting.seriesId ? 'conflicts.move.hintSeries' : 'conflicts.move.hint')}
-      </Text>
       {failedWith(move.error, 'conflicts_changed') ? (
         <Banner tone="danger" text={t('conflicts.move.taken')} />
       ) : (
         <WriteNotice error={move.error} />
       )}
+      <FreeSlots candidate={candidate} disabled={offline || move.isPending} onPick={pick} />
+      <Text variant="small" tone="muted">
+        {t(meeting.seriesId ? 'conflicts.move.hintSeries' : 'conflicts.move.hint')}
+      </Text>
       <Button
         kind="outline"
         label={t('conflicts.move.other')}

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { COLUMN } from '@/components/column';
 import { EmptyState } from '@/components/EmptyState';
+import { PinnedArea } from '@/components/PinnedArea';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { Spinner } from '@/components/Spinner';
@@ -62,7 +63,7 @@ export function NamePicker({ session }: { session: Session }): ReactNode {
     <Screen
       title={t('join.name.title')}
       subtitle={t('join.step', { project: session.projectName, step: 1 })}
-      scroll={false}
+      scroll={!roster}
       offlineBanner={false}
       footer={
         <Button
@@ -73,23 +74,27 @@ export function NamePicker({ session }: { session: Session }): ReactNode {
           onPress={() => setDialog({ type: 'newName' })}
         />
       }>
-      <View className={clsx(COLUMN, 'gap-3 pb-3 pt-2')}>
-        <OfflineNotice />
-        {roster && (
-          <SearchField
-            label={t('join.name.search', { count: names.length })}
-            value={query}
-            onChange={setQuery}
+      {roster ? (
+        <>
+          <View className={clsx(COLUMN, 'gap-3 pb-3 pt-2')}>
+            <PinnedArea>
+              <OfflineNotice />
+            </PinnedArea>
+            <SearchField
+              label={t('join.name.search', { count: names.length })}
+              value={query}
+              onChange={setQuery}
+            />
+          </View>
+          <NameList
+            names={matchingNames}
+            busyId={step.pending?.id}
+            disabled={offline}
+            onPick={claimName}
           />
-        )}
-      </View>
-      {roster && (
-        <NameList
-          names={matchingNames}
-          busyId={step.pending?.id}
-          disabled={offline}
-          onPick={claimName}
-        />
+        </>
+      ) : (
+        <OfflineNotice />
       )}
       {isAwaitingRoster && errorUpdateCount === 0 && <Spinner />}
       {isAwaitingRoster && errorUpdateCount > 0 && (

@@ -73,6 +73,8 @@ export function MeetingEditor({ prefill, opened }: MeetingEditorProps): ReactNod
   function proceed(): void {
     if (!slot || !details) return;
     Keyboard.dismiss();
+    // Clears the error of an earlier attempt.
+    decline();
     if (series) return setReviewing(true);
     const date = { id: edited?.id ?? ids.idFor('meeting'), ...slot, ...check.report };
     save.confirm({ seriesId: null, details, dates: [date], before });

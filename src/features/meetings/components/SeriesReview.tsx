@@ -125,7 +125,7 @@ export function SeriesReview({
       }
       subtitle={`${formatTimes(requestedSlot)} · ${commissions}`}
       onBack={onBack}
-      scroll={false}
+      scroll={!preview.data}
       footer={
         <>
           <WriteNotice error={!save.question && save.error} />
