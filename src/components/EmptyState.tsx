@@ -1,5 +1,8 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -13,11 +16,17 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactNode {
+  const isCompact = useIsCompactLayout();
   return (
-    <View className="items-center gap-2 px-4 py-8">
-      <View className="mb-2 size-20 items-center justify-center rounded-full bg-primary-soft">
-        <Icon name={icon} size={36} tone="primary" />
-      </View>
+    // Without a button, the tab stop is what lets a keyboard scroll the enclosing view in Safari.
+    <View
+      tabIndex={children ? undefined : 0}
+      className={clsx('items-center gap-2 rounded-card', isCompact ? 'px-2 py-4' : 'px-4 py-8')}>
+      {!isCompact && (
+        <View className="mb-2 size-20 items-center justify-center rounded-full bg-primary-soft">
+          <Icon name={icon} size={36} tone="primary" />
+        </View>
+      )}
       <Text variant="strong" className="max-w-full text-center">
         {title}
       </Text>

@@ -5,6 +5,7 @@ import { type ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardInset } from '@/hooks/useKeyboardInset';
+import { useScrollViewTabIndex } from '@/hooks/useScrollViewTabIndex';
 import { useOffline } from '@/stores/connection';
 
 import { Banner } from './Banner';
@@ -12,6 +13,7 @@ import { COLUMN, WIDE_COLUMN } from './column';
 import { FLOATING_CLEARANCE } from './FloatingButton';
 import { FormScrollView } from './FormScrollView';
 import { Masthead, type MastheadProps } from './Masthead';
+import { PinnedArea } from './PinnedArea';
 import { SnackbarSlot } from './SnackbarSlot';
 import { Text } from './Text';
 
@@ -43,6 +45,7 @@ export function Screen({
   ...masthead
 }: ScreenProps): ReactNode {
   const { t } = useTranslation();
+  const tabIndex = useScrollViewTabIndex();
   const offline = useOffline();
   const insets = useSafeAreaInsets();
   const windowHeight = useSafeAreaFrame().height;
@@ -56,21 +59,25 @@ export function Screen({
 
   return (
     <View role="main" style={{ flex: 1, paddingBottom: keyboardInset }}>
-      {hidesMasthead ? <View style={{ height: insets.top }} /> : <Masthead {...masthead} />}
+      <PinnedArea>
+        {hidesMasthead ? <View style={{ height: insets.top }} /> : <Masthead {...masthead} />}
+      </PinnedArea>
       <View className="flex-1" style={[sides, { marginBottom: footer ? 0 : bottom }]}>
         {offline && offlineBanner && (
           <View className={clsx(column, 'pb-1 pt-2')}>
-            <Banner icon="cloud-off-outline" text={t('common.offline')}>
-              {floating ? (
-                <Text variant="small" tone="notice">
-                  {t('common.offlineNotice')}
-                </Text>
-              ) : null}
-            </Banner>
+            <PinnedArea>
+              <Banner icon="cloud-off-outline" text={t('common.offline')}>
+                {floating ? (
+                  <Text variant="small" tone="notice">
+                    {t('common.offlineNotice')}
+                  </Text>
+                ) : null}
+              </Banner>
+            </PinnedArea>
           </View>
         )}
         {scroll ? (
-          <FormScrollView ref={scrollRef} contentContainerClassName="grow">
+          <FormScrollView tabIndex={tabIndex} ref={scrollRef} contentContainerClassName="grow">
             <View
               className={clsx(column, 'grow gap-3 pt-2')}
               style={{ paddingBottom: floating ? FLOATING_CLEARANCE : 24 }}>
@@ -89,7 +96,9 @@ export function Screen({
       </View>
       {footer ? (
         <View className="border-t border-line bg-card" style={[sides, { paddingBottom: bottom }]}>
-          <View className={clsx(COLUMN, 'gap-2 py-3')}>{footer}</View>
+          <View className={clsx(COLUMN, 'gap-2 py-3')}>
+            <PinnedArea>{footer}</PinnedArea>
+          </View>
         </View>
       ) : null}
     </View>

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
-import { formatTime } from '@/i18n/format';
 import { habits } from '@/i18n/habits';
 import { useFontScale } from '@/theme/fontScale';
 
-import { type Clock, onPlainDay } from './clock';
+import { type Clock } from './clock';
 import { DateField } from './DateField';
 import { FieldError } from './FieldError';
+import { getInvalidTimeMessage } from './invalidTimeMessage';
 import {
   lengthOfDraft,
   problemOfDraft,
@@ -46,9 +46,7 @@ export function SlotFields({ value, onChange, onTyping }: SlotFieldsProps): Reac
   const scheduleValidation = useDebouncedCallback(() => markTyping(false), VALIDATION_DELAY_MS);
 
   const validationError =
-    value.start && value.end
-      ? problemOfDraft(value)
-      : t('meetings.fields.notATime', { example: formatTime(onPlainDay('18:30')) });
+    value.start && value.end ? problemOfDraft(value) : getInvalidTimeMessage();
   const error = typing ? null : validationError;
 
   function markTyping(unfinished = false): void {

@@ -4,6 +4,11 @@ import { Snackbar } from 'react-native-paper';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSnackbar } from '@/stores/snackbar';
+import { getTextSize } from '@/theme/fontScale';
+import { usePalette } from '@/theme/usePalette';
+
+import { usePinnedMaxFontScale } from './PinnedArea';
+import { Text } from './Text';
 
 /** The content width of a form, so that the snackbar does not span a wide week view. */
 const MAX_WIDTH = 648;
@@ -14,13 +19,22 @@ const dismiss = (): void => useSnackbar.setState({ snack: null });
 export function SnackbarSlot(): ReactNode {
   const focused = useIsFocused();
   const { snack } = useSnackbar();
+  const { card } = usePalette();
+  const maxFontScale = usePinnedMaxFontScale();
   useAnnouncement(focused && snack ? snack.text : null);
   if (!focused || !snack) return null;
+
+  const action = snack.action && {
+    ...snack.action,
+    contentStyle: { minHeight: 44 },
+    labelStyle: getTextSize('small', maxFontScale),
+    maxFontSizeMultiplier: maxFontScale < Infinity ? maxFontScale : undefined,
+  };
   return (
     <Snackbar
       key={snack.id}
       visible
-      action={snack.action}
+      action={action}
       duration={snack.action ? 8000 : 4000}
       onDismiss={dismiss}
       wrapperStyle={{
@@ -30,7 +44,9 @@ export function SnackbarSlot(): ReactNode {
         paddingHorizontal: 0,
       }}
       style={{ margin: 0, borderRadius: 12 }}>
-      {snack.text}
+      <Text variant="small" maxFontSizeMultiplier={maxFontScale} style={{ color: card }}>
+        {snack.text}
+      </Text>
     </Snackbar>
   );
 }

@@ -1,8 +1,10 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { getTextSize } from '@/theme/fontScale';
+
+import { MaxFontScaleContext } from './PinnedArea';
 
 const VARIANTS = {
   display: { size: 'display', classes: 'text-display font-bold' },
@@ -39,16 +41,19 @@ export function Text({
   tone = 'ink',
   className,
   style,
+  maxFontSizeMultiplier,
   ...rest
 }: TextProps): ReactNode {
   const { size, classes } = VARIANTS[variant];
-  // React Native for Web ignores `maxFontSizeMultiplier`, so the limit is also set as a style.
-  const maxFontScale = rest.maxFontSizeMultiplier;
+  const maxFontScale = Math.min(maxFontSizeMultiplier ?? Infinity, useContext(MaxFontScaleContext));
+  const isLimited = maxFontScale < Infinity;
   return (
     <NativeText
       // Without `min-w-0`, a browser lets a long word overflow its row, where a phone breaks it.
       className={clsx('min-w-0', classes, TONES[tone], className)}
-      style={maxFontScale ? [getTextSize(size, maxFontScale), style] : style}
+      maxFontSizeMultiplier={isLimited ? maxFontScale : undefined}
+      // React Native for Web ignores `maxFontSizeMultiplier`, so the limit is also set as a style.
+      style={isLimited ? [getTextSize(size, maxFontScale), style] : style}
       {...rest}
     />
   );

@@ -41,7 +41,7 @@ export function TextField({ label, error, className, style, ...rest }: TextField
   const height = rest.multiline ? undefined : INPUT_HEIGHT + extraHeight;
   // Not set in `style`: Paper would then scale the floating label down to a fixed 12 points.
   const textSize = getTextSize('body');
-  const labelSize = getTextSize('body', MAX_LABEL_FONT_SCALE);
+  const labelSize = { fontSize: getTextSize('body', MAX_LABEL_FONT_SCALE).fontSize };
   return (
     <View className={clsx('gap-1', className)} style={{ paddingTop: extraMarginTop }}>
       <TextInput

@@ -2,7 +2,7 @@ import { useFontScale } from '@/theme/fontScale';
 import { TEXT_SIZES } from '@/theme/tokens';
 
 /** Paper clips the top of a floating label that is scaled further than this. */
-export const MAX_LABEL_FONT_SCALE = 1.3;
+export const MAX_LABEL_FONT_SCALE = 1.2;
 
 interface FieldGrowth {
   extraHeight: number;

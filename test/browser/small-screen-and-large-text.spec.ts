@@ -1,6 +1,6 @@
 import { expect, seedCouncil, signIn } from './fixtures';
 import { MeetingEditorPage } from './pages/meetings';
-import { findClippedTexts, setFontScale } from './support/layout';
+import { findClippedTexts, findShortScrollViews, setFontScale } from './support/layout';
 import { ROUTE_NAMES, test } from './support/routes';
 
 test.use({ viewport: { width: 320, height: 568 } });
@@ -16,10 +16,11 @@ for (const { locale, fontScale } of CONFIGURATIONS) {
   test.describe(`${locale}, text at ${fontScale * 100}%`, () => {
     test.use({ locale });
 
-    test('no text overflows horizontally on any route', async ({ page, routes }) => {
+    test('no route has clipped text or too little room to scroll', async ({ page, routes }) => {
       await setFontScale(page, fontScale);
       await routes.checkRoutes(ROUTE_NAMES, async () => {
         await expect.poll(() => findClippedTexts(page)).toEqual([]);
+        expect(await findShortScrollViews(page)).toEqual([]);
       });
     });
   });
@@ -35,6 +36,7 @@ test("input text follows the browser's font size", async ({ page, routes }) => {
 });
 
 test('the header title grows by at most half', async ({ page, routes }) => {
+  await page.setViewportSize({ width: 1280, height: 1200 });
   await setFontScale(page, 2);
   await routes.openRoute('Agenda');
 

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 const DEFAULT_FONT_SIZE = 16;
 const MIN_TARGET_SIZE = 44;
+const MIN_SCROLL_VIEW_HEIGHT = 160;
 
 /** Changes the browser's default font size setting. Call it before the app loads. */
 export async function setFontScale(page: Page, fontScale: number): Promise<void> {
@@ -23,7 +24,10 @@ export function findClippedTexts(page: Page): Promise<string[]> {
     while (walker.nextNode()) {
       const textNode = walker.currentNode;
       const parent = textNode.parentElement!;
-      if (!parent.checkVisibility({ opacityProperty: true }) || parent.closest('.sr-only'))
+      if (
+        !parent.checkVisibility({ opacityProperty: true }) ||
+        parent.closest('.sr-only, textarea')
+      )
         continue;
 
       const range = document.createRange();
@@ -46,6 +50,40 @@ export function findClippedTexts(page: Page): Promise<string[]> {
     }
     return clippedTexts;
   });
+}
+
+/** Returns each time range, and each word of up to 12 letters, that is split across lines. */
+export function findSplitWords(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const splitWords: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      const textNode = walker.currentNode;
+      for (const match of textNode.textContent!.matchAll(/\d\d:\d\d–\D?\d\d:\d\d|\p{L}+/gu)) {
+        const [word] = match;
+        const range = document.createRange();
+        range.setStart(textNode, match.index);
+        range.setEnd(textNode, match.index + word.length);
+        const lineTops = new Set([...range.getClientRects()].map(({ top }) => top));
+        if (word.length <= 12 && lineTops.size > 1) splitWords.push(word);
+      }
+    }
+    return splitWords;
+  });
+}
+
+/** Returns the height of each vertical scroll view that pinned content has left too little room. */
+export function findShortScrollViews(page: Page): Promise<number[]> {
+  return page.locator('div').evaluateAll(
+    (elements, minHeight) =>
+      elements
+        .filter((element) => getComputedStyle(element).overflowY === 'auto')
+        .filter(
+          ({ clientHeight, scrollHeight }) => clientHeight < Math.min(scrollHeight - 1, minHeight)
+        )
+        .map(({ clientHeight }) => clientHeight),
+    MIN_SCROLL_VIEW_HEIGHT
+  );
 }
 
 /** Returns the name of each visible control whose touch target is less than 44 points tall. */

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import type { CalendarDay } from '@/components/calendarDays';
 import { DateField } from '@/components/DateField';
 import { Segments } from '@/components/Segments';
 import { TimeField } from '@/components/TimeField';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useFontScale } from '@/theme/fontScale';
 
 import { type AbsenceDraft, lastDayAfterMove } from '../absenceDraft';
@@ -22,7 +23,10 @@ interface AbsenceFieldsProps {
 
 export function AbsenceFields({ control, today, errorId }: AbsenceFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const timeFieldStyle = { width: TIME_WIDTH * useFontScale() };
+  const fontScale = useFontScale();
+  const timeFieldStyle: ViewStyle = {
+    width: useIsCompactLayout() ? '100%' : TIME_WIDTH * fontScale,
+  };
   const { value: draft, onChange } = useController({ control, name: 'draft' }).field;
   const updateDraft = (changes: Partial<AbsenceDraft>): void => onChange({ ...draft, ...changes });
   const hasTimeFields = draft.extent === 'hours';

@@ -13,12 +13,14 @@ import { Text } from '@/components/Text';
 import { WriteNotice } from '@/components/WriteNotice';
 import { useProject } from '@/features/project/hooks/useProject';
 import { useNow } from '@/hooks/useNow';
+import { useScrollViewTabIndex } from '@/hooks/useScrollViewTabIndex';
 import { useOffline } from '@/stores/connection';
 
 import { AbsenceCard } from './AbsenceCard';
 
 export function AbsencesScreen(): ReactNode {
   const { t } = useTranslation();
+  const tabIndex = useScrollViewTabIndex();
   const navigation = useNavigation();
   const { snapshot, me } = useProject();
   const offline = useOffline();
@@ -44,6 +46,7 @@ export function AbsencesScreen(): ReactNode {
         </>
       }>
       <FlatList
+        tabIndex={tabIndex}
         data={mine}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <AbsenceCard absence={item} now={now} />}

@@ -3,11 +3,10 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { CommissionChip } from '@/components/CommissionChip';
+import { CommissionChipButton } from '@/components/CommissionChipButton';
 import { IconButton } from '@/components/IconButton';
 import { PillButton } from '@/components/PillButton';
 import { Segments } from '@/components/Segments';
-import { Touchable } from '@/components/Touchable';
 import { changeAgendaView, useAgendaView } from '@/stores/agendaView';
 
 import type { Agenda } from '../types';
@@ -32,15 +31,16 @@ function ActiveFilter({ agenda: { filter, setFilter }, onFilterPress }: ViewBarP
         />
       ) : (
         filter.map((commission) => (
-          <Touchable
+          <CommissionChipButton
             key={commission.id}
             aria-label={t('agenda.filter.remove', { name: commission.name })}
-            className="min-h-11 max-w-full justify-center rounded-full"
+
             onPress={() =>
               setFilter(filter.filter((other) => other !== commission).map(({ id }) => id))
-            }>
-            <CommissionChip commission={commission} icon="close" />
-          </Touchable>
+            }
+            commission={commission}
+            icon="close"
+          />
         ))
       )}
       {filter.length > MOST_CHIPS && (

@@ -7,6 +7,7 @@ import type { ScreenProps } from '@/app/routes';
 import { Button } from '@/components/Button';
 import { COLUMN } from '@/components/column';
 import { IconButton } from '@/components/IconButton';
+import { PinnedArea } from '@/components/PinnedArea';
 import { Screen } from '@/components/Screen';
 import { Segments } from '@/components/Segments';
 import { WriteNotice } from '@/components/WriteNotice';
@@ -82,12 +83,14 @@ export function CommissionDetailScreen({
       }
       footer={footer}>
       <View className={`${COLUMN} py-2`}>
-        <Segments
-          label={t('commissions.show')}
-          options={VIEWS.map((value) => ({ value, label: t(`commissions.views.${value}`) }))}
-          value={view}
-          onChange={setView}
-        />
+        <PinnedArea>
+          <Segments
+            label={t('commissions.show')}
+            options={VIEWS.map((value) => ({ value, label: t(`commissions.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+        </PinnedArea>
       </View>
       {view === 'members' ? (
         <CommissionMembers commissionId={commissionId} members={members} />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Initials } from '@/components/Initials';
 import { Rule } from '@/components/RowCard';
 import { Text } from '@/components/Text';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { formatNames } from '@/i18n/format';
 
 import { isCut, timesBeside } from '../utils';
@@ -13,21 +14,23 @@ import { SeeEverybody } from './SeeEverybody';
 
 const MAX_COUNTS = { meetings: 3, names: 4, chips: 2 };
 
+function Avatar({ names, count }: { names: string; count: number }): ReactNode {
+  if (count === 1) return <Initials name={names} />;
+  return (
+    <View aria-hidden className="size-10 items-center justify-center rounded-full bg-danger-soft">
+      <Text variant="label" tone="danger" maxFontSizeMultiplier={1}>
+        {count}
+      </Text>
+    </View>
+  );
+}
+
 function BookedRow({ meeting, people, day }: ConflictGroup & { day: string }): ReactNode {
+  const isCompact = useIsCompactLayout();
   const names = formatNames([...people.values()], MAX_COUNTS.names);
   return (
     <View accessible className="mx-4 flex-row gap-3 border-t border-line py-2.5">
-      {people.size === 1 ? (
-        <Initials name={names} />
-      ) : (
-        <View
-          aria-hidden
-          className="size-10 items-center justify-center rounded-full bg-danger-soft">
-          <Text variant="label" tone="danger" maxFontSizeMultiplier={1}>
-            {people.size}
-          </Text>
-        </View>
-      )}
+      {!isCompact && <Avatar names={names} count={people.size} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text variant="strong" className="max-w-full">

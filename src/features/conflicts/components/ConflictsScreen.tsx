@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { dayOf } from '@/components/calendarDays';
 import { COLUMN } from '@/components/column';
 import { EmptyState } from '@/components/EmptyState';
+import { PinnedArea } from '@/components/PinnedArea';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Segments } from '@/components/Segments';
@@ -45,19 +46,21 @@ export function ConflictsScreen({ navigation, route }: ScreenProps<'Conflicts'>)
   return (
     <Screen title={t('conflicts.title')} subtitle={snapshot.project.name} scroll={false}>
       <View className={clsx(COLUMN, 'flex-row flex-wrap items-center justify-between gap-2 py-2')}>
-        <Segments
-          fitContent
-          label={t('conflicts.list.whose')}
-          options={[
-            { value: 'mine', label: t('conflicts.list.mine') },
-            { value: 'everyone', label: t('conflicts.list.everyone') },
-          ]}
-          value={whose}
-          onChange={show}
-        />
-        <Text role="status" variant="small" tone="muted">
-          {clashes.length > 0 && t('conflicts.list.count', { count: clashes.length })}
-        </Text>
+        <PinnedArea>
+          <Segments
+            fitContent
+            label={t('conflicts.list.whose')}
+            options={[
+              { value: 'mine', label: t('conflicts.list.mine') },
+              { value: 'everyone', label: t('conflicts.list.everyone') },
+            ]}
+            value={whose}
+            onChange={show}
+          />
+          <Text role="status" variant="small" tone="muted">
+            {clashes.length > 0 && t('conflicts.list.count', { count: clashes.length })}
+          </Text>
+        </PinnedArea>
       </View>
       <FlatList
         key={whose}

@@ -9,6 +9,7 @@ import { COLUMN } from '@/components/column';
 import { EmptyState } from '@/components/EmptyState';
 import { Initials } from '@/components/Initials';
 import { Row } from '@/components/Row';
+import { useScrollViewTabIndex } from '@/hooks/useScrollViewTabIndex';
 import { formatNames } from '@/i18n/format';
 import { usePalette } from '@/theme/usePalette';
 
@@ -26,6 +27,7 @@ interface NameListProps {
 
 export function NameList({ names, busyId, disabled, onPick }: NameListProps): ReactNode {
   const { t } = useTranslation();
+  const tabIndex = useScrollViewTabIndex();
   const { primary } = usePalette();
 
   function renderStatus({ id, claimed }: ListedName): ReactNode {
@@ -35,6 +37,7 @@ export function NameList({ names, busyId, disabled, onPick }: NameListProps): Re
 
   return (
     <FlatList
+      tabIndex={tabIndex}
       data={names}
       keyExtractor={({ id }) => id}
       initialNumToRender={14}

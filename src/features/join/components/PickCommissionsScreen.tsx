@@ -16,6 +16,7 @@ import { WriteNotice } from '@/components/WriteNotice';
 import { SeatClashes } from '@/features/conflicts/components/SeatClashes';
 import { useProject } from '@/features/project/hooks/useProject';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useOffline } from '@/stores/connection';
 import { amendSession } from '@/stores/sessions';
 import { say } from '@/stores/snackbar';
@@ -28,6 +29,7 @@ export function PickCommissionsScreen({ navigation }: ScreenProps<'PickCommissio
   const { t } = useTranslation();
   const { id, session, me, schedule } = useProject();
   const offline = useOffline();
+  const isCompact = useIsCompactLayout();
   const askForNotifications = useAskForNotifications();
   const { commissions, chosenIds, added, dropped, changed, choose, save } = useMySeats();
   const [joining] = useState(session.resumeAt === 'PickCommissions');
@@ -74,7 +76,7 @@ export function PickCommissionsScreen({ navigation }: ScreenProps<'PickCommissio
         </>
       }>
       <View className="flex-row items-center gap-3 px-1 pb-1">
-        <Initials name={me.firstName} size={48} />
+        {!isCompact && <Initials name={me.firstName} size={48} />}
         <View className="flex-1">
           <Text variant="heading">
             {joining ? t('join.commissions.hello', { name: me.firstName }) : me.firstName}

@@ -1,4 +1,5 @@
 import { attendeesOf, type Meeting } from '@quorate/core';
+import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,12 +10,14 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { SoftCard } from '@/components/SoftCard';
 import { Text } from '@/components/Text';
 import { useProject } from '@/features/project/hooks/useProject';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 const INITIAL_VISIBLE_COUNT = 18;
 
 export function InvitedPeople({ meeting: { commissionIds } }: { meeting: Meeting }): ReactNode {
   const { t } = useTranslation();
   const { schedule, snapshot, membersIn } = useProject();
+  const isCompact = useIsCompactLayout();
   const [visibleCount, setVisibleCount] = useState(INITIAL_VISIBLE_COUNT);
   const attendees = membersIn([
     ...attendeesOf(schedule.seating, commissionIds),
@@ -24,7 +27,8 @@ export function InvitedPeople({ meeting: { commissionIds } }: { meeting: Meeting
   ]);
 
   return (
-    <View role="region" aria-label={t('meetings.detail.invited')} className="gap-3">
+    // On a cancelled meeting this may be the only tab stop, which Safari needs to scroll by keyboard.
+    <View role="region" tabIndex={0} aria-label={t('meetings.detail.invited')} className="gap-3">
       <SectionTitle title={t('meetings.detail.invited')}>
         <Text variant="small" tone="muted">
           {t('common.people', { count: attendees.length })}
@@ -39,7 +43,10 @@ export function InvitedPeople({ meeting: { commissionIds } }: { meeting: Meeting
               <View
                 key={id}
                 role="listitem"
-                className="min-w-[50%] max-w-full flex-row items-center gap-2 pr-2 sm:min-w-[33%]">
+                className={clsx(
+                  'max-w-full flex-row items-center gap-2 pr-2',
+                  isCompact ? 'w-full' : 'min-w-[50%] sm:min-w-[33%]'
+                )}>
                 <Initials name={firstName} size={32} />
                 <Text className="min-w-0 shrink">{firstName}</Text>
               </View>

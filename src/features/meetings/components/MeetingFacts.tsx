@@ -11,6 +11,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { RowCard } from '@/components/RowCard';
 import { Text } from '@/components/Text';
 import { useProject } from '@/features/project/hooks/useProject';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { capitalised, formatLongDay, formatShortDay, formatSlot, formatTimes } from '@/i18n/format';
 
 import { slotInOwnZone } from '../zones';
@@ -22,9 +23,10 @@ interface FactProps {
 }
 
 function Fact({ icon, text, remark }: FactProps): ReactNode {
+  const isCompact = useIsCompactLayout();
   return (
     <View className="flex-row gap-3">
-      <Icon name={icon} tone="primary" />
+      {!isCompact && <Icon name={icon} tone="primary" />}
       <View className="flex-1">
         <Text selectable>{text}</Text>
         {remark ? (
@@ -62,6 +64,7 @@ export function MeetingFacts({ meeting, following, now }: MeetingFactsProps): Re
           aria-level={2}
           selectable
           variant="title"
+          maxFontSizeMultiplier={1.5}
           tone={cancelled ? 'muted' : 'ink'}
           className={clsx(cancelled && 'line-through')}>
           {meeting.title}

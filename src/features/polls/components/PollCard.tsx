@@ -10,6 +10,7 @@ import { SoftCard } from '@/components/SoftCard';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useProject } from '@/features/project/hooks/useProject';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 import { describeClosing, describeTurnout, labelOf, voterIds } from '../utils';
 import { PollAudience } from './PollAudience';
@@ -32,6 +33,7 @@ export function PollCard({ poll, closed }: PollCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const project = useProject();
+  const isCompact = useIsCompactLayout();
   const [winner, ...tied] = closed ? pollWinners(poll) : [];
   const closing = !closed && poll.closesAt && describeClosing(poll.closesAt);
 
@@ -57,7 +59,7 @@ export function PollCard({ poll, closed }: PollCardProps): ReactNode {
             <PollAudience poll={poll} most={3} />
           </View>
         </View>
-        <Icon name="chevron-right" />
+        {!isCompact && <Icon name="chevron-right" />}
       </Touchable>
     </SoftCard>
   );

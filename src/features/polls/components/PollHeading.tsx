@@ -21,7 +21,7 @@ export function PollHeading({ poll, closed }: { poll: Poll; closed: boolean }): 
 
   return (
     <SoftCard className="gap-1 p-4">
-      <Text role="heading" aria-level={2} variant="heading">
+      <Text role="heading" aria-level={2} variant="heading" maxFontSizeMultiplier={1.8}>
         {poll.question}
       </Text>
       <Text variant="small" tone="muted">

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { dayOf } from '@/components/calendarDays';
-import { onPlainDay } from '@/components/clock';
 import { DateField } from '@/components/DateField';
 import { FieldError } from '@/components/FieldError';
+import { getInvalidTimeMessage } from '@/components/invalidTimeMessage';
 import { RowCard } from '@/components/RowCard';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TimeField } from '@/components/TimeField';
-import { formatTime } from '@/i18n/format';
 
 import { usualClosing } from '../draft';
 import type { PollDraft } from '../types';
@@ -21,7 +20,6 @@ export function VotingFields({ staysMultiple }: { staysMultiple: boolean }): Rea
   const { field: multiple } = useController<PollDraft, 'multiChoice'>({ name: 'multiChoice' });
   const { field, fieldState } = useController<PollDraft, 'closesAt'>({ name: 'closesAt' });
   const closing = field.value;
-  const notATime = t('meetings.fields.notATime', { example: formatTime(onPlainDay('18:30')) });
 
   return (
     <>
@@ -58,7 +56,9 @@ export function VotingFields({ staysMultiple }: { staysMultiple: boolean }): Rea
             />
           </View>
           {fieldState.error && (
-            <FieldError message={closing.clock ? fieldState.error.message : notATime} />
+            <FieldError
+              message={closing.clock ? fieldState.error.message : getInvalidTimeMessage()}
+            />
           )}
         </View>
       )}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { COLUMN } from '@/components/column';
 import { IconButton } from '@/components/IconButton';
+import { PinnedArea } from '@/components/PinnedArea';
 import { SeatClashes } from '@/features/conflicts/components/SeatClashes';
 import { useProject } from '@/features/project/hooks/useProject';
 
@@ -44,7 +45,9 @@ export function ClashTray({ seats, onDismiss, children }: ClashTrayProps): React
               onLayout={({ nativeEvent: { layout } }) =>
                 setSize({ height: layout.height, tallest: Math.max(tallest, layout.height) })
               }>
-              <SeatClashes seats={taken} dropped={dropped} />
+              <PinnedArea>
+                <SeatClashes seats={taken} dropped={dropped} />
+              </PinnedArea>
             </View>
             {height > 0 && (
               <IconButton

@@ -1,4 +1,5 @@
 import { type Colour, COLOURS } from '@quorate/core';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +7,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTints } from '@/theme/usePalette';
 
 export function ColourChoice({
@@ -17,6 +19,7 @@ export function ColourChoice({
 }): ReactNode {
   const { t } = useTranslation();
   const tints = useTints();
+  const isCompact = useIsCompactLayout();
   return (
     <View role="radiogroup" aria-label={t('setup.colour')} className="flex-row flex-wrap">
       {COLOURS.map((colour) => {
@@ -26,7 +29,10 @@ export function ColourChoice({
             key={colour}
             role="radio"
             aria-checked={chosen}
-            className="min-w-[25%] items-center gap-1 rounded-xl px-1 py-2"
+            className={clsx(
+              'items-center gap-1 rounded-xl px-1 py-2',
+              isCompact ? 'min-w-[50%]' : 'min-w-[25%]'
+            )}
             style={chosen && { backgroundColor: tints[colour].soft }}
             onPress={() => onChange(colour)}>
             <View

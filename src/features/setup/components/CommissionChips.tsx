@@ -2,9 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { CommissionChip } from '@/components/CommissionChip';
+import { CommissionChipButton } from '@/components/CommissionChipButton';
 import { PillButton } from '@/components/PillButton';
-import { Touchable } from '@/components/Touchable';
 import { useOffline } from '@/stores/connection';
 
 import { useShownRoster } from '../hooks/useShownRoster';
@@ -29,17 +28,15 @@ export function CommissionChips({ showAll, onOpen, onAdd }: CommissionChipsProps
   return (
     <View className="mb-2 flex-row flex-wrap gap-x-1.5">
       {commissions.slice(0, most).map((commission) => (
-        <Touchable
+        <CommissionChipButton
           key={commission.id}
           aria-label={t('setup.edit', { name: commission.name })}
           disabled={unsaved.has(commission.id)}
-          className="min-h-11 max-w-full justify-center rounded-full"
-          onPress={() => onOpen(commission.id)}>
-          <CommissionChip
-            commission={commission}
-            icon={unsaved.get(commission.id) === 'failed' ? 'alert-circle' : undefined}
-          />
-        </Touchable>
+
+          onPress={() => onOpen(commission.id)}
+          commission={commission}
+          icon={unsaved.get(commission.id) === 'failed' ? 'alert-circle' : undefined}
+        />
       ))}
       {commissions.length > most && (
         <PillButton

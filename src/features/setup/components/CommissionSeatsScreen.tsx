@@ -13,6 +13,7 @@ import { PillButton } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
+import { useScrollViewTabIndex } from '@/hooks/useScrollViewTabIndex';
 import { useOffline } from '@/stores/connection';
 import { useTints } from '@/theme/usePalette';
 
@@ -27,6 +28,7 @@ const SEARCH_FROM = 13;
 /** One column of the grid, as a checklist. */
 export function CommissionSeatsScreen({ route }: ScreenProps<'CommissionSeats'>): ReactNode {
   const { t } = useTranslation();
+  const tabIndex = useScrollViewTabIndex();
   const { members, commissions, seating, isSeated } = useShownRoster();
   const tints = useTints();
   const offline = useOffline();
@@ -91,6 +93,7 @@ export function CommissionSeatsScreen({ route }: ScreenProps<'CommissionSeats'>)
       <ClashTray seats={ticked} onDismiss={forget}>
         {(clearance) => (
           <FlatList
+            tabIndex={tabIndex}
             data={found}
             initialNumToRender={20}
             windowSize={7}

@@ -8,6 +8,7 @@ import { gesturesBundle } from '@/app/bundles';
 import { WIDE_COLUMN } from '@/components/column';
 import { IconButton } from '@/components/IconButton';
 import { PillButton } from '@/components/PillButton';
+import { MaxFontScaleContext } from '@/components/PinnedArea';
 import { SoftCard } from '@/components/SoftCard';
 import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
@@ -26,6 +27,7 @@ import { HistoryFailure } from '../HistoryFailure';
 import { NothingShown } from '../NothingShown';
 import { ViewBar } from '../ViewBar';
 import { DaySheet } from './DaySheet';
+import { MAX_FONT_SCALE } from './measures';
 
 const WeekGrid = gesturesBundle.createComponent((components) => components.WeekGrid);
 
@@ -68,57 +70,59 @@ export function AgendaWeek({
 
   return (
     <View className={clsx(WIDE_COLUMN, 'flex-1 py-2')}>
-      <ViewBar agenda={agenda} onFilterPress={actions.showFilter} />
-      <View className="-ml-3 flex-row items-center">
-        <IconButton
-          icon="chevron-left"
-          tone="ink"
-          label={t('agenda.week.previous')}
-          onPress={() => turnTo(week - 1)}
-        />
-        <Text
-          role="heading"
-          aria-level={2}
-          aria-live="polite"
-          variant="strong"
-          maxFontSizeMultiplier={1.3}
-          className="shrink text-center"
-          style={{ width: TITLE_WIDTH }}>
-          {weekTitle}
-        </Text>
-        <IconButton
-          icon="chevron-right"
-          tone="ink"
-          label={t('agenda.week.next')}
-          onPress={() => turnTo(week + 1)}
-        />
-        <PillButton label={t('agenda.today')} className="ml-auto" onPress={() => turnTo(0)} />
-      </View>
-      <SoftCard
-        className={clsx('flex-1', phone && '-mx-2')}
-        // A browser gives no width to a screen that another covers, and the grid must keep its place.
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
-        {width > 0 && (
-          <WeekGrid
-            agenda={agenda}
-            week={week}
-            entries={nearby}
-            width={width}
-            onTurn={turnTo}
-            onDayPress={open}
-            onSlotPress={offline ? () => say(t('common.offlineNotice')) : actions.newMeeting}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <ViewBar agenda={agenda} onFilterPress={actions.showFilter} />
+        <View className="-ml-3 flex-row items-center">
+          <IconButton
+            icon="chevron-left"
+            tone="ink"
+            label={t('agenda.week.previous')}
+            onPress={() => turnTo(week - 1)}
           />
-        )}
-        <View
-          pointerEvents="box-none"
-          className="absolute top-16 w-full max-w-dialog self-center pl-12 pr-4">
-          {history.state === 'loading' && <Spinner />}
-          {history.state === 'failed' && <HistoryFailure onRetry={history.retry} />}
-          {history.state === 'ready' && inWeek.shown.length === 0 && (
-            <NothingShown agenda={agenda} period="week" others={inWeek.others} />
-          )}
+          <Text
+            role="heading"
+            aria-level={2}
+            aria-live="polite"
+            variant="strong"
+
+            className="shrink text-center"
+            style={{ width: TITLE_WIDTH }}>
+            {weekTitle}
+          </Text>
+          <IconButton
+            icon="chevron-right"
+            tone="ink"
+            label={t('agenda.week.next')}
+            onPress={() => turnTo(week + 1)}
+          />
+          <PillButton label={t('agenda.today')} className="ml-auto" onPress={() => turnTo(0)} />
         </View>
-      </SoftCard>
+        <SoftCard
+          className={clsx('flex-1', phone && '-mx-2')}
+          // A browser gives no width to a screen that another covers, and the grid must keep its place.
+          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
+          {width > 0 && (
+            <WeekGrid
+              agenda={agenda}
+              week={week}
+              entries={nearby}
+              width={width}
+              onTurn={turnTo}
+              onDayPress={open}
+              onSlotPress={offline ? () => say(t('common.offlineNotice')) : actions.newMeeting}
+            />
+          )}
+          <View
+            pointerEvents="box-none"
+            className="absolute top-16 w-full max-w-dialog self-center pl-12 pr-4">
+            {history.state === 'loading' && <Spinner />}
+            {history.state === 'failed' && <HistoryFailure onRetry={history.retry} />}
+            {history.state === 'ready' && inWeek.shown.length === 0 && (
+              <NothingShown agenda={agenda} period="week" others={inWeek.others} />
+            )}
+          </View>
+        </SoftCard>
+      </MaxFontScaleContext>
       {openDay && (
         <DaySheet
           agenda={agenda}

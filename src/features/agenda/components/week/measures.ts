@@ -5,7 +5,11 @@ import { habits } from '@/i18n/habits';
 import { BROWSER_FONT_SCALE } from '@/theme/fontScale';
 
 /** Seven days share the width, so the grid's text grows only so far. A day's sheet shows it all. */
-export const SCALE = Math.min(Math.max(PixelRatio.getFontScale() * BROWSER_FONT_SCALE, 1), 1.3);
+export const MAX_FONT_SCALE = 1.3;
+export const SCALE = Math.min(
+  Math.max(PixelRatio.getFontScale() * BROWSER_FONT_SCALE, 1),
+  MAX_FONT_SCALE
+);
 
 export const POINTS_PER_MINUTE = (50 * SCALE) / 60;
 export const GUTTER = (habits.twelveHour ? 40 : 26) * SCALE;

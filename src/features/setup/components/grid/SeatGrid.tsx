@@ -4,6 +4,7 @@ import { Animated, Platform, useWindowDimensions, View } from 'react-native';
 
 import { WIDE_COLUMN } from '@/components/column';
 import { FormScrollView } from '@/components/FormScrollView';
+import { MaxFontScaleContext } from '@/components/PinnedArea';
 import { Text } from '@/components/Text';
 import { useOffline } from '@/stores/connection';
 import { useFontScale } from '@/theme/fontScale';
@@ -19,6 +20,8 @@ import { GridRow } from './GridRow';
 const SCREEN_HEADER_AND_FOOTER_HEIGHT = 180;
 /** Used until `children` has been measured. */
 const ESTIMATED_CHILDREN_HEIGHT = 280;
+/** Names and columns share the width. A commission's checklist shows its seats at any scale. */
+const MAX_FONT_SCALE = 1.3;
 
 interface SeatGridProps {
   /** Scrolls away above the grid, which then has the whole screen. */
@@ -40,7 +43,7 @@ export function SeatGrid({ children, clearance, onTick, onOpenMember }: SeatGrid
     width: screen.width - 32,
     height: ESTIMATED_CHILDREN_HEIGHT,
   });
-  const textScale = Math.max(useFontScale(), 1);
+  const textScale = Math.min(Math.max(useFontScale(), 1), MAX_FONT_SCALE);
 
   // Derived from the window, because the scroll view's own height changes with the keyboard.
   const viewportHeight = screen.height - SCREEN_HEADER_AND_FOOTER_HEIGHT;
@@ -65,7 +68,9 @@ export function SeatGrid({ children, clearance, onTick, onOpenMember }: SeatGrid
         {children}
       </View>
       <View>
-        <GridHeader sizes={sizes} columns={columns} />
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+          <GridHeader sizes={sizes} columns={columns} />
+        </MaxFontScaleContext>
       </View>
       <View className="overflow-hidden rounded-b-card bg-card">
         <Animated.ScrollView
@@ -84,23 +89,25 @@ export function SeatGrid({ children, clearance, onTick, onOpenMember }: SeatGrid
               height: members.length * rowHeight,
               width: Math.max(nameWidth + commissions.length * columnWidth, childrenSize.width),
             }}>
-            {members.slice(startIndex, endIndex).map((member, index) => (
-              <GridRow
-                key={member.id}
-                memberId={member.id}
-                firstName={member.firstName}
-                joinedCommissionIds={seating.commissionsOf.get(member.id)?.join() ?? ''}
-                state={unsaved.get(member.id)}
-                columns={columns.rendered}
-                scrollX={columns.scrollX}
-                top={(startIndex + index) * rowHeight}
-                height={rowHeight}
-                nameWidth={nameWidth}
-                disabled={offline}
-                onTick={onTick}
-                onOpen={onOpenMember}
-              />
-            ))}
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>
+              {members.slice(startIndex, endIndex).map((member, index) => (
+                <GridRow
+                  key={member.id}
+                  memberId={member.id}
+                  firstName={member.firstName}
+                  joinedCommissionIds={seating.commissionsOf.get(member.id)?.join() ?? ''}
+                  state={unsaved.get(member.id)}
+                  columns={columns.rendered}
+                  scrollX={columns.scrollX}
+                  top={(startIndex + index) * rowHeight}
+                  height={rowHeight}
+                  nameWidth={nameWidth}
+                  disabled={offline}
+                  onTick={onTick}
+                  onOpen={onOpenMember}
+                />
+              ))}
+            </MaxFontScaleContext>
           </View>
         </Animated.ScrollView>
       </View>

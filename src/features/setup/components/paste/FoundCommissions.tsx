@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CommissionChip } from '@/components/CommissionChip';
-import { Touchable } from '@/components/Touchable';
+import { CommissionChipButton } from '@/components/CommissionChipButton';
 
 import type { Preview } from '../../preview';
 import { Tally } from './Tally';
@@ -21,13 +20,14 @@ export function FoundCommissions({ commissions, onOpen }: FoundCommissionsProps)
       <Tally title={t('common.commissions', { count: commissions.length })} of={commissions} />
       <View className="flex-row flex-wrap gap-x-1.5">
         {commissions.map(({ name, colour, isNew }) => (
-          <Touchable
+          <CommissionChipButton
             key={name}
             aria-label={`${name}, ${t(isNew ? 'setup.paste.new' : 'setup.paste.known')}`}
-            className="min-h-11 max-w-full justify-center rounded-full"
-            onPress={() => onOpen(name)}>
-            <CommissionChip commission={{ name, colour }} icon={isNew ? undefined : 'check'} />
-          </Touchable>
+
+            onPress={() => onOpen(name)}
+            commission={{ name, colour }}
+            icon={isNew ? undefined : 'check'}
+          />
         ))}
       </View>
     </View>

@@ -12,6 +12,7 @@ import { FormScrollView } from '@/components/FormScrollView';
 import { Initials } from '@/components/Initials';
 import { Row } from '@/components/Row';
 import { SeatClashes } from '@/features/conflicts/components/SeatClashes';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 import { respell } from '../../answers';
 import type { PastedList } from '../../hooks/usePastedList';
@@ -25,10 +26,12 @@ import { Tally } from './Tally';
 
 function Standing({ person: { isNew, newSeats } }: { person: Person }): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   if (isNew) return <Badge kind="primary" label={t('setup.paste.new')} />;
   const count = newSeats.length;
   return (
-    <View className="max-w-[40%] items-end gap-1">
+    <View
+      className={clsx('gap-1', isCompact ? 'w-full flex-row flex-wrap' : 'max-w-[40%] items-end')}>
       <Badge label={t('setup.paste.known')} />
       {count > 0 && <Badge kind="primary" label={`+${t('setup.seats', { count })}`} />}
     </View>
