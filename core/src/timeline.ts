@@ -28,18 +28,6 @@ export function buildTimeline<M extends MeetingSummary & Pick<Meeting, 'status'>
     .sort(compareBookings);
 }
 
-/** Returns a copy of `timeline` without the meetings in `removedIds`, and with `addedMeetings`. */
-export function updateTimeline(
-  timeline: Timeline,
-  removedIds: ReadonlySet<string>,
-  addedMeetings: readonly (MeetingSummary & Pick<Meeting, 'status'>)[]
-): Timeline {
-  return timeline
-    .filter(({ meeting }) => !removedIds.has(meeting.id))
-    .concat(buildTimeline(addedMeetings))
-    .sort(compareBookings);
-}
-
 function firstStartingFrom(timeline: Timeline, time: number): number {
   let [low, high] = [0, timeline.length];
   while (low < high) {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Context } from './context';
 import { Refusal } from './errors';
 import { type Caller, readmit } from './features/devices/access';
-import { type MeetingWrites, recordMeetingWrites } from './features/meetings/timelineCache';
+import { type MeetingWrites, recordMeetingWrites } from './features/meetings/writeRecorder';
 import { deliver } from './features/notifications/delivery';
 import type { SentNotification } from './features/notifications/repository';
 import type { ProjectRecord } from './features/projects/repository';
@@ -74,17 +74,13 @@ export async function applyChange<T>(
 ): Promise<T> {
   const { projectId } = admitted;
   const outgoing: SentNotification[] = [];
-  const meetingWrites: MeetingWrites = {
-    changedIds: new Set(),
-    savedById: new Map(),
-    isComplete: true,
-  };
+  const meetingWrites: MeetingWrites = { meetingsById: new Map(), isComplete: true };
   const { result, oldStamp, newStamp } = await context.store.write(projectId, async (data) => {
     const project = await data.project.lock();
     if (!project) throw new Refusal('unknown_token');
     // Every revocation changes the stamp, so the token needs no recheck if the stamp is the same.
     const caller = project.stamp === admitted.stamp ? admitted : await readmit(data, admitted);
-    const roster = await context.rosterOf({ ...project, projectId }, data);
+    const roster = await context.rosterOf({ projectId, rosterStamp: project.rosterStamp }, data);
     const now = context.clock.now();
     const change: Change = {
       data: { ...data, meetings: recordMeetingWrites(data.meetings, meetingWrites) },
@@ -102,7 +98,7 @@ export async function applyChange<T>(
       change.reach === 'nobody' ? project.stamp : await raiseRevision(data, project, change);
     return { result, oldStamp: project.stamp, newStamp };
   });
-  context.timelines.applyWrites(projectId, oldStamp, newStamp, meetingWrites);
+  context.meetingCache.applyWrites(projectId, oldStamp, newStamp, meetingWrites);
   deliver(context, projectId, outgoing);
   return result;
 }

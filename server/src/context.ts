@@ -2,7 +2,7 @@ import type { PushGateway } from '@quorate/core';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { StreamRegistry } from './features/events/streamRegistry';
-import type { TimelineCache } from './features/meetings/timelineCache';
+import type { MeetingCache } from './features/meetings/cache';
 import type { RosterCache } from './features/roster/cache';
 import type { Settings } from './settings';
 import type { Store } from './store/store';
@@ -23,7 +23,7 @@ export interface Dependencies {
 /** What routes and services work with. */
 export interface Context extends Dependencies {
   log: FastifyBaseLogger;
-  timelines: TimelineCache;
+  meetingCache: MeetingCache;
   rosterOf: RosterCache;
   streams: StreamRegistry;
 }

@@ -5,7 +5,7 @@ import { serveApi } from './api';
 import type { Context, Dependencies } from './context';
 import { Refusal } from './errors';
 import { createStreamRegistry } from './features/events/streamRegistry';
-import { createTimelineCache } from './features/meetings/timelineCache';
+import { createMeetingCache } from './features/meetings/cache';
 import { createRosterCache } from './features/roster/cache';
 import { serveAppLinks } from './features/web/appLinks';
 import { serveBrowserApp } from './features/web/routes';
@@ -53,7 +53,7 @@ export async function startServer(dependencies: Dependencies, webRoot?: string):
   const context: Context = {
     ...dependencies,
     log: app.log,
-    timelines: createTimelineCache(store),
+    meetingCache: createMeetingCache(),
     rosterOf: createRosterCache(),
     streams: createStreamRegistry(store),
   };

@@ -32,7 +32,7 @@ function waitInQueue({ waiters }: Queue): Promise<void> {
  * busy or locked project holds at most `concurrency` connections of the pool.
  */
 export function createKeyedLimiter(concurrency: number): KeyedLimiter {
-  const queues = new Map<string, Queue>();
+  let queues = new Map<string, Queue>();
 
   function releasePermit(key: string, queue: Queue): void {
     const [resumeNextTask] = queue.waiters;
@@ -40,6 +40,8 @@ export function createKeyedLimiter(concurrency: number): KeyedLimiter {
     if (resumeNextTask) return resumeNextTask();
     queue.runningCount -= 1;
     if (queue.runningCount === 0) queues.delete(key);
+    // A Map in the heap's old generation leaves garbage there at each deletion. A new one is young.
+    if (queues.size === 0) queues = new Map();
   }
 
   return async (key, task) => {

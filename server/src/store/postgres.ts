@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import { createAbsenceDirectory, createAbsenceRepository } from '../features/absences/queries';
 import { createDeviceDirectory, createDeviceRepository } from '../features/devices/queries';
@@ -14,11 +14,12 @@ import { rosterQueries } from '../features/roster/queries';
 import { createSnapshotRepository } from '../features/snapshots/queries';
 import { tallyQueries } from '../features/tallies/queries';
 import type { DatabaseSettings } from '../settings';
+import { createDatabase, type Database } from './database';
 import { createKeyedLimiter } from './keyedLimiter';
 import { runMigrations } from './migrations';
 import { createPool } from './pool';
 import type { Directory, Repositories, Store } from './store';
-import type { Database } from './tables';
+import { runTransaction } from './transaction';
 
 function createRepositories(db: Database, projectId: string): Repositories {
   return {
@@ -46,8 +47,8 @@ function createDirectory(db: Database): Directory {
 
 /** SQL_ASCII stores any bytes unchanged. Every other non-UTF8 encoding rejects some names. */
 async function requireUnicodeEncoding(db: Database): Promise<void> {
-  const { rows } = await sql<{ serverEncoding: string }>`show server_encoding`.execute(db);
-  const encoding = rows[0]?.serverEncoding;
+  const query = sql<{ encoding: string }>`select current_setting('server_encoding') as encoding`;
+  const encoding = (await db.queryRows(query))[0]?.encoding;
   if (encoding !== 'UTF8' && encoding !== 'SQL_ASCII')
     throw new Error(
       `The database encoding is ${encoding}. Create it with: createdb -E UTF8 -T template0`
@@ -56,40 +57,32 @@ async function requireUnicodeEncoding(db: Database): Promise<void> {
 
 export async function openPostgresStore(settings: DatabaseSettings): Promise<Store> {
   await runMigrations(settings.url);
-  const db: Database = new Kysely({
-    dialect: new PostgresDialect({ pool: createPool(settings) }),
-    plugins: [new CamelCasePlugin()],
-  });
+  const pool = createPool(settings);
+  const db = createDatabase({ query: pool.query, send: pool.query });
   await requireUnicodeEncoding(db);
   const limitWrites = createKeyedLimiter(1);
-  // Under a stricter level, a writer that had waited for a lock would fail instead of going on.
-  const writeTransaction = db.transaction().setIsolationLevel('read committed');
-  const readTransaction = db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only');
 
   return {
     directory: createDirectory(db),
     signals: postgresSignals(db, settings.url),
     of: (projectId) => createRepositories(db, projectId),
     read: (projectId, work) =>
-      readTransaction.execute((tx) => work(createRepositories(tx, projectId))),
+      runTransaction(pool, 'read', (tx) => work(createRepositories(tx, projectId))),
     write: (projectId, work) =>
       limitWrites(projectId, () =>
-        writeTransaction.execute((tx) => work(createRepositories(tx, projectId)))
+        runTransaction(pool, 'write', (tx) => work(createRepositories(tx, projectId)))
       ),
     count: (keys, work) =>
       limitWrites(keys[0], () =>
-        writeTransaction.execute(async (tx) => {
+        runTransaction(pool, 'write', async (tx) => {
           for (const key of keys)
-            await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(tx);
+            await tx.queryRows(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
           return work(createDirectory(tx));
         })
       ),
     async ping() {
-      await sql`select 1`.execute(db);
+      await db.queryRows(sql`select 1`);
     },
-    close: () => db.destroy(),
+    close: pool.end,
   };
 }

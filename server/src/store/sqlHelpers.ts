@@ -1,13 +1,12 @@
-import type { RawBuilder } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
-import type { Database } from './tables';
+/** A list of ids as one parameter, which may be empty. */
+export function uuids(ids: readonly string[]): RawBuilder<string[]> {
+  return sql`${ids}::uuid[]`;
+}
 
-/**
- * Runs raw SQL whose column aliases are already in camelCase. The frequent and the large reads use
- * it, because the query builder and CamelCasePlugin cost more CPU than the rest of such a read.
- */
-export async function queryRows<Row>(db: Database, query: RawBuilder<Row>): Promise<Row[]> {
-  return (await query.execute(db.withoutPlugins())).rows;
+export function anyOf(ids: readonly string[]): RawBuilder<string> {
+  return sql`any(${uuids(ids)})`;
 }
 
 /** SQL that formats `column` as the API's instants are. Values inside JSON skip the type parser. */

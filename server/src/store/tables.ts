@@ -1,5 +1,5 @@
 import type { Commission, Meeting, Membership, Poll, PollOption } from '@quorate/core';
-import { type Generated, type Kysely, type RawBuilder, sql } from 'kysely';
+import type { Generated } from 'kysely';
 
 import type { Device } from '../features/devices/repository';
 import type { Notification } from '../features/notifications/repository';
@@ -33,15 +33,4 @@ export interface Tables {
   }>;
   notifications: InProject<Notification & Numbered>;
   tallies: Tally;
-}
-
-export type Database = Kysely<Tables>;
-
-/** A list of ids as one parameter, which may be empty. */
-export function uuids(ids: readonly string[]): RawBuilder<string[]> {
-  return sql`${ids}::uuid[]`;
-}
-
-export function anyOf(ids: readonly string[]): RawBuilder<string> {
-  return sql`any(${uuids(ids)})`;
 }

@@ -23,6 +23,7 @@ function readRows({ projectId }: SampleProject) {
   return api.store.read(projectId, async (data) => [
     await data.project.get(),
     await data.roster.get(),
+    await data.meetings.listSerialisedEndingAfter(0),
     await data.snapshot.readJsonArrays(0),
   ]);
 }

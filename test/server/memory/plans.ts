@@ -1,6 +1,7 @@
 import { isPollClosed, overlaps, toMillis, toSpan } from '@quorate/core';
 
 import type { AbsenceRepository } from '../../../server/src/features/absences/repository';
+import { serialiseMeeting } from '../../../server/src/features/meetings/cache';
 import type { MeetingRepository } from '../../../server/src/features/meetings/repository';
 import type { PollRepository } from '../../../server/src/features/polls/repository';
 import { byStart, jointWithout, patched, type Rows, upserted } from './rows';
@@ -15,6 +16,7 @@ export function createMemoryMeetingRepository(rows: Rows): MeetingRepository {
       })
       .slice(0, maxCount);
   return {
+    get: async (id) => rows.meetings.find((meeting) => meeting.id === id),
     listByIds: async (ids) => rows.meetings.filter(({ id }) => ids.includes(id)),
     listInSeries: async (id) => rows.meetings.filter(({ seriesId }) => seriesId === id),
     listOverlapping,
@@ -23,6 +25,7 @@ export function createMemoryMeetingRepository(rows: Rows): MeetingRepository {
       listEndingAfter(time).filter((meeting) =>
         meeting.commissionIds.some((id) => commissionIds.includes(id))
       ),
+    listSerialisedEndingAfter: async (time) => listEndingAfter(time).map(serialiseMeeting),
     countEndingAfter: async (time) => listEndingAfter(time).length,
     latestStartEndedBy: async (time) =>
       rows.meetings.findLast(({ end }) => toMillis(end) <= time)?.start ?? null,

@@ -1,8 +1,8 @@
 import { type Absence, toInstant } from '@quorate/core';
 import { type RawBuilder, sql } from 'kysely';
 
-import { formatInstant, queryRows } from '../../store/sqlHelpers';
-import type { Database } from '../../store/tables';
+import type { Database } from '../../store/database';
+import { formatInstant } from '../../store/sqlHelpers';
 import type { AbsenceDirectory, AbsenceRepository } from './repository';
 
 const COLUMNS = sql.raw(`id, member_id as "memberId",
@@ -21,10 +21,9 @@ export function createAbsenceRepository(db: Database, projectId: string): Absenc
   const deleteAbsences = () => db.deleteFrom('absences').where('projectId', '=', projectId);
 
   return {
-    get: async (id) => (await queryRows(db, selectAbsences(projectId, sql`id = ${id}`)))[0],
+    get: async (id) => (await db.queryRows(selectAbsences(projectId, sql`id = ${id}`)))[0],
     listEndingAfter: (time, memberId) =>
-      queryRows(
-        db,
+      db.queryRows(
         selectAbsences(projectId, sql`member_id = ${memberId} and ends_at > ${toInstant(time)}`)
       ),
     async save({ id, memberId, start: startsAt, end: endsAt }) {

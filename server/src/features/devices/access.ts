@@ -24,7 +24,7 @@ export function admit(session: Session | undefined, access: Access): Caller {
   if (session.endReason) throw new Refusal('unknown_token', { reason: session.endReason });
   if (session.projectDeletedAt) throw new Refusal('project_deleted');
   if (access === 'member') memberOf(session);
-  return { ...session, access };
+  return { access, ...session };
 }
 
 /** Asks again, of the device as it is now, what was asked when its request arrived. */

@@ -1,7 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 
-import { queryRows } from '../../store/sqlHelpers';
-import type { Database } from '../../store/tables';
+import type { Database } from '../../store/database';
 import type { DeviceDirectory, DeviceRepository, Session } from './repository';
 
 const SESSION_COLUMNS = sql.raw(`devices.id as "deviceId", project_id as "projectId",
@@ -15,7 +14,7 @@ async function querySession(
 ): Promise<Session | undefined> {
   const query = sql<Session>`select ${SESSION_COLUMNS}
     from devices join projects on projects.id = project_id where ${condition}`;
-  return (await queryRows(db, query))[0];
+  return (await db.queryRows(query))[0];
 }
 
 export function createDeviceRepository(db: Database, projectId: string): DeviceRepository {

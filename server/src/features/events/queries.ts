@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import pg from 'pg';
 
-import { createConnectionConfig, QUERY_TIMEOUT_MS } from '../../store/pool';
-import type { Database } from '../../store/tables';
+import { QUERY_TIMEOUT_MS } from '../../store/connection';
+import type { Database } from '../../store/database';
+import { createConnectionConfig } from '../../store/pool';
 import type { Signal, SignalBus, SignalListener } from './repository';
 
 export const CHANNEL = 'quorate';
@@ -69,7 +70,7 @@ export function postgresSignals(db: Database, url: string): SignalBus {
   return {
     async publish(signals) {
       const payloads = signals.map((signal) => JSON.stringify(signal));
-      await sql`select pg_notify(${CHANNEL}, unnest(${payloads}::text[]))`.execute(db);
+      await db.sendStatement(sql`select pg_notify(${CHANNEL}, unnest(${payloads}::text[]))`);
     },
     listen: (listener) => listen(url, listener),
   };

@@ -3,7 +3,7 @@ import { onAgendaOf } from '@quorate/core';
 import type { Change } from '../../changes';
 import type { Context } from '../../context';
 import { found } from '../../errors';
-import type { RenderedDocument } from '../../http/documents';
+import type { RenderedDocument } from '../../http/documentCache';
 import { digest, newSecret } from '../../secrets';
 import { listsOf, type SeatedRoster } from '../roster/cache';
 import { serialiseCalendar } from './calendar';
@@ -36,11 +36,8 @@ export function renderFeed(
 ): Promise<RenderedDocument> {
   return store.read(projectId, async (data) => {
     const project = found(await data.project.get());
-    const roster = await rosterOf({ ...project, projectId }, data);
+    const roster = await rosterOf({ projectId, rosterStamp: project.rosterStamp }, data);
     const meetings = await data.meetings.listEndingAfter(since, commissionsOf(roster, memberId));
-    return {
-      stamp: project.stamp,
-      body: Buffer.from(serialiseCalendar(project, meetings)),
-    };
+    return { stamp: project.stamp, serialise: () => [serialiseCalendar(project, meetings)] };
   });
 }

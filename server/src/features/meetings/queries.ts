@@ -1,9 +1,9 @@
 import { LONGEST_MEETING, type Meeting, type Span, toInstant } from '@quorate/core';
 import { type RawBuilder, sql } from 'kysely';
 
-import { formatInstant, queryRows } from '../../store/sqlHelpers';
-import { anyOf, type Database } from '../../store/tables';
-import type { MeetingRepository } from './repository';
+import type { Database } from '../../store/database';
+import { anyOf, formatInstant } from '../../store/sqlHelpers';
+import type { MeetingRepository, SerialisedMeeting } from './repository';
 
 const LINKS = `meeting_commissions link
   where link.meeting_id = meetings.id and link.project_id = meetings.project_id`;
@@ -70,13 +70,7 @@ function selectMeetings(projectId: string, condition: RawBuilder<boolean>): RawB
     where project_id = ${projectId} and ${condition} order by starts_at, id`;
 }
 
-export function selectMeetingsEndingAfter(projectId: string, time: number): RawBuilder<Meeting> {
-  return selectMeetings(projectId, endsAfter(time));
-}
-
 export function createMeetingRepository(db: Database, projectId: string): MeetingRepository {
-  const selectFromMeetings = () => db.selectFrom('meetings').where('projectId', '=', projectId);
-
   function queryOverlapping<Row>(
     columns: RawBuilder<unknown>,
     spans: readonly Span[],
@@ -91,13 +85,14 @@ export function createMeetingRepository(db: Database, projectId: string): Meetin
     const query = sql<Row>`select ${columns} from meetings
       where project_id = ${projectId} and ${condition}
       order by starts_at, id limit ${sql.lit(maxCount)}`;
-    return queryRows(db, query);
+    return db.queryRows(query);
   }
 
   return {
-    listByIds: (ids) => queryRows(db, selectMeetings(projectId, sql`id = ${anyOf(ids)}`)),
+    get: async (id) => (await db.queryRows(selectMeetings(projectId, sql`id = ${id}`)))[0],
+    listByIds: (ids) => db.queryRows(selectMeetings(projectId, sql`id = ${anyOf(ids)}`)),
     listInSeries: (seriesId) =>
-      queryRows(db, selectMeetings(projectId, sql`series_id = ${seriesId}`)),
+      db.queryRows(selectMeetings(projectId, sql`series_id = ${seriesId}`)),
     listOverlapping: (spans, maxCount) => queryOverlapping(COLUMNS, spans, maxCount),
 
     listOverlappingSummaries: (spans, maxCount) =>
@@ -106,30 +101,34 @@ export function createMeetingRepository(db: Database, projectId: string): Meetin
     listEndingAfter(time, commissionIds) {
       const condition = sql<boolean>`${endsAfter(time)} and exists (
         select from ${sql.raw(LINKS)} and commission_id = ${anyOf(commissionIds)} offset 0)`;
-      return queryRows(db, selectMeetings(projectId, condition));
+      return db.queryRows(selectMeetings(projectId, condition));
     },
+    listSerialisedEndingAfter: (time) =>
+      db.queryRows(sql<SerialisedMeeting>`
+        select id, (extract(epoch from starts_at) * 1000)::float8 as "from",
+          (extract(epoch from ends_at) * 1000)::float8 as "to",
+          (select to_json(item) from (select ${COLUMNS}) item)::text as "json"
+        from meetings where project_id = ${projectId} and ${endsAfter(time)}
+        order by starts_at, id`),
     async countEndingAfter(time) {
-      const { count } = await selectFromMeetings()
-        .select(sql<number>`count(*)::integer`.as('count'))
-        .where(endsAfter(time))
-        .executeTakeFirstOrThrow();
-      return count;
+      const [row] = await db.queryRows(sql<{ count: number }>`
+        select count(*)::integer from meetings
+        where project_id = ${projectId} and ${endsAfter(time)}`);
+      return row?.count ?? 0;
     },
     async latestStartEndedBy(time) {
-      const latest = await selectFromMeetings()
-        .select('startsAt')
-        .where('startsAt', '<', toInstant(time))
-        .where('endsAt', '<=', toInstant(time))
-        .orderBy('startsAt', 'desc')
-        .limit(1)
-        .executeTakeFirst();
-      return latest?.startsAt ?? null;
+      const instant = toInstant(time);
+      const [row] = await db.queryRows(sql<{ start: string }>`
+        select starts_at as start from meetings
+        where project_id = ${projectId} and starts_at < ${instant} and ends_at <= ${instant}
+        order by starts_at desc limit 1`);
+      return row?.start ?? null;
     },
     async save(meetings) {
-      await upsertMeetings(projectId, meetings).execute(db);
+      await db.sendStatement(upsertMeetings(projectId, meetings));
     },
     async dropFromJoint(commissionId, updatedAt) {
-      await sql`
+      await db.sendStatement(sql`
         with dropped as (
           delete from meeting_commissions link
           where project_id = ${projectId} and commission_id = ${commissionId} and exists (
@@ -139,13 +138,9 @@ export function createMeetingRepository(db: Database, projectId: string): Meetin
           returning meeting_id
         )
         update meetings set version = version + 1, updated_at = ${updatedAt}
-        where project_id = ${projectId} and id = any(array(table dropped))`.execute(db);
+        where project_id = ${projectId} and id = any(array(table dropped))`);
     },
-    async remove(id) {
-      await db
-        .deleteFrom('meetings')
-        .where((eb) => eb.and({ projectId, id }))
-        .execute();
-    },
+    remove: (id) =>
+      db.sendStatement(sql`delete from meetings where project_id = ${projectId} and id = ${id}`),
   };
 }

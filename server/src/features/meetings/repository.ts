@@ -1,9 +1,16 @@
 import type { Meeting, MeetingSummary, Span } from '@quorate/core';
 
-export type SummaryWithStatus = MeetingSummary & Pick<Meeting, 'status'>;
+type SummaryWithStatus = MeetingSummary & Pick<Meeting, 'status'>;
 
-/** Every list comes by start, and holds cancelled meetings too. */
+export interface SerialisedMeeting extends Span {
+  id: string;
+  /** The whole `Meeting`. */
+  json: string;
+}
+
+/** Every list comes by start and then id, and holds cancelled meetings too. */
 export interface MeetingRepository {
+  get(id: string): Promise<Meeting | undefined>;
   listByIds(ids: readonly string[]): Promise<Meeting[]>;
   listInSeries(seriesId: string): Promise<Meeting[]>;
   /** The first `maxCount` meetings that overlap any of `spans`. */
@@ -12,6 +19,7 @@ export interface MeetingRepository {
   listOverlappingSummaries(spans: readonly Span[], maxCount: number): Promise<SummaryWithStatus[]>;
   /** The meetings of any of `commissionIds` that end after `time`. */
   listEndingAfter(time: number, commissionIds: readonly string[]): Promise<Meeting[]>;
+  listSerialisedEndingAfter(time: number): Promise<SerialisedMeeting[]>;
   countEndingAfter(time: number): Promise<number>;
   /** The latest start among the meetings that have ended by then. */
   latestStartEndedBy(time: number): Promise<string | null>;

@@ -16,7 +16,6 @@ import {
   createMeeting,
   deleteMeeting,
   editMeeting,
-  findMeeting,
   readRange,
 } from './service';
 
@@ -44,7 +43,7 @@ export const registerMeetingRoutes: Routes = (api, context) => {
       },
     },
     async ({ caller, params }) =>
-      found(await findMeeting(context.store.of(caller.projectId), params.id))
+      found(await context.store.of(caller.projectId).meetings.get(params.id))
   );
 
   api.post(

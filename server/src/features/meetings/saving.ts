@@ -58,7 +58,7 @@ function findNewlyConflicted(conflicts: Conflict[], previousConflicts: Conflict[
 function buildNews(schedule: Schedule, { meeting, before }: Draft, conflicts: Conflict[]): News[] {
   if (before && arrangementOf(before) === arrangementOf(meeting)) return [];
   const previousConflicts = before
-    ? findConflicts(schedule, { ...before, replaces: [before.id] })
+    ? findConflicts(schedule, { replaces: [before.id], ...before })
     : [];
   const commissionIds = [...meeting.commissionIds, ...(before?.commissionIds ?? [])];
   const attendeeIds = attendeesOf(schedule.seating, commissionIds);
@@ -85,8 +85,8 @@ export async function saveDrafts(
   const schedule = await loadSchedule(data, roster.seating, [...meetings, ...replaced]);
   const checkCandidate = createConflictChecker(schedule);
   const checks = drafts.map((draft) => ({
+    report: checkCandidate({ replaces, ...draft.meeting }),
     ...draft,
-    report: checkCandidate({ ...draft.meeting, replaces }),
   }));
 
   if (checks.some((check) => check.report.fingerprint !== (check.acknowledged || NO_CONFLICTS)))

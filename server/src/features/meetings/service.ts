@@ -1,12 +1,17 @@
 import {
+  buildTimeline,
   type ConflictQuery,
   type ConflictReport,
   type Meeting,
   type MeetingEdit,
   type MeetingRange,
   type NewMeeting,
+  overlaps,
   type RangeQuery,
+  type Schedule,
+  type Slot,
   toMillis,
+  toSpan,
 } from '@quorate/core';
 
 import { type Change, type Creation, type ProjectView, repeated } from '../../changes';
@@ -20,10 +25,6 @@ import { type Draft, draftEdit, draftNew, requireCurrent } from './drafts';
 import { cancelAll, saveDrafts, tellCancelled } from './saving';
 import { createConflictChecker, loadSchedule, loadWithinLimit } from './schedule';
 
-export async function findMeeting(data: Repositories, id: string): Promise<Meeting | undefined> {
-  return (await data.meetings.listByIds([id]))[0];
-}
-
 export async function readRange(data: Repositories, range: RangeQuery): Promise<MeetingRange> {
   const span = { from: toMillis(range.from), to: toMillis(range.to) };
   return {
@@ -32,22 +33,39 @@ export async function readRange(data: Repositories, range: RangeQuery): Promise<
   };
 }
 
-export async function checkSlot(
-  { clock, timelines }: Context,
+/** As `loadSchedule`, from the meeting cache when `slot` is in the snapshot's window. */
+async function loadCachedSchedule(
+  { store, clock, meetingCache }: Context,
   { projectId, stamp }: Caller,
-  { data, roster }: ProjectView,
-  { meetingId, ...candidate }: ConflictQuery
-): Promise<ConflictReport> {
-  const editedMeeting = meetingId ? found(await findMeeting(data, meetingId)) : undefined;
-  requireCommissions(roster, candidate.commissionIds, editedMeeting?.commissionIds);
+  { data, roster: { seating } }: ProjectView,
+  slot: Slot
+): Promise<Schedule> {
+  const span = toSpan(slot);
   const since = snapshotStart(clock.now());
-  const { seating } = roster;
-  const schedule =
-    toMillis(candidate.start) >= since
-      ? { seating, timeline: await timelines.getTimeline(projectId, stamp, since) }
-      : await loadSchedule(data, seating, [candidate]);
+  if (span.from < since) return loadSchedule(data, seating, [slot]);
+  const cachedMeetings =
+    meetingCache.findMeetings({ projectId, stamp, since }) ??
+    (await store.read(projectId, async ({ project, meetings }) => {
+      const currentStamp = found(await project.get()).stamp;
+      return meetingCache.loadMeetings({ projectId, stamp: currentStamp, since }, meetings);
+    }));
+  const overlappingMeetings = cachedMeetings
+    .filter((meeting) => overlaps(meeting, span))
+    .map(({ json }) => JSON.parse(json) as Meeting);
+  return { seating, timeline: buildTimeline(overlappingMeetings) };
+}
+
+export async function checkSlot(
+  context: Context,
+  caller: Caller,
+  view: ProjectView,
+  { meetingId, commissionIds, start, end }: ConflictQuery
+): Promise<ConflictReport> {
+  const editedMeeting = meetingId ? found(await view.data.meetings.get(meetingId)) : undefined;
+  requireCommissions(view.roster, commissionIds, editedMeeting?.commissionIds);
+  const schedule = await loadCachedSchedule(context, caller, view, { start, end });
   const checkCandidate = createConflictChecker(schedule);
-  return checkCandidate({ ...candidate, replaces: meetingId ? [meetingId] : [] });
+  return checkCandidate({ commissionIds, start, end, replaces: meetingId ? [meetingId] : [] });
 }
 
 async function saveOne(change: Change, draft: Draft): Promise<Meeting> {
@@ -59,7 +77,7 @@ async function saveOne(change: Change, draft: Draft): Promise<Meeting> {
 }
 
 export async function createMeeting(change: Change, input: NewMeeting): Promise<Creation<Meeting>> {
-  const stored = await findMeeting(change.data, input.id);
+  const stored = await change.data.meetings.get(input.id);
   if (stored) return repeated(change, stored);
   return { thing: await saveOne(change, draftNew(change, input, null)), isNew: true };
 }
@@ -69,16 +87,16 @@ export async function editMeeting(
   id: string,
   input: MeetingEdit
 ): Promise<Meeting> {
-  return saveOne(change, draftEdit(change, await findMeeting(change.data, id), input));
+  return saveOne(change, draftEdit(change, await change.data.meetings.get(id), input));
 }
 
 export async function cancelMeeting(change: Change, id: string, version: number): Promise<Meeting> {
-  const meeting = requireCurrent(await findMeeting(change.data, id), version);
+  const meeting = requireCurrent(await change.data.meetings.get(id), version);
   return found((await cancelAll(change, [meeting]))[0]);
 }
 
 export async function deleteMeeting(change: Change, id: string): Promise<void> {
-  const meeting = found(await findMeeting(change.data, id));
+  const meeting = found(await change.data.meetings.get(id));
   if (meeting.createdByMemberId !== change.caller.memberId)
     throw new Refusal('forbidden', { message: 'Only its creator may delete a meeting.' });
   await change.data.meetings.remove(id);

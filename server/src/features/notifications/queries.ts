@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
-import { queryRows } from '../../store/sqlHelpers';
-import { anyOf, type Database, uuids } from '../../store/tables';
+import type { Database } from '../../store/database';
+import { anyOf, uuids } from '../../store/sqlHelpers';
 import type {
   Notification,
   NotificationDirectory,
@@ -23,23 +23,23 @@ export function createNotificationRepository(
         select ${COLUMNS} from unnest(${uuids(refIds)}) as requested_id,
         lateral (select * from notifications where ref_id = requested_id offset 0) as matching
         where project_id = ${projectId} and (sent_at is null or sent_at > ${since})`;
-      return queryRows(db, query);
+      return db.queryRows(query);
     },
     listDue(now) {
       const query = sql<Notification>`
         select ${COLUMNS} from notifications
         where project_id = ${projectId} and sent_at is null and due_at <= ${now}`;
-      return queryRows(db, query);
+      return db.queryRows(query);
     },
     listSentTo(memberId, since, limit) {
       const query = sql<SentNotification>`
         select ${COLUMNS} from notifications
         where project_id = ${projectId} and member_id = ${memberId} and sent_at >= ${since}
         order by sent_at desc, position desc limit ${sql.lit(limit)}`;
-      return queryRows(db, query);
+      return db.queryRows(query);
     },
     async save(notifications) {
-      await sql`
+      await db.sendStatement(sql`
         insert into notifications
           (project_id, id, member_id, type, ref_id, title, at, count, due_at, sent_at)
         select ${projectId}, * from json_to_recordset(${JSON.stringify(notifications)}) as given (
@@ -47,7 +47,7 @@ export function createNotificationRepository(
           count integer, "dueAt" timestamptz, "sentAt" timestamptz)
         on conflict (id, project_id) do update set
           type = excluded.type, title = excluded.title, at = excluded.at,
-          count = excluded.count, sent_at = excluded.sent_at`.execute(db);
+          count = excluded.count, sent_at = excluded.sent_at`);
     },
     async remove(ids) {
       await db

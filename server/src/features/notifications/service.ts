@@ -10,10 +10,10 @@ const keyOf = ({ memberId, refId }: News): string => memberId + refId;
 
 /** `latest` is what waits for this person and meeting, or else was sent within the last minute. */
 function logEntry(news: News, latest: Notification | undefined, now: string): Notification {
-  if (!latest) return { ...news, id: randomUUID(), dueAt: now, sentAt: now };
+  if (!latest) return { id: randomUUID(), dueAt: now, sentAt: now, ...news };
   if (latest.sentAt === null) return merged(latest, news);
   const dueAt = toInstant(toMillis(latest.sentAt) + MINUTE);
-  return { ...news, id: randomUUID(), dueAt, sentAt: null };
+  return { id: randomUUID(), dueAt, sentAt: null, ...news };
 }
 
 /** The actor is never told, and neither is anyone without a device that wants notifications. */

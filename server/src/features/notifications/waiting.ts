@@ -29,7 +29,10 @@ export async function sendWaiting(context: Context, projectId: string): Promise<
     const due = await data.notifications.listDue(sentAt);
     if (!project || due.length === 0) return [];
 
-    const { seating, reachable } = await context.rosterOf({ ...project, projectId }, data);
+    const { seating, reachable } = await context.rosterOf(
+      { projectId, rosterStamp: project.rosterStamp },
+      data
+    );
     const isWanted = ({ memberId }: Notification): boolean =>
       !project.deletedAt && reachable.has(memberId);
     const meetings = byId(await data.meetings.listByIds(due.map(({ refId }) => refId)));

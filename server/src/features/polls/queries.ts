@@ -1,8 +1,8 @@
 import type { Poll } from '@quorate/core';
 import { type RawBuilder, sql } from 'kysely';
 
-import { formatInstant, queryRows } from '../../store/sqlHelpers';
-import type { Database } from '../../store/tables';
+import type { Database } from '../../store/database';
+import { formatInstant } from '../../store/sqlHelpers';
 import type { PollDirectory, PollRepository } from './repository';
 
 const BELONGS_TO_POLL = 'project_id = polls.project_id and poll_id = polls.id';
@@ -35,7 +35,7 @@ export function createPollRepository(db: Database, projectId: string): PollRepos
     db.deleteFrom(table).where((eb) => eb.and({ projectId, pollId }));
 
   return {
-    get: async (id) => (await queryRows(db, selectPolls(projectId, sql`id = ${id}`)))[0],
+    get: async (id) => (await db.queryRows(selectPolls(projectId, sql`id = ${id}`)))[0],
     async count() {
       const { count } = await db
         .selectFrom('polls')
@@ -75,12 +75,12 @@ export function createPollRepository(db: Database, projectId: string): PollRepos
       return Number(numUpdatedRows);
     },
     async dropFromJoint(commissionId) {
-      await sql`
+      await db.sendStatement(sql`
         delete from poll_targets target
         where project_id = ${projectId} and commission_id = ${commissionId} and exists (
           select from poll_targets other
           where other.project_id = target.project_id and other.poll_id = target.poll_id
-          and other.commission_id <> target.commission_id)`.execute(db);
+          and other.commission_id <> target.commission_id)`);
     },
     async remove(id) {
       await db

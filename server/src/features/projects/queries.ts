@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 
-import { queryRows } from '../../store/sqlHelpers';
-import type { Database } from '../../store/tables';
+import type { Database } from '../../store/database';
 import { CHANNEL } from '../events/queries';
 import type { ProjectDirectory, ProjectRecord, ProjectRepository } from './repository';
 
@@ -12,9 +11,9 @@ const COLUMNS = sql.raw(`id, name, code, creator_member_id as "creatorMemberId",
 export function createProjectRepository(db: Database, id: string): ProjectRepository {
   const selectProject = () => sql<ProjectRecord>`select ${COLUMNS} from projects where id = ${id}`;
   return {
-    get: async () => (await queryRows(db, selectProject()))[0],
+    get: async () => (await db.queryRows(selectProject()))[0],
     lock: async () =>
-      (await queryRows(db, sql<ProjectRecord>`${selectProject()} for no key update`))[0],
+      (await db.queryRows(sql<ProjectRecord>`${selectProject()} for no key update`))[0],
     async add(project) {
       await db
         .insertInto('projects')
@@ -25,11 +24,10 @@ export function createProjectRepository(db: Database, id: string): ProjectReposi
       await db.updateTable('projects').set(patch).where('id', '=', id).execute();
     },
     async publishRevision({ revision, stamp, rosterStamp, freeMeetingCapacity }, signal) {
-      const query = sql`
+      await db.sendStatement(sql`
         update projects set revision = ${revision}, stamp = ${stamp}, roster_stamp = ${rosterStamp},
           free_meeting_capacity = ${freeMeetingCapacity}
-        where id = ${id} returning pg_notify(${CHANNEL}, ${JSON.stringify(signal)})`;
-      await queryRows(db, query);
+        where id = ${id} returning pg_notify(${CHANNEL}, ${JSON.stringify(signal)})`);
     },
     async erase() {
       await db.deleteFrom('projects').where('id', '=', id).execute();

@@ -2,7 +2,8 @@ import type { Membership } from '@quorate/core';
 import { type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
-import { anyOf, type Database, uuids } from '../../store/tables';
+import type { Database } from '../../store/database';
+import { anyOf, uuids } from '../../store/sqlHelpers';
 import type { RosterRepository, StoredRoster } from './repository';
 
 function seatRows(seats: readonly Membership[]): RawBuilder<unknown> {
@@ -103,15 +104,15 @@ export function rosterQueries(db: Database, projectId: string): RosterRepository
     },
     async addSeats(seats) {
       if (seats.length === 0) return;
-      await sql`
+      await db.sendStatement(sql`
         insert into memberships (project_id, member_id, commission_id)
-        select ${projectId}, * from ${seatRows(seats)}`.execute(db);
+        select ${projectId}, * from ${seatRows(seats)}`);
     },
     async removeSeats(seats) {
       if (seats.length === 0) return;
-      await sql`
+      await db.sendStatement(sql`
         delete from memberships where project_id = ${projectId}
-        and (member_id, commission_id) in (select * from ${seatRows(seats)})`.execute(db);
+        and (member_id, commission_id) in (select * from ${seatRows(seats)})`);
     },
   };
 }

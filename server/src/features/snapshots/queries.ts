@@ -1,8 +1,8 @@
 import { type RawBuilder, sql } from 'kysely';
 
-import type { Database } from '../../store/tables';
+import { found } from '../../errors';
+import type { Database } from '../../store/database';
 import { selectAbsencesEndingAfter } from '../absences/queries';
-import { selectMeetingsEndingAfter } from '../meetings/queries';
 import { selectPolls } from '../polls/queries';
 import type { SnapshotRepository } from './repository';
 
@@ -12,13 +12,11 @@ function aggregateAsJsonText(query: RawBuilder<unknown>): RawBuilder<string> {
 
 export function createSnapshotRepository(db: Database, projectId: string): SnapshotRepository {
   return {
-    readJsonArrays: (since) =>
-      db
-        .selectNoFrom([
-          aggregateAsJsonText(selectMeetingsEndingAfter(projectId, since)).as('meetings'),
-          aggregateAsJsonText(selectAbsencesEndingAfter(projectId, since)).as('absences'),
-          aggregateAsJsonText(selectPolls(projectId)).as('polls'),
-        ])
-        .executeTakeFirstOrThrow(),
+    async readJsonArrays(since) {
+      const query = sql<Record<'absences' | 'polls', string>>`select
+        ${aggregateAsJsonText(selectAbsencesEndingAfter(projectId, since))} as absences,
+        ${aggregateAsJsonText(selectPolls(projectId))} as polls`;
+      return found((await db.queryRows(query))[0]);
+    },
   };
 }

@@ -2,40 +2,45 @@ import { type Snapshot, toInstant } from '@quorate/core';
 
 import type { Context } from '../../context';
 import { found } from '../../errors';
-import type { RenderedDocument } from '../../http/documents';
+import type { RenderedDocument } from '../../http/documentCache';
 import { listsOf } from '../roster/cache';
 
 /** Renders a `Snapshot` as JSON, from one transaction. It is the same for every member. */
 export function renderSnapshot(
-  { store, settings, rosterOf }: Context,
+  { store, settings, rosterOf, meetingCache }: Context,
   projectId: string,
   since: number
 ): Promise<RenderedDocument> {
   return store.read(projectId, async (data) => {
     const project = found(await data.project.get());
-    const { id, name, code, createdAt, creatorMemberId } = project;
-    const joinUrl = `${settings.appUrl}/join/${code}`;
-    const roster = await rosterOf({ ...project, projectId }, data);
-    const header: Omit<Snapshot, 'meetings' | 'absences' | 'polls'> = {
-      revision: project.revision,
-      project: { id, name, code, joinUrl, createdAt, creatorMemberId },
-      ...listsOf(roster),
-      formerCommissions: [...roster.formerCommissions.values()],
-      since: toInstant(since),
-      earlier: await data.meetings.latestStartEndedBy(since),
-    };
-    const { meetings, absences, polls } = await data.snapshot.readJsonArrays(since);
-    const unclosedHeader = JSON.stringify(header).slice(0, -1);
-    const parts = [
-      unclosedHeader,
-      ',"meetings":',
-      meetings,
-      ',"absences":',
-      absences,
-      ',"polls":',
-      polls,
-      '}',
-    ];
-    return { stamp: project.stamp, body: Buffer.concat(parts.map((part) => Buffer.from(part))) };
+    const { id, name, code, createdAt, creatorMemberId, stamp, rosterStamp } = project;
+    const [roster, meetings, earlier, { absences, polls }] = await Promise.all([
+      rosterOf({ projectId, rosterStamp }, data),
+      meetingCache.loadMeetings({ projectId, stamp, since }, data.meetings),
+      data.meetings.latestStartEndedBy(since),
+      data.snapshot.readJsonArrays(since),
+    ]);
+
+    function serialise(): string[] {
+      const joinUrl = `${settings.appUrl}/join/${code}`;
+      const header: Omit<Snapshot, 'meetings' | 'absences' | 'polls'> = {
+        revision: project.revision,
+        project: { id, name, code, joinUrl, createdAt, creatorMemberId },
+        ...listsOf(roster),
+        formerCommissions: [...roster.formerCommissions.values()],
+        since: toInstant(since),
+        earlier,
+      };
+      const unclosedHeader = JSON.stringify(header).slice(0, -1);
+      const parts = [unclosedHeader, ',"absences":', absences, ',"polls":', polls, ',"meetings":['];
+      for (const [index, { json }] of meetings.entries()) {
+        if (index > 0) parts.push(',');
+        parts.push(json);
+      }
+      parts.push(']}');
+      return parts;
+    }
+
+    return { stamp, serialise };
   });
 }

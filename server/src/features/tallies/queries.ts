@@ -1,4 +1,4 @@
-import type { Database } from '../../store/tables';
+import type { Database } from '../../store/database';
 import type { TallyRepository } from './repository';
 
 export function tallyQueries(db: Database): TallyRepository {

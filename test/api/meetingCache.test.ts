@@ -1,3 +1,4 @@
+import type { MeetingRange } from '@quorate/core';
 import { expect, test } from 'vitest';
 
 import { useApi } from './support/api';
@@ -48,4 +49,22 @@ test('a check sees a meeting older than the cached period', async () => {
   await creator.schedule({ commissions: ['Finance'], ...oldSlot });
   const { conflicts } = await creator.check({ commissions: ['Urbanism'], ...oldSlot });
   expect(conflicts).toMatchObject([{ firstName: 'Marc' }]);
+});
+
+test('a snapshot lists the meetings saved since the last one as the store does', async () => {
+  const { creator, meeting, projectId } = await seedCachedProject();
+  await creator.edit(meeting, { ...at('03-20'), notes: 'Zoé’s "draft"\nPage 2' });
+  await creator.cancel(await creator.schedule(finance('03-10')));
+  await creator.schedule(urbanism('03-05'));
+  await creator.scheduleSeries({ ...finance('03-03'), every: 'week', until: '2027-03-24' });
+
+  const path = `/projects/${projectId}/meetings?from=2027-03-01T00:00Z&to=2027-04-01T00:00Z`;
+  const stored = await creator.call<MeetingRange>('GET', path);
+  expect((await creator.snapshot()).meetings).toEqual(stored.meetings);
+});
+
+test('a snapshot drops a meeting that moves to before its window', async () => {
+  const { creator, meeting } = await seedCachedProject();
+  await creator.edit(meeting, { start: '2010-03-02T17:00:00Z', end: '2010-03-02T18:00:00Z' });
+  expect((await creator.snapshot()).meetings).toEqual([]);
 });
