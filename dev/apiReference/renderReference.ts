@@ -35,6 +35,7 @@ const ERROR_DETAILS: Partial<Record<ErrorCode, string>> = {
   stale_version: '`meeting`, as stored',
   limit_reached: '`limit`: a name from the next table',
   too_many_attempts: '`retryAfter` in seconds, as in `Retry-After`',
+  unavailable: '`retryAfter`, if the server has too many pending requests',
 };
 
 const INTRODUCTION = `

@@ -16,6 +16,7 @@ import { registerSnapshotRoutes } from './features/snapshots/routes';
 import { guardAccess } from './http/access';
 import { readInput } from './http/input';
 import { describeApi } from './http/openapi';
+import { registerOverloadGuard } from './http/overload';
 import { registerProjectScope } from './http/projectScope';
 import type { Api } from './http/routes';
 import { recordRoutes, type RouteEntry } from './http/routeTable';
@@ -50,6 +51,7 @@ export async function serveApi(api: Api, context: Context, table: RouteEntry[]):
   });
   api.setSerializerCompiler(() => (body) => JSON.stringify(body));
   readInput(api);
+  registerOverloadGuard(api, context);
   await guardAccess(api, context);
   registerProjectScope(api, context);
   await describeApi(api);

@@ -13,6 +13,7 @@ export interface Settings {
   trustedProxies: string[];
   projectsPerHour: number;
   requestsPerMinute: number;
+  maxPendingRequests: number;
   logLevel: string;
   sentryOrigin: string | null;
   iosAppId: string | null;
@@ -80,6 +81,7 @@ export function readSettings(env: Environment): Settings {
     trustedProxies: trustedProxies(env),
     projectsPerHour: wholeNumber(env, 'PROJECTS_PER_HOUR', 60),
     requestsPerMinute: wholeNumber(env, 'REQUESTS_PER_MINUTE', 3000),
+    maxPendingRequests: wholeNumber(env, 'MAX_PENDING_REQUESTS', 2400),
     logLevel: readLogLevel(env),
     sentryOrigin: webAddress(env, 'EXPO_PUBLIC_SENTRY_DSN')?.origin ?? null,
     iosAppId: env.IOS_APP_ID || null,

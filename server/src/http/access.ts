@@ -54,7 +54,11 @@ export async function guardAccess(api: FastifyInstance, context: Context): Promi
         message: `The limit is ${count.max} requests a minute.`,
       });
 
-    request.caller = admit(await store.directory.devices.findByToken(tokenHashOf(request)), access);
+    const tokenHash = tokenHashOf(request);
+    const session = await request.runIfCapacity(tokenHash, () =>
+      store.directory.devices.findByToken(tokenHash)
+    );
+    request.caller = admit(session, access);
     const { projectId, deviceId, lastSeen } = request.caller;
     if (clock.now() - toMillis(lastSeen) > DAY)
       await store.of(projectId).devices.update(deviceId, { lastSeen: toInstant(clock.now()) });

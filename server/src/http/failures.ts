@@ -16,8 +16,11 @@ function toRefusal(error: Error): Refusal {
 export function sendFailure(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toRefusal(error);
   const status = ERROR_STATUS[refusal.code];
-  if (status >= 500) request.log.error({ req: request, err: refusal }, refusal.message);
+  const { retryAfter } = refusal.details;
+  // The overload guard logs its own refusals, once a minute.
+  if (status >= 500 && !retryAfter)
+    request.log.error({ req: request, err: refusal }, refusal.message);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
-  if (refusal.details.retryAfter) reply.header('retry-after', refusal.details.retryAfter);
+  if (retryAfter) reply.header('retry-after', retryAfter);
   reply.code(status).header('cache-control', 'no-store').send(refusal.body);
 }

@@ -21,8 +21,14 @@ function createStream(reply: FastifyReply, caller: Caller, now: number): Stream 
     memberId: memberOf(caller),
     noticeCursor: toInstant(now),
     sendEvent(event, data) {
-      if (reply.raw.writableLength > MAX_BUFFERED_BYTES) destroyConnection();
-      else if (reply.sse.isConnected) reply.sse.send({ event, data }).catch(destroyConnection);
+      if (!reply.sse.isConnected) return;
+      if (reply.raw.writableLength > MAX_BUFFERED_BYTES) return destroyConnection();
+      if (!reply.raw.headersSent) {
+        reply.sse.sendHeaders();
+        // Unless it is flushed alone, the header stays in memory as 3 KB of unjoined substrings.
+        reply.raw.flushHeaders();
+      }
+      reply.sse.send({ event, data }).catch(destroyConnection);
     },
     close: () => reply.sse.close(),
   };
@@ -38,6 +44,7 @@ export const registerEventRoutes: Routes = async (api, { store, clock, streams }
   api.get(
     '/projects/:id/events',
     {
+      config: { ignoreOverload: true },
       sse: 'manual',
       compress: false,
       exposeHeadRoute: false,

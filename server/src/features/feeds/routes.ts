@@ -24,7 +24,8 @@ export const registerFeedRoutes: Routes = (api, context) => {
     },
     async (request, reply) => {
       const secret = await request.change('nobody', openFeed);
-      return reply.code(201).send({ url: `${context.settings.publicUrl}/feeds/${secret}.ics` });
+      reply.code(201);
+      return { url: `${context.settings.publicUrl}/feeds/${secret}.ics` };
     }
   );
 

@@ -5,7 +5,7 @@ export const healthRoutes: Routes = (api, { store }) => {
   api.get(
     '/health',
     {
-      config: { access: 'anyone' },
+      config: { access: 'anyone', ignoreOverload: true },
       schema: { summary: 'Make one round trip to the database', response: { 200: answers.health } },
     },
     async () => {

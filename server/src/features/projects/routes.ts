@@ -16,8 +16,11 @@ export const projectRoutes: Routes = (api, context) => {
         response: { 201: answers.createdProject },
       },
     },
-    async (request, reply) =>
-      reply.code(201).send(await createProject(context, request.body, addressOf(request)))
+    async (request, reply) => {
+      const project = await createProject(context, request.body, addressOf(request));
+      reply.code(201);
+      return project;
+    }
   );
 
   api.post(
