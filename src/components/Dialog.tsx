@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useKeyboardInset } from '@/hooks/useKeyboardInset';
+import { SCROLL_TAB_INDEX } from '@/hooks/useScrollViewTabIndex';
 
 import { Button, type ButtonProps } from './Button';
 import { FormScrollView } from './FormScrollView';
@@ -75,7 +76,7 @@ export function Dialog({
           <View className="shrink overflow-hidden rounded-3xl bg-card">
             {/* As the first tab stop it takes the initial focus, so a second Enter confirms nothing. */}
             <FormScrollView
-              tabIndex={0}
+              tabIndex={SCROLL_TAB_INDEX}
               className="rounded-t-3xl"
               contentContainerClassName={clsx('gap-3 pb-2 pt-6', sidePadding)}
               onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { SCROLL_TAB_INDEX } from '@/hooks/useScrollViewTabIndex';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -18,9 +19,8 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactNode {
   const isCompact = useIsCompactLayout();
   return (
-    // Without a button, the tab stop is what lets a keyboard scroll the enclosing view in Safari.
     <View
-      tabIndex={children ? undefined : 0}
+      tabIndex={children ? undefined : SCROLL_TAB_INDEX}
       className={clsx('items-center gap-2 rounded-card', isCompact ? 'px-2 py-4' : 'px-4 py-8')}>
       {!isCompact && (
         <View className="mb-2 size-20 items-center justify-center rounded-full bg-primary-soft">

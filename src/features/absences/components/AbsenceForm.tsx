@@ -8,8 +8,8 @@ import { goBack } from '@/app/navigation';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { dayOf } from '@/components/calendarDays';
-import { onPlainDay } from '@/components/clock';
 import { FieldError } from '@/components/FieldError';
+import { getInvalidTimeMessage } from '@/components/invalidTimeMessage';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { UnsavedGuard } from '@/components/UnsavedGuard';
@@ -17,7 +17,7 @@ import { WriteNotice } from '@/components/WriteNotice';
 import { useProject } from '@/features/project/hooks/useProject';
 import { useLeaveWhenDone } from '@/hooks/useLeaveWhenDone';
 import { useNow } from '@/hooks/useNow';
-import { formatSlot, formatTime } from '@/i18n/format';
+import { formatSlot } from '@/i18n/format';
 import { i18n } from '@/i18n/i18n';
 import { newId } from '@/services/ids';
 import { useOffline } from '@/stores/connection';
@@ -32,8 +32,7 @@ const TYPING_PAUSE_MS = 500;
 const MOST_MISSED = 5;
 
 function problemOf(slot: Slot | null, now: number): string | null {
-  if (!slot)
-    return i18n.t('meetings.fields.notATime', { example: formatTime(onPlainDay('18:30')) });
+  if (!slot) return getInvalidTimeMessage();
   return problemOfAbsence(slot) ?? (toMillis(slot.end) > now ? null : i18n.t('absences.form.past'));
 }
 

@@ -11,6 +11,7 @@ import { SoftCard } from '@/components/SoftCard';
 import { Text } from '@/components/Text';
 import { useProject } from '@/features/project/hooks/useProject';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { SCROLL_TAB_INDEX } from '@/hooks/useScrollViewTabIndex';
 
 const INITIAL_VISIBLE_COUNT = 18;
 
@@ -27,8 +28,12 @@ export function InvitedPeople({ meeting: { commissionIds } }: { meeting: Meeting
   ]);
 
   return (
-    // On a cancelled meeting this may be the only tab stop, which Safari needs to scroll by keyboard.
-    <View role="region" tabIndex={0} aria-label={t('meetings.detail.invited')} className="gap-3">
+    // A cancelled meeting's scroll view may have no other tab stop.
+    <View
+      role="region"
+      tabIndex={SCROLL_TAB_INDEX}
+      aria-label={t('meetings.detail.invited')}
+      className="gap-3">
       <SectionTitle title={t('meetings.detail.invited')}>
         <Text variant="small" tone="muted">
           {t('common.people', { count: attendees.length })}
