@@ -13,11 +13,14 @@ const INPUT_MARGIN = 32;
 
 interface FormScrollViewProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
+  /** The height, in points, of anything that floats over the bottom of the viewport. */
+  bottomClearance?: number;
 }
 
 /** A scroll view that keeps its focused input visible while the keyboard shrinks the viewport. */
 export function FormScrollView({
   ref,
+  bottomClearance = 0,
   onScroll,
   onLayout,
   onContentSizeChange,
@@ -34,7 +37,9 @@ export function FormScrollView({
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_left, top, _width, height) => {
-        const minOffset = top + height + INPUT_MARGIN - viewport.current.height;
+        const spareHeight = Math.max(viewport.current.height - height, 0);
+        const margin = Math.min(INPUT_MARGIN + bottomClearance, spareHeight);
+        const minOffset = top + height + margin - viewport.current.height;
         if (viewport.current.offset < minOffset) scrollViewRef.current?.scrollTo({ y: minOffset });
       }
     );

@@ -2,8 +2,9 @@ import { clsx } from 'clsx';
 import { createContext, type ReactNode, type Ref, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHeightAboveKeyboard } from '@/hooks/useHeightAboveKeyboard';
 import { useKeyboardInset } from '@/hooks/useKeyboardInset';
 import { useScrollViewTabIndex } from '@/hooks/useScrollViewTabIndex';
 import { useOffline } from '@/stores/connection';
@@ -20,7 +21,7 @@ import { Text } from './Text';
 /** True above the tab bar, which keeps clear of the phone's home bar itself. */
 export const AboveTabsContext = createContext(false);
 
-/** With fewer points than this above the keyboard, as in landscape, the masthead is hidden. */
+/** With fewer points than this above the keyboard, the masthead and offline banner are hidden. */
 const MIN_HEIGHT_WITH_MASTHEAD = 320;
 
 interface ScreenProps extends MastheadProps {
@@ -48,11 +49,9 @@ export function Screen({
   const tabIndex = useScrollViewTabIndex();
   const offline = useOffline();
   const insets = useSafeAreaInsets();
-  const windowHeight = useSafeAreaFrame().height;
   const keyboardInset = useKeyboardInset();
   const isKeyboardVisible = keyboardInset > 0;
-  const hidesMasthead =
-    isKeyboardVisible && windowHeight - keyboardInset < MIN_HEIGHT_WITH_MASTHEAD;
+  const hidesMasthead = useHeightAboveKeyboard() < MIN_HEIGHT_WITH_MASTHEAD;
   const bottom = useContext(AboveTabsContext) || isKeyboardVisible ? 0 : insets.bottom;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   const column = masthead.wide ? WIDE_COLUMN : COLUMN;
@@ -63,7 +62,7 @@ export function Screen({
         {hidesMasthead ? <View style={{ height: insets.top }} /> : <Masthead {...masthead} />}
       </PinnedArea>
       <View className="flex-1" style={[sides, { marginBottom: footer ? 0 : bottom }]}>
-        {offline && offlineBanner && (
+        {offline && offlineBanner && !hidesMasthead && (
           <View className={clsx(column, 'pb-1 pt-2')}>
             <PinnedArea>
               <Banner icon="cloud-off-outline" text={t('common.offline')}>

@@ -18,6 +18,10 @@ label:has(:focus-visible) {
   scroll-margin-block: 56px 112px;
 }
 
+textarea:focus-visible {
+  scroll-margin-top: 8px;
+}
+
 /* A second ring separates the outline from the background of a filled button. */
 button:focus-visible {
   box-shadow: inset 0 0 0 4px var(--card);

@@ -43,6 +43,18 @@ test('the header title grows by at most half', async ({ page, routes }) => {
   await expect(routes.getHeading('Agenda')).toHaveCSS('font-size', '33px');
 });
 
+test("the header is hidden while a phone browser's keyboard is open", async ({ page, routes }) => {
+  const editor = new MeetingEditorPage(page);
+  await routes.openRoute('MeetingEditor');
+  await editor.notes.focus();
+
+  await page.setViewportSize({ width: 320, height: 260 });
+  await expect(editor.heading).toBeHidden();
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(editor.heading).toBeVisible();
+});
+
 test('a commission name without spaces wraps inside its chip', async ({ page, server }) => {
   const name = 'W'.repeat(40);
   const council = await seedCouncil(server.url, { commissions: { [name]: ['Lea'] } });

@@ -74,9 +74,9 @@ test('opening a dialog dismisses the keyboard', async () => {
 });
 
 describe('when the keyboard shrinks a form to 200 points', () => {
-  function shrinkViewport({ inputTop }) {
+  function shrinkViewport({ inputTop, bottomClearance = 0 }) {
     const scrollViewRef = createRef();
-    render(<FormScrollView testID="form" ref={scrollViewRef} />);
+    render(<FormScrollView testID="form" ref={scrollViewRef} bottomClearance={bottomClearance} />);
     // React Native's ScrollView mock does not assign `innerViewRef`.
     screen.getByTestId('form').props.innerViewRef.current = {};
     jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({
@@ -91,6 +91,16 @@ describe('when the keyboard shrinks a form to 200 points', () => {
 
   test('a focused input below the viewport scrolls into view', () => {
     expect(shrinkViewport({ inputTop: 400 })).toHaveBeenCalledWith({ y: 282 });
+  });
+
+  test('a focused input scrolls above a floating notice', () => {
+    expect(shrinkViewport({ inputTop: 400, bottomClearance: 80 })).toHaveBeenCalledWith({ y: 362 });
+  });
+
+  test('a tall floating notice does not push the input out of the viewport', () => {
+    expect(shrinkViewport({ inputTop: 400, bottomClearance: 180 })).toHaveBeenCalledWith({
+      y: 400,
+    });
   });
 
   test('a focused input inside the viewport does not move', () => {

@@ -60,6 +60,7 @@ export function SeatGrid({ children, clearance, onTick, onOpenMember }: SeatGrid
   return (
     <FormScrollView
       stickyHeaderIndices={[1]}
+      bottomClearance={clearance}
       onScroll={({ nativeEvent }) => updateRowRange(nativeEvent.contentOffset.y)}
       style={keepFocusClear('scrollPaddingTop', sizes.headerHeight)}
       contentContainerClassName={WIDE_COLUMN}>
