@@ -1,7 +1,6 @@
-import { clsx } from 'clsx';
 import { type MouseEvent, type ReactNode, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { formatTime } from '@/i18n/format';
 import { habits } from '@/i18n/habits';
@@ -16,7 +15,6 @@ import {
   parseClock,
   sameHalfAs,
 } from './clock';
-import { FieldError } from './FieldError';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { InputContext } from './TextField';
@@ -39,10 +37,8 @@ interface TimeFieldProps {
   onSettle?: () => void;
   /** For an end, its start: on a 12-hour clock that tells whether "8" is morning or evening. */
   after?: Clock;
-  error?: string | null;
-  /** In place of `error`: the id of a message that is shown elsewhere. */
+  /** The id of the error message, while the value is invalid. */
   errorId?: string;
-  className?: string;
 }
 
 export function TimeField({
@@ -51,9 +47,7 @@ export function TimeField({
   onChange,
   onSettle,
   after,
-  error,
   errorId,
-  className,
 }: TimeFieldProps): ReactNode {
   const { t } = useTranslation();
   const { ink } = usePalette();
@@ -63,7 +57,7 @@ export function TimeField({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isNewlyFocused = useRef(false);
   const currentDraft = draft?.clock === value ? draft : null;
-  const invalid = Boolean(error ?? errorId);
+  const invalid = Boolean(errorId);
 
   function handleTextChange(text: string): void {
     const previousClock = currentDraft?.previousClock ?? value;
@@ -86,7 +80,7 @@ export function TimeField({
   }
 
   return (
-    <View className={clsx('gap-1', className)}>
+    <>
       <FieldFrame label={label} active={focused || isSheetOpen} invalid={invalid}>
         <Input
           aria-label={label}
@@ -130,7 +124,6 @@ export function TimeField({
           <Icon name="clock-outline" size={20} />
         </Touchable>
       </FieldFrame>
-      <FieldError message={error} />
       {isSheetOpen && (
         <TimeSheet
           title={label}
@@ -142,6 +135,6 @@ export function TimeField({
           }}
         />
       )}
-    </View>
+    </>
   );
 }
