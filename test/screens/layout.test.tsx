@@ -20,7 +20,6 @@ function createSlot(daysAhead: number) {
 }
 
 beforeAll(async () => {
-  setWindowSize(360, 740);
   council = await seedCouncil(server.url, { commissions: COMMISSIONS });
   const { creator } = council;
   for (const name of Object.keys(COMMISSIONS)) {
@@ -44,7 +43,9 @@ async function expectCssLayout(visibleText: string | RegExp) {
   expect(await findLayoutDeviations()).toEqual([]);
 }
 
-describe('Yoga gives each view the size that CSS gives it', () => {
+describe.each([1, 2])('at font scale %d, Yoga gives each view its CSS size', (fontScale) => {
+  beforeAll(() => setWindowSize(360, 740, fontScale));
+
   test.each([
     ['app/welcome', 'Join with a code'],
     ['app/create', 'Create'],

@@ -26,8 +26,8 @@ export function pressHardwareBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
-export function setWindowSize(width: number, height: number) {
-  const size = { width, height, scale: 3, fontScale: 1 };
+export function setWindowSize(width: number, height: number, fontScale = 1) {
+  const size = { width, height, scale: 3, fontScale };
   Dimensions.set({ window: size, screen: size });
   jest.mocked(useSafeAreaFrame).mockReturnValue({ x: 0, y: 0, width, height });
 }

@@ -50,6 +50,7 @@ function MeetingRow({ meeting, day, onMove }: MeetingRowProps): ReactNode {
         label={t('conflicts.move.button')}
         aria-label={t('conflicts.move.buttonFor', { title })}
         disabled={offline}
+        className="my-1.5"
         onPress={() => onMove(id)}
       />
     </View>

@@ -34,8 +34,8 @@ function Caught({ meeting, people, isNew, mostNames }: CaughtProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View accessible role="listitem" className="rounded-xl bg-page px-3 py-2.5">
-      <View className="flex-row items-start gap-2">
-        <Text variant="strong" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="strong" className="max-w-full">
           {formatNames([...people.values()], mostNames)}
         </Text>
         {isNew && <Badge kind="conflict" label={t('conflicts.confirm.new')} />}

@@ -10,13 +10,17 @@ import { getInvalidTimeMessage } from '@/components/invalidTimeMessage';
 import { RowCard } from '@/components/RowCard';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TimeField } from '@/components/TimeField';
+import { useFontScale } from '@/theme/fontScale';
 
 import { usualClosing } from '../draft';
 import type { PollDraft } from '../types';
 
+const TIME_FIELD_WIDTH = 128;
+
 /** Multiple choice and the closing date. */
 export function VotingFields({ staysMultiple }: { staysMultiple: boolean }): ReactNode {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const { field: multiple } = useController<PollDraft, 'multiChoice'>({ name: 'multiChoice' });
   const { field, fieldState } = useController<PollDraft, 'closesAt'>({ name: 'closesAt' });
   const closing = field.value;
@@ -48,12 +52,14 @@ export function VotingFields({ staysMultiple }: { staysMultiple: boolean }): Rea
               value={closing.day}
               onChange={(day) => field.onChange({ ...closing, day })}
             />
-            <TimeField
-              label={t('polls.editor.closingTime')}
-              className="w-32 grow"
-              value={closing.clock}
-              onChange={(clock) => field.onChange({ ...closing, clock })}
-            />
+            <View className="max-w-full grow" style={{ width: TIME_FIELD_WIDTH * fontScale }}>
+              <TimeField
+                label={t('polls.editor.closingTime')}
+
+                value={closing.clock}
+                onChange={(clock) => field.onChange({ ...closing, clock })}
+              />
+            </View>
           </View>
           {fieldState.error && (
             <FieldError

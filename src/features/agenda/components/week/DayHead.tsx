@@ -10,6 +10,9 @@ import { usePalette } from '@/theme/usePalette';
 
 import type { Agenda, Entry } from '../../types';
 import { GridText } from './GridText';
+import { SCALE } from './measures';
+
+const MIN_THREE_LETTER_WIDTH = 26 * SCALE;
 
 interface DayHeadProps {
   column: DayColumn<Entry>;
@@ -42,7 +45,7 @@ export const DayHead = memo(function DayHead({
       style={{ width }}
       onPress={() => onPress(day)}>
       <GridText color={today ? palette.primary : palette.muted}>
-        {capitalised(formatAs(day.from, 'ddd').slice(0, 3))}
+        {capitalised(formatAs(day.from, 'ddd').slice(0, width < MIN_THREE_LETTER_WIDTH ? 2 : 3))}
       </GridText>
       <View
         className={clsx(
