@@ -1,7 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, useContext, useEffect, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useContext, useEffect, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard, Modal, Platform, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { create } from 'zustand';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -33,6 +34,19 @@ function PhoneOverlay({ label, onDismiss, children }: OverlayProps): ReactNode {
   );
 }
 
+const useOpenOverlays = create(() => ({ ids: [] as string[] }));
+
+/** Registers the calling overlay, and returns true while a later one is open above it. */
+function useIsCovered(): boolean {
+  const id = useId();
+  useEffect(() => {
+    useOpenOverlays.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () =>
+      useOpenOverlays.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  return useOpenOverlays(({ ids }) => ids.slice(0, -1).includes(id));
+}
+
 /** In a browser, `Modal` brings the dialog role, the Escape key and a trap for the focus. */
 function BrowserOverlay({ label, onDismiss, children }: OverlayProps): ReactNode {
   // Browser Back can switch tabs without unmounting the screen that opened this overlay.
@@ -42,9 +56,10 @@ function BrowserOverlay({ label, onDismiss, children }: OverlayProps): ReactNode
   // `Modal` reads the active element after mounting, by which time an `autoFocus` input has taken it.
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
   useEffect(() => () => opener?.focus(), [opener]);
+  const isCovered = useIsCovered();
 
   return (
-    <Modal transparent aria-label={label} onRequestClose={onDismiss}>
+    <Modal transparent aria-hidden={isCovered} aria-label={label} onRequestClose={onDismiss}>
       {/* An overlay that a pinned area opens must not inherit its font scale limit. */}
       <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
     </Modal>

@@ -1,4 +1,5 @@
 import { expect } from './fixtures';
+import { MeetingEditorPage } from './pages/meetings';
 import { WeekPage } from './pages/week';
 import { expectUsable, test } from './support/largeText';
 import { at } from './support/planning';
@@ -46,6 +47,20 @@ test("a tall dialog's buttons are visible without scrolling", async ({ page, rou
   await page.getByRole('button', { name: 'Confirm anyway' }).click();
 
   await expect(page.getByRole('button', { name: 'Go back' })).toBeInViewport({ ratio: 1 });
+});
+
+test('a dialog that browser Back opens above a sheet is accessible', async ({ page, routes }) => {
+  const editor = new MeetingEditorPage(page);
+  await routes.openRoute('Agenda');
+  await editor.button('New meeting').click();
+  await editor.title.fill('Audit');
+  await editor.date.click();
+  await expect(editor.dialog).toBeVisible();
+
+  await page.goBack();
+
+  await expect(editor.dialog).toHaveAccessibleName('Discard your changes?');
+  await expectUsable(page);
 });
 
 test('the week view and its day sheet are accessible', async ({ page, project, routes }) => {
