@@ -26,6 +26,35 @@ test('a project is created and set up by keyboard', async ({ page }) => {
   await expect(share.code).toBeVisible();
 });
 
+test('arrow keys move through the seat grid', async ({ page, routes }) => {
+  const setup = new SetupPage(page);
+  await routes.openRoute('ProjectSetup');
+  await tabTo(setup.entry('Lea'));
+
+  for (const key of ['ArrowRight', 'ArrowDown']) await page.keyboard.press(key);
+
+  await expect(setup.seat('Marc', 'Finances')).toBeFocused();
+});
+
+test('Escape leaves the seat grid', async ({ page, routes }) => {
+  const setup = new SetupPage(page);
+  await routes.openRoute('ProjectSetup');
+  await tabTo(setup.seat('Lea', 'Finances'));
+
+  for (const key of ['Escape', 'Tab']) await page.keyboard.press(key);
+
+  await expect(setup.done).toBeFocused();
+});
+
+test('the seat grid can be skipped', async ({ page, routes }) => {
+  await routes.openRoute('ProjectSetup');
+
+  await tabAndPress(page.getByRole('button', { name: 'Skip the grid' }), 'Enter');
+  await page.keyboard.press('Tab');
+
+  await expect(new SetupPage(page).done).toBeFocused();
+});
+
 test('a member joins by keyboard', async ({ page, project }) => {
   const { welcome, join, names, commissions, agendaOf } = joiningOn(page);
   await page.goto('/');

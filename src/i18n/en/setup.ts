@@ -37,6 +37,7 @@ export const setup = {
     empty: 'Add a commission, then tick here who sits on it.',
     hint: 'Tap a first name to rename or delete it, or a column’s name to tick its members in one list.',
     nameHint: 'Tap a first name to rename or delete it.',
+    skip: 'Skip the grid (Escape leaves it)',
     open: 'Members of {{name}}',
     earlier: 'Previous commissions',
     later: 'Next commissions',

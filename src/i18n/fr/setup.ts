@@ -38,6 +38,7 @@ export const setup: typeof english = {
     empty: 'Ajoutez une commission, puis cochez ici ses membres.',
     hint: 'Touchez un prénom pour le modifier ou le supprimer, ou le nom d’une colonne pour cocher ses membres dans une liste.',
     nameHint: 'Touchez un prénom pour le modifier ou le supprimer.',
+    skip: 'Passer la grille (Échap pour en sortir)',
     open: 'Membres de la commission {{name}}',
     earlier: 'Commissions précédentes',
     later: 'Commissions suivantes',

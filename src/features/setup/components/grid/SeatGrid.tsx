@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type KeyboardEvent, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, useWindowDimensions, View } from 'react-native';
 
@@ -15,7 +15,9 @@ import { useShownRoster } from '../../hooks/useShownRoster';
 import type { Tick } from '../../hooks/useTicks';
 import { sizeGrid } from '../../layout';
 import { GridHeader } from './GridHeader';
+import { focusAdjacentCell } from './gridKeys';
 import { GridRow } from './GridRow';
+import { SkipGridButton } from './SkipGridButton';
 
 const SCREEN_HEADER_AND_FOOTER_HEIGHT = 180;
 /** Used until `children` has been measured. */
@@ -57,6 +59,14 @@ export function SeatGrid({ children, clearance, onTick, onOpenMember }: SeatGrid
     overscanCount: 6,
   });
 
+  const hintRef = useRef<View>(null);
+  const skipGrid = (): void => hintRef.current?.focus();
+
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key === 'Escape') skipGrid();
+    else focusAdjacentCell(event);
+  }
+
   return (
     <FormScrollView
       stickyHeaderIndices={[1]}
@@ -67,6 +77,7 @@ export function SeatGrid({ children, clearance, onTick, onOpenMember }: SeatGrid
       {/* A screen covered by another one reports a width of 0. */}
       <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setChildrenSize(layout)}>
         {children}
+        {Platform.OS === 'web' && commissions.length > 0 && <SkipGridButton onPress={skipGrid} />}
       </View>
       <View>
         <MaxFontScaleContext value={MAX_FONT_SCALE}>
@@ -86,6 +97,7 @@ export function SeatGrid({ children, clearance, onTick, onOpenMember }: SeatGrid
           <View
             role="group"
             aria-label={t('setup.grid.label')}
+            {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
             style={{
               height: members.length * rowHeight,
               width: Math.max(nameWidth + commissions.length * columnWidth, childrenSize.width),
@@ -112,7 +124,11 @@ export function SeatGrid({ children, clearance, onTick, onOpenMember }: SeatGrid
           </View>
         </Animated.ScrollView>
       </View>
-      <View className="px-1 pt-3" style={{ paddingBottom: clearance + 24 }}>
+      <View
+        ref={hintRef}
+        tabIndex={-1}
+        className="px-1 pt-3"
+        style={{ marginBottom: clearance + 24 }}>
         <Text variant="small" tone="muted">
           {t(commissions.length > 0 ? 'setup.grid.hint' : 'setup.grid.nameHint')}
         </Text>
