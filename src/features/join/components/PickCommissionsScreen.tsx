@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,6 +17,7 @@ import { SeatClashes } from '@/features/conflicts/components/SeatClashes';
 import { useProject } from '@/features/project/hooks/useProject';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useLeaveWhenDone } from '@/hooks/useLeaveWhenDone';
 import { useOffline } from '@/stores/connection';
 import { amendSession } from '@/stores/sessions';
 import { say } from '@/stores/snackbar';
@@ -38,7 +39,7 @@ export function PickCommissionsScreen({ navigation }: ScreenProps<'PickCommissio
   const backToNames = joining ? () => navigation.popTo('PickName') : undefined;
   useAndroidBack(backToNames);
 
-  const leave = useEffectEvent(() => {
+  useLeaveWhenDone(done, () => {
     if (joining) {
       amendSession(id, { resumeAt: null });
       resume();
@@ -47,9 +48,6 @@ export function PickCommissionsScreen({ navigation }: ScreenProps<'PickCommissio
       goBack();
     }
   });
-  useEffect(() => {
-    if (done) leave();
-  }, [done]);
 
   function submit(): void {
     if (joining) askForNotifications();
