@@ -2,15 +2,15 @@ import { checkConflicts, findConflicts, type Meeting, type Slot } from '@quorate
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { WriteNotice } from '@/components/WriteNotice';
+import { MeetingSummaryBox } from '@/features/meetings/components/MeetingSummaryBox';
 import { useProject } from '@/features/project/hooks/useProject';
-import { capitalised, formatSlot } from '@/i18n/format';
+import { formatSlot } from '@/i18n/format';
 import { explainError } from '@/i18n/messages';
 import { failedWith } from '@/services/api/ApiError';
 import { useOffline } from '@/stores/connection';
@@ -60,12 +60,7 @@ export function MoveSheet({ meeting, onDismiss }: MoveSheetProps): ReactNode {
 
   return (
     <Sheet title={t('conflicts.move.title')} onDismiss={onDismiss}>
-      <View className="rounded-xl bg-page px-3 py-2.5">
-        <Text variant="strong">{meeting.title}</Text>
-        <Text variant="small" tone="muted">
-          {capitalised(formatSlot(meeting))}
-        </Text>
-      </View>
+      <MeetingSummaryBox meeting={meeting} />
       {failedWith(move.error, 'conflicts_changed') ? (
         <Banner tone="danger" text={t('conflicts.move.taken')} />
       ) : (

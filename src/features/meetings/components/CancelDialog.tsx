@@ -6,11 +6,12 @@ import { View } from 'react-native';
 import { RadioRow } from '@/components/RadioRow';
 import { Text } from '@/components/Text';
 import { WriteDialog } from '@/components/WriteDialog';
-import { capitalised, formatDayOfMonth, formatSlot } from '@/i18n/format';
+import { formatDayOfMonth } from '@/i18n/format';
 import { failedWith } from '@/services/api/ApiError';
 import { say } from '@/stores/snackbar';
 
 import { useCancelMeeting } from '../hooks/useCancelMeeting';
+import { MeetingSummaryBox } from './MeetingSummaryBox';
 
 interface CancelDialogProps {
   meeting: Meeting;
@@ -56,12 +57,7 @@ export function CancelDialog({
       }}
       dismissLabel={t('meetings.keep')}
       onDismiss={onDismiss}>
-      <View className="rounded-xl bg-page px-3 py-2.5">
-        <Text variant="strong">{meeting.title}</Text>
-        <Text variant="small" tone="muted">
-          {capitalised(formatSlot(meeting))}
-        </Text>
-      </View>
+      <MeetingSummaryBox meeting={meeting} />
       <Text tone="muted">{t('meetings.cancel.message')}</Text>
       {last && (
         <View role="radiogroup" aria-label={t('meetings.series.which')} className="-mx-4">
