@@ -28,7 +28,8 @@ export function buildTimeline<M extends MeetingSummary & Pick<Meeting, 'status'>
     .sort(compareBookings);
 }
 
-function firstStartingFrom(timeline: Timeline, time: number): number {
+/** The index of the first item that starts at or after `time`. `timeline` is ordered by start. */
+export function findStartIndex(timeline: readonly Span[], time: number): number {
   let [low, high] = [0, timeline.length];
   while (low < high) {
     const middle = (low + high) >>> 1;
@@ -39,14 +40,8 @@ function firstStartingFrom(timeline: Timeline, time: number): number {
 }
 
 /** The bookings that overlap a span. No meeting outlasts a day, so the history costs nothing. */
-export function bookingsDuring<M extends MeetingSummary>(
-  timeline: Timeline<M>,
-  span: Span
-): Booking<M>[] {
+export function bookingsDuring<B extends Span>(timeline: readonly B[], span: Span): B[] {
   return timeline
-    .slice(
-      firstStartingFrom(timeline, span.from - LONGEST_MEETING),
-      firstStartingFrom(timeline, span.to)
-    )
+    .slice(findStartIndex(timeline, span.from - LONGEST_MEETING), findStartIndex(timeline, span.to))
     .filter((booking) => overlaps(booking, span));
 }

@@ -53,7 +53,7 @@ export async function startServer(dependencies: Dependencies, webRoot?: string):
   const context: Context = {
     ...dependencies,
     log: app.log,
-    meetingCache: createMeetingCache(),
+    meetingCache: createMeetingCache(store),
     rosterOf: createRosterCache(),
     streams: createStreamRegistry(store),
   };

@@ -5,6 +5,11 @@ export function uuids(ids: readonly string[]): RawBuilder<string[]> {
   return sql`${ids}::uuid[]`;
 }
 
+/** Hides the length of `array` from the planner, which would otherwise plan each call anew. */
+export function hideLength<T>(array: RawBuilder<T>): RawBuilder<T> {
+  return sql`(select ${array})`;
+}
+
 export function anyOf(ids: readonly string[]): RawBuilder<string> {
   return sql`any(${uuids(ids)})`;
 }

@@ -1,7 +1,7 @@
 import { isPollClosed, overlaps, toMillis, toSpan } from '@quorate/core';
 
 import type { AbsenceRepository } from '../../../server/src/features/absences/repository';
-import { serialiseMeeting } from '../../../server/src/features/meetings/cache';
+import { serialiseMeeting } from '../../../server/src/features/meetings/meetingIndex';
 import type { MeetingRepository } from '../../../server/src/features/meetings/repository';
 import type { PollRepository } from '../../../server/src/features/polls/repository';
 import { byStart, jointWithout, patched, type Rows, upserted } from './rows';

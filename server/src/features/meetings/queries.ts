@@ -2,7 +2,7 @@ import { LONGEST_MEETING, type Meeting, type Span, toInstant } from '@quorate/co
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../store/database';
-import { anyOf, formatInstant } from '../../store/sqlHelpers';
+import { anyOf, formatInstant, hideLength } from '../../store/sqlHelpers';
 import type { MeetingRepository, SerialisedMeeting } from './repository';
 
 const LINKS = `meeting_commissions link
@@ -21,15 +21,18 @@ function endsAfter(time: number): RawBuilder<boolean> {
   return sql`starts_at > ${toInstant(time - LONGEST_MEETING)} and ends_at > ${toInstant(time)}`;
 }
 
+function toTimestampArray(times: number[]): RawBuilder<unknown> {
+  return hideLength(sql`${times.map(toInstant)}::timestamptz[]`);
+}
+
 /** One index probe a span, however far apart they lie. `offset 0` holds the planner to that. */
 function overlapsAny(projectId: string, spans: readonly Span[]): RawBuilder<boolean> {
-  const floors = spans.map(({ from }) => toInstant(from - LONGEST_MEETING));
-  const starts = spans.map(({ from }) => toInstant(from));
-  const ends = spans.map(({ to }) => toInstant(to));
+  const floors = toTimestampArray(spans.map(({ from }) => from - LONGEST_MEETING));
+  const starts = toTimestampArray(spans.map(({ from }) => from));
+  const ends = toTimestampArray(spans.map(({ to }) => to));
   return sql`id = any(array(
     select hit.id
-    from unnest(${floors}::timestamptz[], ${starts}::timestamptz[], ${ends}::timestamptz[])
-      as span (floor, starts, ends),
+    from unnest(${floors}, ${starts}, ${ends}) as span (floor, starts, ends),
     lateral (
       select id from meetings where project_id = ${projectId}
       and starts_at > span.floor and starts_at < span.ends and ends_at > span.starts offset 0

@@ -6,7 +6,6 @@ import {
   type MeetingEdit,
   type MeetingRange,
   type NewMeeting,
-  overlaps,
   type RangeQuery,
   type Schedule,
   type Slot,
@@ -35,7 +34,7 @@ export async function readRange(data: Repositories, range: RangeQuery): Promise<
 
 /** As `loadSchedule`, from the meeting cache when `slot` is in the snapshot's window. */
 async function loadCachedSchedule(
-  { store, clock, meetingCache }: Context,
+  { clock, meetingCache }: Context,
   { projectId, stamp }: Caller,
   { data, roster: { seating } }: ProjectView,
   slot: Slot
@@ -43,16 +42,8 @@ async function loadCachedSchedule(
   const span = toSpan(slot);
   const since = snapshotStart(clock.now());
   if (span.from < since) return loadSchedule(data, seating, [slot]);
-  const cachedMeetings =
-    meetingCache.findMeetings({ projectId, stamp, since }) ??
-    (await store.read(projectId, async ({ project, meetings }) => {
-      const currentStamp = found(await project.get()).stamp;
-      return meetingCache.loadMeetings({ projectId, stamp: currentStamp, since }, meetings);
-    }));
-  const overlappingMeetings = cachedMeetings
-    .filter((meeting) => overlaps(meeting, span))
-    .map(({ json }) => JSON.parse(json) as Meeting);
-  return { seating, timeline: buildTimeline(overlappingMeetings) };
+  const meetings = await meetingCache.listOverlapping({ projectId, stamp, since }, span);
+  return { seating, timeline: buildTimeline(meetings) };
 }
 
 export async function checkSlot(

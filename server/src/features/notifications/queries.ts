@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../store/database';
-import { anyOf, uuids } from '../../store/sqlHelpers';
+import { anyOf, hideLength, uuids } from '../../store/sqlHelpers';
 import type {
   Notification,
   NotificationDirectory,
@@ -20,7 +20,7 @@ export function createNotificationRepository(
     listRecent(refIds, since) {
       // `offset 0` forces one index probe per ref id.
       const query = sql<Notification>`
-        select ${COLUMNS} from unnest(${uuids(refIds)}) as requested_id,
+        select ${COLUMNS} from unnest(${hideLength(uuids(refIds))}) as requested_id,
         lateral (select * from notifications where ref_id = requested_id offset 0) as matching
         where project_id = ${projectId} and (sent_at is null or sent_at > ${since})`;
       return db.queryRows(query);

@@ -16,7 +16,7 @@ export function renderSnapshot(
     const { id, name, code, createdAt, creatorMemberId, stamp, rosterStamp } = project;
     const [roster, meetings, earlier, { absences, polls }] = await Promise.all([
       rosterOf({ projectId, rosterStamp }, data),
-      meetingCache.loadMeetings({ projectId, stamp, since }, data.meetings),
+      meetingCache.listJson({ projectId, stamp, since }, data.meetings),
       data.meetings.latestStartEndedBy(since),
       data.snapshot.readJsonArrays(since),
     ]);
@@ -33,7 +33,7 @@ export function renderSnapshot(
       };
       const unclosedHeader = JSON.stringify(header).slice(0, -1);
       const parts = [unclosedHeader, ',"absences":', absences, ',"polls":', polls, ',"meetings":['];
-      for (const [index, { json }] of meetings.entries()) {
+      for (const [index, json] of meetings.entries()) {
         if (index > 0) parts.push(',');
         parts.push(json);
       }
