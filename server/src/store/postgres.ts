@@ -2,17 +2,17 @@ import { sql } from 'kysely';
 
 import { createAbsenceDirectory, createAbsenceRepository } from '../features/absences/queries';
 import { createDeviceDirectory, createDeviceRepository } from '../features/devices/queries';
-import { postgresSignals } from '../features/events/queries';
+import { createSignalBus } from '../features/events/queries';
 import { createMeetingRepository } from '../features/meetings/queries';
 import {
   createNotificationDirectory,
   createNotificationRepository,
 } from '../features/notifications/queries';
-import { createPollRepository, pollDirectory } from '../features/polls/queries';
-import { createProjectRepository, projectDirectory } from '../features/projects/queries';
-import { rosterQueries } from '../features/roster/queries';
+import { createPollDirectory, createPollRepository } from '../features/polls/queries';
+import { createProjectDirectory, createProjectRepository } from '../features/projects/queries';
+import { createRosterRepository } from '../features/roster/queries';
 import { createSnapshotRepository } from '../features/snapshots/queries';
-import { tallyQueries } from '../features/tallies/queries';
+import { createTallyRepository } from '../features/tallies/queries';
 import type { DatabaseSettings } from '../settings';
 import { createDatabase, type Database } from './database';
 import { createKeyedLimiter } from './keyedLimiter';
@@ -25,7 +25,7 @@ function createRepositories(db: Database, projectId: string): Repositories {
   return {
     project: createProjectRepository(db, projectId),
     devices: createDeviceRepository(db, projectId),
-    roster: rosterQueries(db, projectId),
+    roster: createRosterRepository(db, projectId),
     meetings: createMeetingRepository(db, projectId),
     absences: createAbsenceRepository(db, projectId),
     polls: createPollRepository(db, projectId),
@@ -36,12 +36,12 @@ function createRepositories(db: Database, projectId: string): Repositories {
 
 function createDirectory(db: Database): Directory {
   return {
-    projects: projectDirectory(db),
+    projects: createProjectDirectory(db),
     devices: createDeviceDirectory(db),
     absences: createAbsenceDirectory(db),
-    polls: pollDirectory(db),
+    polls: createPollDirectory(db),
     notifications: createNotificationDirectory(db),
-    tallies: tallyQueries(db),
+    tallies: createTallyRepository(db),
   };
 }
 
@@ -64,7 +64,7 @@ export async function openPostgresStore(settings: DatabaseSettings): Promise<Sto
 
   return {
     directory: createDirectory(db),
-    signals: postgresSignals(db, settings.url),
+    signals: createSignalBus(db, settings.url),
     of: (projectId) => createRepositories(db, projectId),
     read: (projectId, work) =>
       runTransaction(pool, 'read', (tx) => work(createRepositories(tx, projectId))),

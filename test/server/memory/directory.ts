@@ -1,9 +1,9 @@
 import type { Recipient } from '../../../server/src/features/notifications/repository';
 import type { Tally } from '../../../server/src/features/tallies/repository';
 import type { Directory } from '../../../server/src/store/store';
-import { dueNotifications } from './notifications';
-import { sessionIn } from './people';
-import { duePolls } from './plans';
+import { findSessionIn } from './devices';
+import { listDueNotifications } from './notifications';
+import { listDuePolls } from './polls';
 import type { Rows } from './rows';
 
 function listRecipients({ project, notifications }: Rows, from: string, to: string): Recipient[] {
@@ -26,7 +26,7 @@ export function createMemoryDirectory(rowsByProject: Map<string, Rows>): Directo
       .map(({ project }) => project);
   const findSession = async (column: 'tokenHash' | 'feedHash', hash: string) =>
     listRows()
-      .map((rows) => sessionIn(rows, (device) => device[column] === hash))
+      .map((rows) => findSessionIn(rows, (device) => device[column] === hash))
       .find(Boolean);
 
   return {
@@ -59,11 +59,11 @@ export function createMemoryDirectory(rowsByProject: Map<string, Rows>): Directo
     },
     polls: {
       projectsDue: async (now) =>
-        filterProjects((rows) => duePolls(rows, now).length).map(({ id }) => id),
+        filterProjects((rows) => listDuePolls(rows, now).length).map(({ id }) => id),
     },
     notifications: {
       projectsDue: async (now) =>
-        filterProjects((rows) => dueNotifications(rows, now).length).map(({ id }) => id),
+        filterProjects((rows) => listDueNotifications(rows, now).length).map(({ id }) => id),
       listRecipients: async (from, to) =>
         listRows().flatMap((rows) => listRecipients(rows, from, to)),
       async forgetSentBefore(instant) {

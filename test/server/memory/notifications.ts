@@ -4,16 +4,16 @@ import type {
 } from '../../../server/src/features/notifications/repository';
 import { type Rows, upserted } from './rows';
 
-export const dueNotifications = ({ notifications }: Rows, now: string) =>
+export const listDueNotifications = ({ notifications }: Rows, now: string) =>
   notifications.filter(({ sentAt, dueAt }) => sentAt === null && dueAt <= now);
 
-export function notificationsIn(rows: Rows): NotificationRepository {
+export function createMemoryNotificationRepository(rows: Rows): NotificationRepository {
   return {
     listRecent: async (refIds, since) =>
       rows.notifications.filter(
         ({ refId, sentAt }) => refIds.includes(refId) && (sentAt === null || sentAt > since)
       ),
-    listDue: async (now) => dueNotifications(rows, now),
+    listDue: async (now) => listDueNotifications(rows, now),
     listSentTo: async (memberId, since, limit) =>
       rows.notifications
         .filter((entry): entry is SentNotification => entry.memberId === memberId && !!entry.sentAt)

@@ -1,26 +1,26 @@
 import type { Signal, SignalListener } from '../../../server/src/features/events/repository';
 import { createKeyedLimiter } from '../../../server/src/store/keyedLimiter';
 import type { Repositories, Store } from '../../../server/src/store/store';
+import { createMemoryAbsenceRepository } from './absences';
+import { createMemoryDeviceRepository } from './devices';
 import { createMemoryDirectory } from './directory';
-import { notificationsIn } from './notifications';
-import { createMemoryDeviceRepository, projectIn, rosterIn } from './people';
-import {
-  createMemoryAbsenceRepository,
-  createMemoryMeetingRepository,
-  createMemoryPollRepository,
-} from './plans';
+import { createMemoryMeetingRepository } from './meetings';
+import { createMemoryNotificationRepository } from './notifications';
+import { createMemoryPollRepository } from './polls';
+import { createMemoryProjectRepository } from './projects';
+import { createMemoryRosterRepository } from './roster';
 import { NO_ROWS, type Rows } from './rows';
 import { createMemorySnapshotRepository } from './snapshots';
 
 function createRepositories(rows: Rows, projectId: string): Repositories {
   return {
-    project: projectIn(rows, projectId),
+    project: createMemoryProjectRepository(rows, projectId),
     devices: createMemoryDeviceRepository(rows),
-    roster: rosterIn(rows),
+    roster: createMemoryRosterRepository(rows),
     meetings: createMemoryMeetingRepository(rows),
     absences: createMemoryAbsenceRepository(rows),
     polls: createMemoryPollRepository(rows),
-    notifications: notificationsIn(rows),
+    notifications: createMemoryNotificationRepository(rows),
     snapshot: createMemorySnapshotRepository(rows),
   };
 }

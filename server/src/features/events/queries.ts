@@ -66,7 +66,7 @@ async function listen(url: string, listener: SignalListener): Promise<() => Prom
   return stop;
 }
 
-export function postgresSignals(db: Database, url: string): SignalBus {
+export function createSignalBus(db: Database, url: string): SignalBus {
   return {
     async publish(signals) {
       const payloads = signals.map((signal) => JSON.stringify(signal));

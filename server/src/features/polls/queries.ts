@@ -97,7 +97,7 @@ export function createPollRepository(db: Database, projectId: string): PollRepos
   };
 }
 
-export function pollDirectory(db: Database): PollDirectory {
+export function createPollDirectory(db: Database): PollDirectory {
   return {
     async projectsDue(now) {
       const rows = await db

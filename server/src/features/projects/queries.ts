@@ -35,7 +35,7 @@ export function createProjectRepository(db: Database, id: string): ProjectReposi
   };
 }
 
-export function projectDirectory(db: Database): ProjectDirectory {
+export function createProjectDirectory(db: Database): ProjectDirectory {
   const projects = db.selectFrom('projects').selectAll();
   return {
     openWithCode: (code) =>

@@ -48,7 +48,7 @@ function readRoster(db: Database, projectId: string): Promise<StoredRoster | und
     .executeTakeFirst();
 }
 
-export function rosterQueries(db: Database, projectId: string): RosterRepository {
+export function createRosterRepository(db: Database, projectId: string): RosterRepository {
   const markDeleted = (table: 'members' | 'commissions', id: string) =>
     db
       .updateTable(table)

@@ -1,7 +1,7 @@
 import type { Database } from '../../store/database';
 import type { TallyRepository } from './repository';
 
-export function tallyQueries(db: Database): TallyRepository {
+export function createTallyRepository(db: Database): TallyRepository {
   return {
     get: (key) => db.selectFrom('tallies').selectAll().where('key', '=', key).executeTakeFirst(),
     async save(tally) {
