@@ -12,11 +12,8 @@ const STORAGE_HEADROOM = 1.25;
 export interface RenderedDocument {
   /** The project's stamp in the transaction that read the content. */
   stamp: string;
-  /**
-   * Returns the text in parts, once the transaction has ended. A large string, or one that outlives
-   * an `await`, is promoted to the heap's old generation.
-   */
-  serialise(): string[];
+  /** A function, because a body that outlived the commit could reach the heap's old generation. */
+  serialise(): Buffer;
 }
 
 export interface DocumentVersion {
@@ -39,13 +36,6 @@ export interface CachedDocument extends DocumentVersion {
   gzipped: Buffer;
   /** Incremented by a caller that reads `gzipped` after any I/O, until it has finished. */
   readerCount: number;
-}
-
-function encodeParts(parts: readonly string[]): Buffer {
-  const body = Buffer.allocUnsafe(parts.reduce((sum, part) => sum + Buffer.byteLength(part), 0));
-  let offset = 0;
-  for (const part of parts) offset += body.write(part, offset);
-  return body;
 }
 
 function compressBody(body: Buffer): Promise<Buffer> {
@@ -84,7 +74,7 @@ export function createDocumentCache(
   async function renderAndStore(query: DocumentQuery): Promise<CachedDocument> {
     const renderStartTime = performance.now();
     const { stamp, serialise } = await query.renderDocument();
-    const compressed = await compressBody(encodeParts(serialise()));
+    const compressed = await compressBody(serialise());
     const storage = allocateStorage(compressed.length, documents.peek(query.key));
     compressed.copy(storage);
     const document = {

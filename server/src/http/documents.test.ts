@@ -24,7 +24,7 @@ test('a slow client receives its version whole while the next one is rendered', 
       key: 'key',
       stamp,
       variant: '',
-      renderDocument: async () => ({ stamp, serialise: () => [text] }),
+      renderDocument: async () => ({ stamp, serialise: () => Buffer.from(text) }),
       recheckAccess: async () => undefined,
     });
   });

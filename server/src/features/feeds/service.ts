@@ -38,6 +38,9 @@ export function renderFeed(
     const project = found(await data.project.get());
     const roster = await rosterOf({ projectId, rosterStamp: project.rosterStamp }, data);
     const meetings = await data.meetings.listEndingAfter(since, commissionsOf(roster, memberId));
-    return { stamp: project.stamp, serialise: () => [serialiseCalendar(project, meetings)] };
+    return {
+      stamp: project.stamp,
+      serialise: () => Buffer.from(serialiseCalendar(project, meetings)),
+    };
   });
 }

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import { found } from '../../errors';
 import type { Store } from '../../store/store';
-import { createMeetingIndex, type MeetingIndex } from './meetingIndex';
+import { createMeetingIndex, type MeetingIndex, serialiseMeeting } from './meetingIndex';
 import type { MeetingRepository } from './repository';
 import type { MeetingWrites } from './writeRecorder';
 
@@ -27,8 +27,8 @@ interface CacheEntry {
 export interface MeetingCache {
   /** The meetings that overlap `span`, at `window.stamp` or a later one. */
   listOverlapping(window: MeetingWindow, span: Span): Promise<Meeting[]>;
-  /** The JSON of each meeting at exactly `window.stamp`, which `repository`'s transaction read. */
-  listJson(window: MeetingWindow, repository: MeetingRepository): Promise<string[]>;
+  /** `MeetingIndex.listJson` at exactly `window.stamp`, which `repository`'s transaction read. */
+  listJson(window: MeetingWindow, repository: MeetingRepository): Promise<Buffer[]>;
   /** Call after a commit that took the project from `oldStamp` to `newStamp`. */
   applyWrites(projectId: string, oldStamp: string, newStamp: string, writes: MeetingWrites): void;
 }
@@ -80,8 +80,8 @@ export function createMeetingCache(store: Store): MeetingCache {
       if (entry?.stamp !== oldStamp || !isComplete) return;
       const { since, index } = entry;
       for (const [id, meeting] of meetingsById) {
-        index.removeMeeting(id);
-        if (meeting && toMillis(meeting.end) > since) index.addMeeting(meeting);
+        if (meeting && toMillis(meeting.end) > since) index.saveMeeting(serialiseMeeting(meeting));
+        else index.removeMeeting(id);
       }
       entries.set(projectId, { stamp: newStamp, since, index });
     },

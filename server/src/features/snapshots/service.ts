@@ -21,7 +21,7 @@ export function renderSnapshot(
       data.snapshot.readJsonArrays(since),
     ]);
 
-    function serialise(): string[] {
+    function serialise(): Buffer {
       const joinUrl = `${settings.appUrl}/join/${code}`;
       const header: Omit<Snapshot, 'meetings' | 'absences' | 'polls'> = {
         revision: project.revision,
@@ -32,13 +32,8 @@ export function renderSnapshot(
         earlier,
       };
       const unclosedHeader = JSON.stringify(header).slice(0, -1);
-      const parts = [unclosedHeader, ',"absences":', absences, ',"polls":', polls, ',"meetings":['];
-      for (const [index, json] of meetings.entries()) {
-        if (index > 0) parts.push(',');
-        parts.push(json);
-      }
-      parts.push(']}');
-      return parts;
+      const prefix = `${unclosedHeader},"absences":${absences},"polls":${polls},"meetings":[`;
+      return Buffer.concat([Buffer.from(prefix), ...meetings, Buffer.from(']}')]);
     }
 
     return { stamp, serialise };
