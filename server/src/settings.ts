@@ -81,7 +81,7 @@ export function readSettings(env: Environment): Settings {
     trustedProxies: trustedProxies(env),
     projectsPerHour: wholeNumber(env, 'PROJECTS_PER_HOUR', 60),
     requestsPerMinute: wholeNumber(env, 'REQUESTS_PER_MINUTE', 3000),
-    maxPendingRequests: wholeNumber(env, 'MAX_PENDING_REQUESTS', 2400),
+    maxPendingRequests: wholeNumber(env, 'MAX_PENDING_REQUESTS', 1200),
     logLevel: readLogLevel(env),
     sentryOrigin: webAddress(env, 'EXPO_PUBLIC_SENTRY_DSN')?.origin ?? null,
     iosAppId: env.IOS_APP_ID || null,

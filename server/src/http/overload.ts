@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { Refusal } from '../errors';
 
 /** The fraction of `maxPendingRequests` that one project, token or address may use. */
-const MAX_SHARE_PER_KEY = 0.25;
+const MAX_SHARE_PER_KEY = 0.5;
 /** The interval at which the app retries while the server is unavailable. */
 const RETRY_AFTER_SECONDS = 3;
 
