@@ -45,7 +45,7 @@ function compressBody(body: Buffer): Promise<Buffer> {
 }
 
 /**
- * Only a major garbage collection frees a buffer that has been cached, so a new one for each version
+ * Only a major garbage collection frees a buffer that has been cached, so a new one per version
  * would hold up to 64 MB of replaced documents under load.
  */
 function allocateStorage(byteCount: number, replaced?: CachedDocument): Buffer {

@@ -1,4 +1,4 @@
-/** Buffers of one size reuse each other's memory, whereas one that grows fragments the allocator. */
+/** Buffers of one size reuse each other's memory. One that grows fragments the allocator. */
 const PAGE_BYTES = 8 * 1024;
 
 export interface ByteRange {
