@@ -106,7 +106,7 @@ export function readCommissions(
   const exceptionsByCell = new Map(
     cells.map((cell) => [
       cell,
-      isAll(cell.text) ? { ...cell, text: '' } : findExceptions(cell, isAll),
+      isAll(tidyCommission(cell.text)) ? { ...cell, text: '' } : findExceptions(cell, isAll),
     ])
   );
   const listed = readListedNames(

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { parseMemberships, SAMPLE_MEMBERSHIPS } from '../../../test/rules/rosters';
 
 describe('"all" in place of a list of commissions', () => {
-  it.each(['all', 'All committees', 'toutes', 'Toutes les commissions'])(
+  it.each(['all', 'All (chair)', 'All committees', 'toutes', 'Toutes les commissions'])(
     'expands %j to every commission of the text',
     (shorthand) => {
       const text = `Name;Commissions\nLéa;${shorthand}\nMarc;Finance\nInès;Urbanism`;
