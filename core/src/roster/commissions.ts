@@ -101,14 +101,11 @@ export function readCommissions(
   const certainKeys = new Set(
     [...known, ...cells.filter(isWhole).map(({ text }) => text)].map(nameKey)
   );
-  const isAll = (text: string): boolean =>
-    isEveryCommission(text) && !certainKeys.has(nameKey(text));
-  const exceptionsByCell = new Map(
-    cells.map((cell) => [
-      cell,
-      isAll(tidyCommission(cell.text)) ? { ...cell, text: '' } : findExceptions(cell, isAll),
-    ])
-  );
+  const isAll = (text: string): boolean => {
+    const name = tidyCommission(text);
+    return isEveryCommission(name) && !certainKeys.has(nameKey(name));
+  };
+  const exceptionsByCell = new Map(cells.map((cell) => [cell, findExceptions(cell, isAll)]));
   const listed = readListedNames(
     cells.map((cell) => exceptionsByCell.get(cell) ?? cell),
     known,

@@ -117,9 +117,7 @@ function tellNamesakesApart(people: readonly Person[]): void {
 export function readPeople(cells: readonly Cell[], known: readonly string[]): Map<Cell, string[]> {
   const results = cells.map((cell) => {
     const exceptions = findExceptions(cell, isEveryone);
-    const isComplement = exceptions !== undefined || isEveryone(cell.text);
-    const people = isEveryone(cell.text) ? [] : peopleIn(exceptions ?? cell);
-    return { cell, isComplement, people };
+    return { cell, isComplement: exceptions !== undefined, people: peopleIn(exceptions ?? cell) };
   });
   const allPeople = results.flatMap(({ people }) => people);
   dropFullStops(allPeople, known);

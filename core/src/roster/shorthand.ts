@@ -3,8 +3,12 @@ import type { Cell } from './reading';
 
 const EXCEPT = /,? \(?(?:except(?: for)?|but|apart from|other than|sauf|excepté|hormis|à part) /i;
 
-/** For "everyone except Léa and Marc", where `isAll` accepts "everyone", returns "Léa and Marc". */
+/**
+ * For "everyone except Léa and Marc", where `isAll` accepts "everyone", returns "Léa and Marc". For
+ * "everyone" alone it returns an empty cell, and for any other text undefined.
+ */
 export function findExceptions(cell: Cell, isAll: (text: string) => boolean): Cell | undefined {
+  if (isAll(cell.text)) return { ...cell, text: '' };
   const [group = '', exceptions] = cell.text.split(EXCEPT);
   if (exceptions === undefined || !isAll(group)) return undefined;
   const text = exceptions.includes('(') ? exceptions : exceptions.replace(')', '');
