@@ -7,6 +7,7 @@ import { useTints } from '@/theme/usePalette';
 
 import { CommissionChecklist } from './CommissionChecklist';
 import { CommissionChip } from './CommissionChip';
+import { CHIP_TARGET_CLASSES } from './CommissionChipButton';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { PillButton } from './PillButton';
@@ -16,7 +17,6 @@ import { Touchable } from './Touchable';
 
 /** Maximum number of chips on the form. With more commissions, selection happens in a sheet. */
 const MAX_CHIP_COUNT = 5;
-const CHIP_TARGET = 'min-h-11 max-w-full justify-center rounded-2xl py-1';
 
 function OfferedChip({ commission }: { commission: Commission }): ReactNode {
   const { solid } = useTints()[commission.colour];
@@ -72,7 +72,7 @@ export function CommissionsField({
               role="checkbox"
               aria-label={commission.name}
               aria-checked={isSelected}
-              className={CHIP_TARGET}
+              className={CHIP_TARGET_CLASSES}
               onPress={() => onChange(isSelected ? otherIds : [...otherIds, commission.id])}>
               {isSelected ? (
                 <CommissionChip commission={commission} icon={showsAllInline ? 'check' : 'close'} />
