@@ -1,11 +1,10 @@
-import type { Route } from '@playwright/test';
-
 import { expect, expectAccessible, seedCouncil, signIn, test } from './fixtures';
 import { AbsencesPage } from './pages/absences';
 import { MeetingDetailPage, MeetingEditorPage } from './pages/meetings';
 import { NoticeBanner, SystemTray } from './pages/notifications';
 import { PollDetailPage } from './pages/polls';
 import { SettingsPage } from './pages/settings';
+import { holdRequests } from './support/network';
 
 const commissions = { Finance: ['Marc'], Urbanism: ['Lea', 'Marc'] };
 const YEAR = new Date().getFullYear() + 1;
@@ -188,7 +187,7 @@ test('a save that finishes behind an opened notification leaves it open', async 
   const tray = await SystemTray.allow(page);
   const absences = new AbsencesPage(page);
   const pollDetail = new PollDetailPage(page);
-  const pausedSave = new Promise<Route>((resolve) => page.route('**/absences', resolve));
+  const releaseSave = await holdRequests(page, '**/absences');
   await signIn(page, await council.join('Marc'), '/app/unavailable');
   await absences.add.click();
   await absences.save.click();
@@ -196,7 +195,7 @@ test('a save that finishes behind an opened notification leaves it open', async 
   await expect.poll(tray.titles).toHaveLength(1);
   await tray.tapLatest();
 
-  await (await pausedSave).continue();
+  releaseSave();
   await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
 
   await expect(pollDetail.question('Which tree?')).toBeVisible();
