@@ -22,7 +22,7 @@ test('the dialog names who will be double-booked, and only its button saves', as
 
   await confirmAnyway(page);
   await expect(dialog.box).toHaveAccessibleName('Double-book 1 person?');
-  await expect(dialog.rows).toHaveText([/^MarcBudget reviewTue 12 Jan.*18:00–.19:30$/]);
+  await expect(dialog.rows).toHaveText([/^MarcBudget reviewTue 12 Jan.*18:00–\u206019:30$/]);
   await expectAccessible(page);
 
   await dialog.back.click();

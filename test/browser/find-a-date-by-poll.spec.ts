@@ -44,9 +44,9 @@ test('acceptance check 11: Date poll to meeting', async ({ server, page, newDevi
   await leas.confirm('Close poll');
   for (const detail of [leas, marcs]) {
     await expect(detail.results).toHaveText([
-      /09:00–.10:00.*1 vote · Lea/,
-      /18:00–.19:30.*Winner.*2 votes · Lea, Marc/,
-      /20:00–.21:00.*0 votes/,
+      /09:00–\u206010:00.*1 vote · Lea/,
+      /18:00–\u206019:30.*Winner.*2 votes · Lea, Marc/,
+      /20:00–\u206021:00.*0 votes/,
     ]);
   }
   await expectAccessible(page);
@@ -76,7 +76,7 @@ test('a winner at 18:00 in Paris becomes a meeting at 12:00 in Martinique', asyn
   await signIn(page, creator, `/app/polls/${poll.id}`);
 
   const detail = new PollDetailPage(page);
-  await expect(detail.results.last()).toContainText(new RegExp(`6 Jul ${YEAR}, 12:00–.13:30`));
+  await expect(detail.results.last()).toContainText(new RegExp(`6 Jul ${YEAR}, 12:00–\u206013:30`));
   await detail.fromWinner.click();
   const meeting = new MeetingEditorPage(page);
   await expect(meeting.start).toHaveValue('12:00');

@@ -53,7 +53,7 @@ test('cancelling a meeting that has just moved says so and asks again', async ({
   await detail.answer('Cancel meeting');
 
   await expect(detail.dialog).toContainText('This meeting was changed by someone else.');
-  await expect(detail.dialog).toContainText(/20:00–.21:00/);
+  await expect(detail.dialog).toContainText(/20:00–\u206021:00/);
   await detail.answer('Cancel meeting');
   await expect(detail.text('This meeting was cancelled.')).toBeVisible();
 });

@@ -22,7 +22,9 @@ test('each date shows its conflicts, and is skipped or moved to a free slot', as
   await editor.review.click();
 
   await expect(editor.text('4 dates until 13 April')).toBeVisible();
-  await expect(editor.seriesDate('Tue 9 Mar')).toContainText(/Marc.*School meals · 18:00–.19:00/);
+  await expect(editor.seriesDate('Tue 9 Mar')).toContainText(
+    /Marc.*School meals · 18:00–\u206019:00/
+  );
   await expect(editor.text('2 with a conflict')).toBeVisible();
   await expectAccessible(page);
   await editor.seriesDate('Tue 9 Feb').getByRole('checkbox').uncheck();
@@ -106,7 +108,7 @@ test('a date booked at the last moment saves none until it is confirmed', async 
   await editor.confirm.click();
 
   await expect(editor.dialog.getByRole('listitem')).toHaveText([
-    /Marc.*New.*School meals.*Tue 19 Jan, 18:00–.19:00/,
+    /Marc.*New.*School meals.*Tue 19 Jan, 18:00–\u206019:00/,
   ]);
   expect(await storedMeetings(council)).toHaveLength(1);
   await editor.answer('Confirm anyway');

@@ -51,7 +51,7 @@ test('two taps move either meeting to a free slot, and one takes it back', async
   await expect(page.getByText('Nobody is double-booked.')).toBeVisible();
   expect(await council.stored(council.budget)).toMatchObject(tuesday('17:30', '19:00'));
 
-  await expect(page.getByText(/^Moved to .*17:30–.19:00/)).toBeVisible();
+  await expect(page.getByText(/^Moved to .*17:30–\u206019:00/)).toBeVisible();
   await page.getByRole('button', { name: 'Undo' }).click();
   await expect(conflicts.pairs).toHaveText([/Marc.*Budget review18:00–19:30/]);
 });
@@ -92,6 +92,6 @@ test('a meeting shows its current conflicts and leads to the other meeting', asy
 
   await section.getByRole('button', { name: 'Find a free slot' }).click();
   await conflicts.choice('Tue 12, 17:00').click();
-  await expect(page.getByText(/^Moved to .*17:00–.18:00/)).toBeVisible();
+  await expect(page.getByText(/^Moved to .*17:00–\u206018:00/)).toBeVisible();
   await expect(section).toBeHidden();
 });
